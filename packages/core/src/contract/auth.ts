@@ -1,0 +1,135 @@
+import { z } from 'zod';
+import { byId, done, line, listOf, paging, time, token } from './fields';
+import { route } from './route';
+
+const email = z
+  .string()
+  .max(254)
+  .trim()
+  .toLowerCase()
+  .regex(z.regexes.html5Email, 'Enter an email address such as name@example.org.');
+
+const anyPassword = z.string().min(1, 'Enter your password.').max(256, 'Use at most 256 characters.');
+const newPassword = z.string().min(8, 'Use at least 8 characters.').max(256, 'Use at most 256 characters.');
+const deviceName = line(1, 60).optional();
+
+const signedIn = z.object({ token: z.string(), userId: z.string() });
+
+export type SignedIn = z.output<typeof signedIn>;
+
+const session = z.object({
+  id: z.string(),
+  deviceName: z.string(),
+  createdAt: time,
+  lastSeenAt: time,
+  current: z.boolean(),
+});
+
+export type Session = z.output<typeof session>;
+
+export const auth = {
+  signUp: route({
+    method: 'POST',
+    path: '/auth/sign-up',
+    summary: 'Create an account',
+    access: 'public',
+    body: z.object({ email, password: newPassword, deviceName }),
+    reply: signedIn,
+    secret: true,
+  }),
+  signIn: route({
+    method: 'POST',
+    path: '/auth/sign-in',
+    summary: 'Sign in with an email address and password',
+    access: 'public',
+    body: z.object({ email, password: anyPassword, deviceName }),
+    reply: signedIn,
+    secret: true,
+  }),
+  appleNonce: route({
+    method: 'POST',
+    path: '/auth/apple/nonce',
+    summary: 'Get a single-use nonce for Sign in with Apple',
+    access: 'public',
+    reply: z.object({ nonce: z.string() }),
+    secret: true,
+  }),
+  appleSignIn: route({
+    method: 'POST',
+    path: '/auth/apple',
+    summary: "Sign in or up with Apple's identity token",
+    access: 'public',
+    body: z.object({
+      identityToken: z.string().max(4096),
+      authorizationCode: z.string().max(512).optional(),
+      deviceName,
+    }),
+    reply: signedIn,
+    secret: true,
+  }),
+  signOut: route({
+    method: 'POST',
+    path: '/auth/sign-out',
+    summary: 'Revoke the token of this request',
+    access: 'account',
+    reply: done,
+  }),
+  forgotPassword: route({
+    method: 'POST',
+    path: '/auth/forgot-password',
+    summary: 'Mail a reset link, if the address has an account',
+    access: 'public',
+    body: z.object({ email }),
+    reply: done,
+  }),
+  resetPassword: route({
+    method: 'POST',
+    path: '/auth/reset-password',
+    summary: 'Set a password with a mailed link, and sign out every other device',
+    access: 'public',
+    body: z.object({ token, password: newPassword, deviceName }),
+    reply: signedIn,
+    secret: true,
+  }),
+  changePassword: route({
+    method: 'POST',
+    path: '/auth/change-password',
+    summary: 'Change the password, and sign out every other device',
+    access: 'account',
+    body: z.object({ currentPassword: anyPassword, password: newPassword }),
+    reply: done,
+    secret: true,
+  }),
+  sendVerification: route({
+    method: 'POST',
+    path: '/auth/send-verification',
+    summary: 'Mail the verification link again',
+    access: 'account',
+    reply: done,
+  }),
+  verifyEmail: route({
+    method: 'POST',
+    path: '/auth/verify-email',
+    summary: 'Verify an address with a mailed link',
+    access: 'public',
+    body: z.object({ token }),
+    reply: done,
+    secret: true,
+  }),
+  sessions: route({
+    method: 'GET',
+    path: '/me/sessions',
+    summary: 'Signed-in devices, newest first',
+    access: 'account',
+    query: z.object(paging),
+    reply: listOf(session),
+  }),
+  endSession: route({
+    method: 'DELETE',
+    path: '/me/sessions/:id',
+    summary: 'Sign out one device',
+    access: 'account',
+    params: byId,
+    reply: done,
+  }),
+};

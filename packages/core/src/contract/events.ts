@@ -1,0 +1,261 @@
+import { z } from 'zod';
+import {
+  byId,
+  calendarDay,
+  done,
+  instant,
+  lat,
+  line,
+  listOf,
+  lng,
+  paging,
+  paragraphs,
+  setOf,
+  sport,
+  time,
+  token,
+} from './fields';
+import { person } from './people';
+import { placeName } from './places';
+import { route } from './route';
+
+export const MAX_EVENT_SPORTS = 5;
+export const MIN_CAPACITY = 2;
+export const MAX_CAPACITY = 500;
+
+export const level = z.enum(['any', 'beginner', 'intermediate', 'advanced']);
+export const wanted = z.enum(['teammates', 'opponents', 'training_partners']);
+const visibility = z.enum(['public', 'link']);
+const scope = z.enum(['this', 'later']).describe('`later` is this date and all later ones of its series');
+
+export type Level = z.output<typeof level>;
+export type Wanted = z.output<typeof wanted>;
+export type EventVisibility = z.output<typeof visibility>;
+export type EditScope = z.output<typeof scope>;
+
+const capacityRange = `Choose a number from ${MIN_CAPACITY} to ${MAX_CAPACITY}.`;
+
+export const eventFields = z.object({
+  title: line(3, 80),
+  description: paragraphs(2000),
+  sports: setOf(sport)
+    .min(1, 'Choose a sport.')
+    .max(MAX_EVENT_SPORTS, `Choose at most ${MAX_EVENT_SPORTS} sports.`),
+  startsAt: instant,
+  endsAt: instant,
+  lat,
+  lng,
+  placeName,
+  capacity: z.int(capacityRange).min(MIN_CAPACITY, capacityRange).max(MAX_CAPACITY, capacityRange),
+  level,
+  wanted: setOf(wanted).max(wanted.options.length),
+  priceNote: line(0, 80).nullable(),
+  visibility,
+});
+
+const repeat = z.object({
+  everyWeeks: z.literal([1, 2]),
+  weekdays: setOf(z.int().min(1).max(7))
+    .min(1)
+    .max(7)
+    .optional()
+    .describe("Monday is 1. By default, the first date's"),
+  until: calendarDay.describe('The last day, at the place'),
+});
+
+const newEvent = eventFields
+  .partial({ description: true, wanted: true, priceNote: true })
+  .extend({
+    level: level.default('any'),
+    visibility: visibility.default('public'),
+    repeat: repeat.optional(),
+  });
+
+const eventChanges = eventFields.partial().extend({ scope: scope.default('this') });
+
+export type NewEvent = z.output<typeof newEvent>;
+export type EventChanges = z.output<typeof eventChanges>;
+
+/** What anyone with the link may know: it names nobody. */
+const eventFacts = z.object({
+  id: z.string(),
+  title: z.string(),
+  sports: z.array(sport),
+  startsAt: time,
+  endsAt: time,
+  timeZone: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  placeName: z.string(),
+  capacity: z.int(),
+  joinedCount: z.int(),
+  waitlistCount: z.int(),
+  level,
+  wanted: z.array(wanted),
+  priceNote: z.string().nullable(),
+  visibility,
+  status: z.enum(['scheduled', 'cancelled', 'finished']),
+  repeat: z.object({ everyWeeks: z.int(), weekdays: z.array(z.int()) }).nullable(),
+});
+
+export const eventSummary = eventFacts.extend({
+  hostId: z.string(),
+  host: person,
+  myStatus: z.enum(['host', 'joined', 'waitlist', 'left']).nullable(),
+});
+
+const event = eventSummary.extend({
+  description: z.string(),
+  /** The first few who joined, without the host. */
+  players: z.array(person),
+  /** The viewer's place in the queue, from 1. */
+  waitlistPosition: z.int().nullable(),
+});
+
+const sharedEvent = eventFacts.extend({ description: z.string() });
+const participant = person.extend({ status: z.enum(['joined', 'waitlist']) });
+
+export type EventFacts = z.output<typeof eventFacts>;
+export type EventSummary = z.output<typeof eventSummary>;
+export type EventDetail = z.output<typeof event>;
+export type SharedEvent = z.output<typeof sharedEvent>;
+export type Participant = z.output<typeof participant>;
+
+const byToken = z.object({ token });
+
+export const events = {
+  create: route({
+    method: 'POST',
+    path: '/events',
+    summary: 'Create an event, or a series of them; the reply is the first date',
+    access: 'member',
+    body: newEvent,
+    reply: event,
+  }),
+  get: route({
+    method: 'GET',
+    path: '/events/:id',
+    summary: 'One event',
+    access: 'account',
+    params: byId,
+    reply: event,
+  }),
+  edit: route({
+    method: 'PATCH',
+    path: '/events/:id',
+    summary: 'Change an event (host only)',
+    access: 'member',
+    params: byId,
+    body: eventChanges,
+    reply: event,
+  }),
+  cancel: route({
+    method: 'POST',
+    path: '/events/:id/cancel',
+    summary: 'Cancel an event (host only)',
+    access: 'member',
+    params: byId,
+    body: z.object({ scope: scope.default('this') }),
+    reply: event,
+  }),
+  join: route({
+    method: 'POST',
+    path: '/events/:id/join',
+    summary: 'Take a seat, or a place on the waitlist when it is full',
+    access: 'member',
+    params: byId,
+    reply: event,
+  }),
+  leave: route({
+    method: 'POST',
+    path: '/events/:id/leave',
+    summary: 'Give up a seat or a place on the waitlist',
+    access: 'member',
+    params: byId,
+    reply: event,
+  }),
+  participants: route({
+    method: 'GET',
+    path: '/events/:id/participants',
+    summary: 'Who joined and who is waiting, in the order they came',
+    access: 'account',
+    params: byId,
+    query: z.object(paging),
+    reply: listOf(participant),
+  }),
+  dates: route({
+    method: 'GET',
+    path: '/events/:id/dates',
+    summary: "The coming dates of an event's series",
+    access: 'account',
+    params: byId,
+    query: z.object(paging),
+    reply: listOf(eventSummary),
+  }),
+  mine: route({
+    method: 'GET',
+    path: '/me/events',
+    summary: 'Events that one hosts, joined or waits for',
+    access: 'account',
+    query: z.object({ ...paging, when: z.enum(['upcoming', 'past']).default('upcoming') }),
+    reply: listOf(eventSummary),
+  }),
+  calendar: route({
+    method: 'GET',
+    path: '/events/:id/calendar.ics',
+    summary: 'An event as an iCalendar file',
+    access: 'account',
+    params: byId,
+    reply: 'text/calendar',
+  }),
+  shareLink: route({
+    method: 'POST',
+    path: '/events/:id/share-link',
+    summary: 'The link that shows an event to someone who is signed out',
+    access: 'member',
+    params: byId,
+    reply: z.object({ url: z.string() }),
+    secret: true,
+  }),
+  revokeShareLink: route({
+    method: 'DELETE',
+    path: '/events/:id/share-link',
+    summary: 'Stop the current link from working (host only)',
+    access: 'member',
+    params: byId,
+    reply: done,
+  }),
+  shared: route({
+    method: 'GET',
+    path: '/shared-events/:token',
+    summary: 'The event behind a share link',
+    access: 'public',
+    params: byToken,
+    reply: sharedEvent,
+  }),
+  openShared: route({
+    method: 'POST',
+    path: '/shared-events/:token/open',
+    summary: 'Open a share link as oneself, which lets one see and join a link-only event',
+    access: 'account',
+    params: byToken,
+    reply: event,
+    secret: true,
+  }),
+  sharedCard: route({
+    method: 'GET',
+    path: '/shared-events/:token/card.png',
+    summary: "The picture in a share link's preview",
+    access: 'public',
+    params: byToken,
+    reply: 'image/png',
+  }),
+  sharedPage: route({
+    method: 'GET',
+    path: '/app/s/:token',
+    summary: 'The page at a share link: the web app, with preview tags',
+    access: 'public',
+    params: byToken,
+    reply: 'text/html',
+  }),
+};

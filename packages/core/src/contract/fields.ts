@@ -1,0 +1,81 @@
+import { IANAZone } from 'luxon';
+import { z } from 'zod';
+import { SPORTS } from '../rules/sports';
+import { visibleLength } from '../rules/text';
+
+/** Room for the longest emoji, but not for a character under thousands of accents. */
+const CODE_UNITS_PER_CHARACTER = 16;
+
+/** Control characters other than tab and line breaks, and halves of surrogate pairs. */
+const UNSTORABLE = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
+
+function visibleText(min: number, max: number, tidy: (text: string) => string): z.ZodString {
+  const tooLong = `Use at most ${max} characters.`;
+  return z
+    .string()
+    .max(max * CODE_UNITS_PER_CHARACTER, { error: tooLong, abort: true })
+    .overwrite(tidy)
+    .superRefine((text, context) => {
+      const length = visibleLength(text);
+      if (UNSTORABLE.test(text)) context.addIssue('Remove the control characters.');
+      else if (length > max) context.addIssue(tooLong);
+      else if (length < min) context.addIssue(min > 1 ? `Use at least ${min} characters.` : 'Fill this in.');
+    })
+    .describe(`${min} to ${max} visible characters`);
+}
+
+/** Text on one line; runs of white space become one space. */
+export const line = (min: number, max: number): z.ZodString =>
+  visibleText(min, max, (text) => text.replace(/\s+/g, ' ').trim());
+
+export const paragraphs = (max: number): z.ZodString =>
+  visibleText(0, max, (text) => text.replace(/\r\n?/g, '\n').trim());
+
+export const id = z.uuid().max(36).toLowerCase();
+export const byId = z.object({ id });
+
+export const token = z
+  .string()
+  .max(200)
+  .regex(/^[\w.-]+$/, 'This is not a valid token.');
+
+export const instant = z.iso
+  .datetime({ offset: true, error: 'Use an ISO time with a zone, such as 2027-05-04T18:30:00Z.' })
+  .max(40)
+  .regex(/^(19|2\d)/, 'Use a year from 1900 to 2999.');
+
+export const calendarDay = z.iso.date('Use a date such as 2027-05-04.').max(10);
+
+export const lat = z.number().min(-90).max(90);
+export const lng = z.number().min(-180).max(180);
+
+export const timeZone = z
+  .string()
+  .max(64, { abort: true })
+  .refine((zone) => IANAZone.isValidZone(zone), 'Use a time zone such as Europe/Berlin.');
+
+export const sport = z.enum(SPORTS, 'Use a sport id such as football or table_tennis.');
+
+/** A list in which a repeated entry counts once. */
+export const setOf = <Item extends z.ZodType>(item: Item): z.ZodArray<Item> =>
+  z.array(item).overwrite((items) => [...new Set(items)]);
+
+/** Replies are written by the server, so their times need no checks. */
+export const time = z.string().meta({ format: 'date-time' });
+
+export const done = z.object({ ok: z.boolean() });
+
+export const paging = {
+  cursor: z.string().max(200).optional(),
+  limit: z.int().min(1).max(100).default(30),
+};
+
+export const listOf = <Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodString> }> =>
+  z.object({ items: z.array(item), next: z.string().nullable() });
+
+export interface Page<Item> {
+  items: Item[];
+  next: string | null;
+}

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { done, id, listOf, paging, time } from './fields';
+import { person } from './people';
+import { route } from './route';
+
+const notification = z.object({
+  id: z.string(),
+  kind: z.enum([
+    'event_joined',
+    'event_left',
+    'waitlist_promoted',
+    'event_time_changed',
+    'event_place_changed',
+    'event_time_and_place_changed',
+    'event_cancelled',
+  ]),
+  subjectId: z.string(),
+  subjectTitle: z.string(),
+  subjectTime: time.nullable(),
+  /** How many subjects it stands for, when one change touched several dates. */
+  count: z.int(),
+  actor: person.nullable(),
+  createdAt: time,
+  read: z.boolean(),
+});
+
+export type Notification = z.output<typeof notification>;
+export type NotificationKind = Notification['kind'];
+
+export const notifications = {
+  list: route({
+    method: 'GET',
+    path: '/notifications',
+    summary: 'The inbox, newest first, with the number unread (counted up to 100)',
+    access: 'account',
+    query: z.object(paging),
+    reply: listOf(notification).extend({ unreadCount: z.int() }),
+  }),
+  markRead: route({
+    method: 'POST',
+    path: '/notifications/read',
+    summary: 'Mark a notification and all older ones as read',
+    access: 'account',
+    body: z.object({ upToId: id }),
+    reply: done,
+  }),
+};
