@@ -1,0 +1,4 @@
+import type { PackedTowns } from '../packed';
+
+declare const towns: PackedTowns;
+export default towns;

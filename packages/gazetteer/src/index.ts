@@ -1,0 +1,3 @@
+export type { Gazetteer } from './gazetteer';
+export { mergePlaces, rankVenue } from './rank';
+export type { Town } from './town-table';
