@@ -1,4 +1,5 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
+import { buildBasemap } from './basemap';
 import { readTowns } from './geonames';
 import { packTowns } from './pack-towns';
 import { allSpellings, likelySpellings } from './spellings';
@@ -6,8 +7,8 @@ import { allSpellings, likelySpellings } from './spellings';
 const DIST = new URL('../dist/', import.meta.url);
 const LARGER_TOWN = 15_000;
 
-function write(name: string, text: string): void {
-  writeFileSync(new URL(name, DIST), text);
+function write(name: string, content: string | Uint8Array): void {
+  writeFileSync(new URL(name, DIST), content);
 }
 
 /** Bundlers and JavaScript engines get through one string much faster than through a huge literal. */
@@ -21,3 +22,4 @@ const largerTowns = towns.filter((town) => town.population >= LARGER_TOWN || tow
 mkdirSync(DIST, { recursive: true });
 write('all-towns.json', JSON.stringify(packTowns(towns, allSpellings)));
 write('larger-towns.js', asModule(packTowns(largerTowns, likelySpellings)));
+write('basemap.zip', buildBasemap(towns));
