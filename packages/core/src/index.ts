@@ -5,7 +5,7 @@ export type * from './contract/events';
 export { eventFields, MAX_CAPACITY, MAX_EVENT_SPORTS, MIN_CAPACITY } from './contract/events';
 export type { Page } from './contract/fields';
 export type { Cluster, MapFilter, MapPins, PinKind } from './contract/map';
-export { IMAGE_LONG_EDGE, MAX_IMAGE_BYTES, type MediaRef } from './contract/media';
+export { IMAGE_LONG_EDGE, MAX_IMAGE_BYTES, type MediaRef, type MediaType } from './contract/media';
 export type { Notification, NotificationKind } from './contract/notifications';
 export {
   type Me,
@@ -24,5 +24,6 @@ export * from './rules/event-times';
 export * from './rules/geo';
 export * from './rules/notification-text';
 export * from './rules/repeats';
+export * from './rules/seats';
 export * from './rules/sports';
 export * from './rules/text';

@@ -26,11 +26,13 @@ export const MAX_CAPACITY = 500;
 export const level = z.enum(['any', 'beginner', 'intermediate', 'advanced']);
 export const wanted = z.enum(['teammates', 'opponents', 'training_partners']);
 const visibility = z.enum(['public', 'link']);
+const seatStatus = z.enum(['host', 'joined', 'waitlist', 'left']);
 const scope = z.enum(['this', 'later']).describe('`later` is this date and all later ones of its series');
 
 export type Level = z.output<typeof level>;
 export type Wanted = z.output<typeof wanted>;
 export type EventVisibility = z.output<typeof visibility>;
+export type SeatStatus = z.output<typeof seatStatus>;
 export type EditScope = z.output<typeof scope>;
 
 const capacityRange = `Choose a number from ${MIN_CAPACITY} to ${MAX_CAPACITY}.`;
@@ -63,13 +65,11 @@ const repeat = z.object({
   until: calendarDay.describe('The last day, at the place'),
 });
 
-const newEvent = eventFields
-  .partial({ description: true, wanted: true, priceNote: true })
-  .extend({
-    level: level.default('any'),
-    visibility: visibility.default('public'),
-    repeat: repeat.optional(),
-  });
+const newEvent = eventFields.partial({ description: true, wanted: true, priceNote: true }).extend({
+  level: level.default('any'),
+  visibility: visibility.default('public'),
+  repeat: repeat.optional(),
+});
 
 const eventChanges = eventFields.partial().extend({ scope: scope.default('this') });
 
@@ -101,7 +101,7 @@ const eventFacts = z.object({
 export const eventSummary = eventFacts.extend({
   hostId: z.string(),
   host: person,
-  myStatus: z.enum(['host', 'joined', 'waitlist', 'left']).nullable(),
+  myStatus: seatStatus.nullable(),
 });
 
 const event = eventSummary.extend({

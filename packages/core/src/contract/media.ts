@@ -10,14 +10,17 @@ export const mediaKey = z
   .max(80)
   .regex(/^media\/[0-9a-f-]{36}\/[0-9a-f-]{36}$/, 'This is not a media key.');
 
+const mediaType = z.enum(['image']);
+
 const mediaRef = z.object({
   key: z.string(),
-  type: z.enum(['image']),
+  type: mediaType,
   width: z.int(),
   height: z.int(),
   url: z.string(),
 });
 
+export type MediaType = z.output<typeof mediaType>;
 export type MediaRef = z.output<typeof mediaRef>;
 
 const file = z.object({ userId: id, fileId: id });
@@ -29,7 +32,7 @@ export const media = {
     path: '/media/uploads',
     summary: 'Get a key and a signed address to upload a file to',
     access: 'account',
-    body: z.object({ type: z.enum(['image']) }),
+    body: z.object({ type: mediaType }),
     reply: z.object({ key: z.string(), uploadUrl: z.string() }),
     secret: true,
   }),

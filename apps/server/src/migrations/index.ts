@@ -1,0 +1,13 @@
+import { type Migration, sql } from 'kysely';
+import { platform } from './001-platform';
+import { accounts } from './002-accounts';
+import { events } from './003-events';
+
+const script = (text: string): Migration => ({ up: async (db) => void (await sql.raw(text).execute(db)) });
+
+/** Applied in the order of their names. One that has been released never changes: add another. */
+export const migrations: Record<string, Migration> = {
+  '001-platform': script(platform),
+  '002-accounts': script(accounts),
+  '003-events': script(events),
+};

@@ -1,0 +1,118 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { text } from 'node:stream/consumers';
+import { contract } from '@fieldday/core';
+import { exportJWK, exportPKCS8, generateKeyPair, jwtVerify, SignJWT } from 'jose';
+import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { refusal, useWorld } from '../../../test/world';
+
+const CLIENT_ID = 'org.example.fieldday';
+const ISSUER = 'https://appleid.apple.com';
+const developerKey = await generateKeyPair('ES256', { extractable: true });
+const keys = { first: await generateKeyPair('RS256'), second: await generateKeyPair('RS256') };
+
+/** Stands in for Apple: publishes keys, and takes codes and revocations from a client with a valid secret. */
+const apple = { published: ['first'], revoked: [] };
+const fake = createServer(async (request, response) => {
+  if (request.url === '/auth/keys') {
+    const published = apple.published.map(async (kid) => ({
+      ...(await exportJWK(keys[kid].publicKey)),
+      kid,
+      alg: 'RS256',
+    }));
+    return response.end(JSON.stringify({ keys: await Promise.all(published) }));
+  }
+  const form = new URLSearchParams(await text(request));
+  const checks = { issuer: 'TEAM', subject: CLIENT_ID, audience: ISSUER, currentDate: world.now };
+  const trusted = await jwtVerify(form.get('client_secret'), developerKey.publicKey, checks).catch(
+    () => false,
+  );
+  if (!trusted || form.get('code') === 'spent')
+    return response.writeHead(400).end('{"error":"invalid_grant"}');
+  if (request.url === '/auth/revoke') apple.revoked.push(form.get('token'));
+  response.end(JSON.stringify({ refresh_token: `refresh for ${form.get('code')}` }));
+});
+afterAll(() => fake.close());
+afterEach(() => vi.useRealTimers());
+
+const world = useWorld(async () => {
+  await once(fake.listen(0, '127.0.0.1'), 'listening');
+  const privateKey = await exportPKCS8(developerKey.privateKey);
+  const url = `http://127.0.0.1:${fake.address().port}`;
+  return { config: { apple: { clientId: CLIENT_ID, teamId: 'TEAM', keyId: 'KEY', privateKey, url } } };
+});
+const { auth, people, privacy } = contract;
+
+async function identityToken(claims = {}, kid = 'first', signer = kid) {
+  const { nonce } = await world.anyone(auth.appleNonce);
+  const exp = world.now.getTime() / 1000 + 600;
+  return new SignJWT({
+    iss: ISSUER,
+    aud: CLIENT_ID,
+    sub: 'apple-1',
+    exp,
+    nonce,
+    email: 'Ada@example.org',
+    email_verified: 'true',
+    ...claims,
+  })
+    .setProtectedHeader({ alg: 'RS256', kid })
+    .sign(keys[signer].privateKey);
+}
+const signIn = async (token, authorizationCode) =>
+  world.anyone(auth.appleSignIn, { body: { identityToken: await token, authorizationCode } });
+
+test("Apple's subject is the account, also when a later token has no address", async () => {
+  const first = await signIn(identityToken());
+  expect(await world.as(first).call(people.me)).toMatchObject({
+    email: 'ada@example.org',
+    emailVerified: true,
+    hasPassword: false,
+  });
+  expect((await signIn(identityToken({ email: null }))).userId).toBe(first.userId);
+});
+
+test.each([
+  ['another audience', { aud: 'another.app' }],
+  ['another issuer', { iss: 'https://example.org' }],
+  ['a past expiry', { exp: 1 }],
+  ['a nonce that we did not issue', { nonce: 'made up' }],
+  ['no nonce', { nonce: undefined }],
+])('a token with %s is refused', async (_name, claims) => {
+  expect(await refusal(signIn(identityToken(claims)))).toMatchObject({ status: 401, code: 'apple_refused' });
+});
+
+test('a forged or replayed token is refused', async () => {
+  expect((await refusal(signIn(identityToken({}, 'first', 'second')))).status).toBe(401);
+  const token = await identityToken();
+  await signIn(token);
+  expect((await refusal(signIn(token))).status).toBe(401);
+});
+
+test('an existing account is linked only once its address is verified on both sides', async () => {
+  const ada = await world.account('Ada');
+  expect((await refusal(signIn(identityToken()))).code).toBe('email_taken');
+
+  const token = (await world.mailsTo(ada.email))[0].match(/verify-email\/(\S+)/)[1];
+  await world.anyone(auth.verifyEmail, { body: { token } });
+  expect((await signIn(identityToken({ sub: 'apple-2', email_verified: 'false' }))).userId).not.toBe(ada.id);
+  expect((await signIn(identityToken())).userId).toBe(ada.id);
+});
+
+test('deleting the account revokes the token that Apple gave for the code', async () => {
+  const ada = world.as(await signIn(identityToken(), 'code-1'));
+  await ada.call(privacy.deleteAccount);
+  await expect.poll(() => apple.revoked).toEqual(['refresh for code-1']);
+});
+
+test('sign-in works when Apple will not exchange the code', async () => {
+  expect(await signIn(identityToken(), 'spent')).toHaveProperty('token');
+});
+
+test('a key that Apple rotates in is fetched', async () => {
+  await signIn(identityToken());
+  apple.published = ['second'];
+  // The key cache keeps its own time, between one fetch and the next.
+  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 31_000 });
+  expect(await signIn(identityToken({}, 'second'))).toHaveProperty('token');
+});

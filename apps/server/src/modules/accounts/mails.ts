@@ -1,0 +1,42 @@
+import { conflict } from '@fieldday/core';
+import type { Ctx } from '../../platform/context';
+import type { Job } from '../../platform/jobs';
+import { issueToken } from './one-time-tokens';
+
+// Each job makes its own token, so that no secret waits in the queue.
+
+export function requireMail(ctx: Ctx): void {
+  if (!ctx.mailer) throw conflict('mail_off', "This server can't send mail. Ask whoever runs it for help.");
+}
+
+async function addressOf({ db }: Ctx, userId: string): Promise<string | null | undefined> {
+  return (await db.selectFrom('users').select('email').where('id', '=', userId).executeTakeFirst())?.email;
+}
+
+export const mailVerificationLink: Job<{ userId: string }> = {
+  name: 'mail-verification-link',
+  async run(ctx, { userId }) {
+    const to = await addressOf(ctx, userId);
+    if (!to) return;
+    const link = `${ctx.config.publicUrl}/app/verify-email/${await issueToken(ctx, 'verify-email', userId)}`;
+    await ctx.mailer?.send({
+      to,
+      subject: 'Verify your address for Fieldday',
+      text: `Open this link to verify that this address is yours:\n\n${link}\n\nIt works for seven days. If you didn't sign up for Fieldday, ignore this mail.`,
+    });
+  },
+};
+
+export const mailResetLink: Job<{ email: string }> = {
+  name: 'mail-reset-link',
+  async run(ctx, { email }) {
+    const user = await ctx.db.selectFrom('users').select('id').where('email', '=', email).executeTakeFirst();
+    if (!user) return;
+    const link = `${ctx.config.publicUrl}/app/reset-password/${await issueToken(ctx, 'reset-password', user.id)}`;
+    await ctx.mailer?.send({
+      to: email,
+      subject: 'Set a new Fieldday password',
+      text: `Open this link to set a new password:\n\n${link}\n\nIt works once, for an hour. If you didn't ask for it, ignore this mail: your password stays as it is.`,
+    });
+  },
+};

@@ -1,0 +1,44 @@
+import { invalid } from '@fieldday/core';
+import { hash, verify } from '@node-rs/argon2';
+import type { Ctx } from '../../platform/context';
+import { randomToken } from '../../platform/signer';
+import { type Limit, resetThrottle, throttle } from '../../platform/throttle';
+
+/** OWASP's argon2id settings; argon2id is the library's default variant. */
+const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
+
+const CONFIRMATIONS: Limit = { name: 'wrong passwords', max: 10, minutes: 15 };
+
+/** One password can be typed as different code points on different keyboards. */
+const canonical = (password: string): string => password.normalize('NFKC');
+
+export const hashPassword = (password: string): Promise<string> => hash(canonical(password), COST);
+
+const decoyHash = hashPassword(randomToken());
+
+/** Takes as long without a hash as with one, so that timing tells nobody which addresses have accounts. */
+export async function matchesHash(
+  passwordHash: string | null | undefined,
+  password: string,
+): Promise<boolean> {
+  return verify(passwordHash ?? (await decoyHash), canonical(password));
+}
+
+/** Guards what a stolen token alone must not do. False when the account has no password to confirm. */
+export async function confirmPassword(
+  ctx: Ctx,
+  userId: string,
+  password: string,
+  field: string,
+): Promise<boolean> {
+  const { passwordHash } = await ctx.db
+    .selectFrom('users')
+    .select('passwordHash')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  if (passwordHash === null) return false;
+  await throttle(ctx, CONFIRMATIONS, userId);
+  if (!(await matchesHash(passwordHash, password))) throw invalid({ [field]: "That isn't your password." });
+  await resetThrottle(ctx, CONFIRMATIONS, userId);
+  return true;
+}

@@ -1,0 +1,38 @@
+import type { PersonalData } from '../../platform/module';
+import { revokeAppleToken } from './apple';
+import { getMe } from './profiles';
+import { endAllSessions } from './sessions';
+
+export const personalData: PersonalData = {
+  tables: ['profiles', 'sessions', 'oneTimeTokens', 'blocks'],
+
+  export: async (ctx, userId) => ({
+    account: await getMe(ctx, userId),
+    devices: await ctx.db
+      .selectFrom('sessions')
+      .select(['deviceName', 'createdAt', 'lastSeenAt'])
+      .where('userId', '=', userId)
+      .execute(),
+    blocks: await ctx.db
+      .selectFrom('blocks')
+      .select(['blockedId', 'createdAt'])
+      .where('blockerId', '=', userId)
+      .execute(),
+  }),
+
+  async erase(tx, userId) {
+    const { appleRefreshToken } = await tx.db
+      .selectFrom('users')
+      .select('appleRefreshToken')
+      .where('id', '=', userId)
+      .executeTakeFirstOrThrow();
+    if (appleRefreshToken) await tx.jobs.enqueue(tx, revokeAppleToken, { refreshToken: appleRefreshToken });
+    await endAllSessions(tx, userId);
+    await tx.db.deleteFrom('oneTimeTokens').where('userId', '=', userId).execute();
+    await tx.db
+      .deleteFrom('blocks')
+      .where((where) => where('blockerId', '=', userId).or('blockedId', '=', userId))
+      .execute();
+    await tx.db.deleteFrom('profiles').where('userId', '=', userId).execute();
+  },
+};

@@ -1,0 +1,70 @@
+import { type EventDetail, notFound, type Page, type Participant } from '@fieldday/core';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Ctx } from '../../platform/context';
+import { anyOf } from '../../platform/db/any';
+import { type Paging, pageOf, readCursor } from '../../platform/db/paging';
+import { people, presentPerson, visibleTo } from '../accounts';
+import { eventVisibleTo, findEvent } from './access';
+import { presentSummary, selectSummaries } from './queries';
+
+const FACES = 8;
+
+async function inTurn(
+  ctx: Ctx,
+  viewerId: string,
+  eventId: string,
+  statuses: Participant['status'][],
+  paging: Paging,
+): Promise<Page<Participant>> {
+  const rows = await ctx.db
+    .selectFrom('eventParticipants')
+    .innerJoin(people('person'), 'person.id', 'userId')
+    .selectAll('person')
+    .select(['status', 'turn'])
+    .$narrowType<{ status: Participant['status'] }>()
+    .where('eventId', '=', eventId)
+    .where('status', '=', anyOf(statuses))
+    .where('turn', '>', readCursor(paging, z.int()) ?? 0)
+    .where(visibleTo(viewerId, 'userId'))
+    .orderBy('turn')
+    .limit(paging.limit + 1)
+    .execute();
+  return pageOf(
+    rows,
+    paging,
+    ({ turn }) => turn,
+    (row) => ({ ...presentPerson(ctx, row), status: row.status }),
+  );
+}
+
+export async function listParticipants(
+  ctx: Ctx,
+  viewerId: string,
+  eventId: string,
+  paging: Paging,
+): Promise<Page<Participant>> {
+  await findEvent(ctx, viewerId, eventId);
+  return inTurn(ctx, viewerId, eventId, ['joined', 'waitlist'], paging);
+}
+
+const waitlistPosition = sql<number | null>`case when mine.status = 'waitlist' then (
+  select count(*) from event_participants ahead
+  where ahead.event_id = events.id and ahead.status = 'waitlist' and ahead.turn <= mine.turn
+) end`;
+
+export async function getEvent(ctx: Ctx, viewerId: string, eventId: string): Promise<EventDetail> {
+  const row = await selectSummaries(ctx, viewerId)
+    .select(['description', waitlistPosition.as('waitlistPosition')])
+    .where('events.id', '=', eventId)
+    .where(eventVisibleTo(viewerId))
+    .executeTakeFirst();
+  if (!row) throw notFound('event');
+  const players = await inTurn(ctx, viewerId, eventId, ['joined'], { limit: FACES });
+  return {
+    ...presentSummary(ctx, row),
+    description: row.description,
+    waitlistPosition: row.waitlistPosition,
+    players: players.items,
+  };
+}

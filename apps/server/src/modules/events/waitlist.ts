@@ -1,0 +1,34 @@
+import { eventStatus } from '@fieldday/core';
+import type { Tx } from '../../platform/context';
+import { notify } from '../notifications';
+import type { EventRow } from './access';
+
+/** Gives every free seat to whoever has waited longest, and tells them. The event must be locked. */
+export async function promoteFromWaitlist(tx: Tx, event: EventRow): Promise<void> {
+  const seats = Math.min(event.capacity - event.joinedCount, event.waitlistCount);
+  if (seats === 0 || eventStatus(event, tx.now) !== 'scheduled') return;
+
+  const longestWaiting = tx.db
+    .selectFrom('eventParticipants')
+    .select('userId')
+    .where('eventId', '=', event.id)
+    .where('status', '=', 'waitlist')
+    .orderBy('turn')
+    .limit(seats);
+  const promoted = await tx.db
+    .updateTable('eventParticipants')
+    .set({ status: 'joined' })
+    .where('eventId', '=', event.id)
+    .where('userId', 'in', longestWaiting)
+    .returning('userId')
+    .execute();
+  await tx.db
+    .updateTable('events')
+    .set({ joinedCount: event.joinedCount + seats, waitlistCount: event.waitlistCount - seats })
+    .where('id', '=', event.id)
+    .execute();
+  await notify(
+    tx,
+    promoted.map(({ userId }) => ({ userId, kind: 'waitlist_promoted', subject: event })),
+  );
+}

@@ -1,0 +1,40 @@
+import { ApiError, DAY_MS, HOUR_MS } from '@fieldday/core';
+import type { Ctx } from '../../platform/context';
+
+export type Size = 'full' | 'thumb';
+type Use = 'upload' | 'download';
+
+export const mediaKeyOf = ({ userId, fileId }: { userId: string; fileId: string }): string =>
+  `media/${userId}/${fileId}`;
+
+export const fileKey = (key: string, size: Size): string => (size === 'full' ? key : `${key}.${size}`);
+
+function signedUrl(ctx: Ctx, use: Use, key: string, expires: number): string {
+  return `${ctx.config.publicUrl}/${key}?expires=${expires}&signature=${ctx.signer.sign(use, `${key} ${expires}`)}`;
+}
+
+export const uploadUrl = (ctx: Ctx, key: string): string =>
+  signedUrl(ctx, 'upload', key, ctx.now.getTime() + HOUR_MS);
+
+/**
+ * An image tag cannot send a token, so the address is the permission: give it only to those who may see
+ * what the file belongs to. It stays the same all day, which lets caches work, and lasts one day more.
+ */
+export function mediaUrl(ctx: Ctx, key: string, size: Size): string {
+  const expires = (Math.floor(ctx.now.getTime() / DAY_MS) + 2) * DAY_MS;
+  return `${signedUrl(ctx, 'download', key, expires)}&size=${size}`;
+}
+
+export function checkSignature(
+  ctx: Ctx,
+  use: Use,
+  key: string,
+  signed: { expires: number; signature: string },
+): void {
+  if (
+    signed.expires < ctx.now.getTime() ||
+    !ctx.signer.verify(use, `${key} ${signed.expires}`, signed.signature)
+  ) {
+    throw new ApiError(403, 'address_expired', 'This address is wrong or has expired.');
+  }
+}

@@ -1,0 +1,58 @@
+import { DAY_MS, invalid } from '@fieldday/core';
+import { type Tx, transact } from '../../platform/context';
+import { anyOf } from '../../platform/db/any';
+import type { Job } from '../../platform/jobs';
+import { fileKey } from './addresses';
+
+const KEEP_UNUSED_DAYS = 7;
+
+/** Claims finished uploads of one's own for a record. A file belongs to one record only. */
+export async function attachMedia(tx: Tx, ownerId: string, keys: string[], field: string): Promise<void> {
+  const claimed = await tx.db
+    .updateTable('media')
+    .set({ attached: true })
+    .where('key', '=', anyOf(keys))
+    .where('ownerId', '=', ownerId)
+    .where('width', 'is not', null)
+    .where('attached', '=', false)
+    .returning('key')
+    .execute();
+  if (claimed.length !== keys.length)
+    throw invalid({ [field]: 'Use a finished upload of your own that is not in use yet.' });
+}
+
+export const removeFiles: Job<{ keys: string[] }> = {
+  name: 'remove-media-files',
+  async run({ storage }, { keys }) {
+    for (const key of keys)
+      await Promise.all([storage.remove(fileKey(key, 'full')), storage.remove(fileKey(key, 'thumb'))]);
+  },
+};
+
+/** The files go after the commit, so a rollback leaves nothing dangling. */
+export async function deleteMedia(tx: Tx, keys: string[]): Promise<void> {
+  if (keys.length === 0) return;
+  await tx.db.deleteFrom('media').where('key', '=', anyOf(keys)).execute();
+  await tx.jobs.enqueue(tx, removeFiles, { keys });
+}
+
+export const sweepUploads: Job<object> = {
+  name: 'sweep-unused-uploads',
+  schedule: '17 * * * *',
+  run: (ctx) =>
+    transact(ctx, async (tx) => {
+      const unused = await tx.db
+        .selectFrom('media')
+        .select('key')
+        .where('attached', '=', false)
+        .where('createdAt', '<', new Date(tx.now.getTime() - KEEP_UNUSED_DAYS * DAY_MS))
+        .limit(10_000)
+        .forUpdate()
+        .skipLocked()
+        .execute();
+      await deleteMedia(
+        tx,
+        unused.map(({ key }) => key),
+      );
+    }),
+};

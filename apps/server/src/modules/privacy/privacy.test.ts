@@ -1,0 +1,80 @@
+import { readdirSync } from 'node:fs';
+import { join as joinPath } from 'node:path';
+import { contract } from '@fieldday/core';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { create, eventBody, inbox, join, shareToken, show } from '../../../test/events';
+import { uploadPhoto } from '../../../test/photos';
+import { BERLIN, PASSWORD, profileOf, refusal, useWorld } from '../../../test/world';
+
+const world = useWorld();
+const { privacy, people, events, places } = contract;
+const camel = (name) => name.replace(/_(\w)/g, (_, letter) => letter.toUpperCase());
+
+async function columnsOfUsers() {
+  const { rows } = await sql`
+    select conrelid::regclass::text as "table", attname as "column" from pg_constraint
+    join pg_attribute on attrelid = conrelid and attnum = any(conkey)
+    where confrelid = 'users'::regclass`.execute(world.db);
+  return rows;
+}
+
+/** Someone with a row in every table that can hold one. */
+async function busyPerson() {
+  const [ada, ben, cy, foe] = await world.members('Ada', 'Ben', 'Cy', 'Foe');
+  await ada.call(people.saveProfile, {
+    body: { ...profileOf('Ada'), avatarKey: (await uploadPhoto(ada)).key },
+  });
+  await ada.call(places.saveVenue, { body: { name: 'The Cage', ...BERLIN } });
+  await ada.call(people.block, { params: { id: foe.id } });
+  const hosted = await ada.call(events.create, {
+    body: eventBody(world, { title: 'Hers' }),
+    idempotencyKey: 'key',
+  });
+  await join(ben, hosted);
+  const joined = await create(world, ben, { capacity: 2, visibility: 'link' });
+  for (const person of [ada, cy]) {
+    await person.call(events.openShared, { params: { token: await shareToken(ben, joined) } });
+    await join(person, joined);
+  }
+  await world.jobsDone();
+  return { ada, ben, cy, hosted, joined };
+}
+
+test('every table that refers to a person is claimed by exactly one module', async () => {
+  const claimed = world.server.modules.flatMap(({ personalData }) => personalData?.tables ?? []);
+  expect(claimed.sort()).toEqual(
+    [...new Set((await columnsOfUsers()).map(({ table }) => camel(table)))].sort(),
+  );
+});
+
+test('an export holds what one stored, and no secret', async () => {
+  const { ada, joined } = await busyPerson();
+  const text = await (await ada.call(privacy.export)).text();
+  expect(JSON.parse(text)).toMatchObject({
+    account: { email: ada.email, profile: { homeLat: BERLIN.lat } },
+    savedVenues: [{ name: 'The Cage' }],
+    media: [{ url: expect.any(String) }],
+    events: expect.arrayContaining([
+      expect.objectContaining({ title: 'Hers' }),
+      expect.objectContaining({ id: joined.id, myStatus: 'joined' }),
+    ]),
+  });
+  expect(text).not.toMatch(/argon2|token/i);
+});
+
+test('deleting needs the password, erases every row and file, cancels events and frees seats', async () => {
+  const { ada, ben, cy, hosted, joined } = await busyPerson();
+  expect((await refusal(ada.call(privacy.deleteAccount))).fields).toHaveProperty('password');
+  await ada.call(privacy.deleteAccount, { body: { password: PASSWORD } });
+  await world.jobsDone();
+
+  expect((await refusal(ada.call(people.me))).status).toBe(401);
+  expect(await world.db.selectFrom('users').select('id').where('id', '=', ada.id).execute()).toEqual([]);
+  expect(readdirSync(joinPath(world.server.config.dataDir, 'media', ada.id))).toEqual([]);
+  expect(await inbox(ben)).toContainEqual(
+    expect.objectContaining({ kind: 'event_cancelled', subjectId: hosted.id, actor: null }),
+  );
+  expect(await show(cy, joined)).toMatchObject({ myStatus: 'joined', joinedCount: 2 });
+  expect((await world.account('Ada')).id).not.toBe(ada.id);
+});

@@ -1,0 +1,42 @@
+import { expect, test } from 'vitest';
+import { readConfig } from './config';
+
+test('a sandbox needs no settings and listens on loopback', () => {
+  expect(readConfig('local', { PORT: '', DATABASE_URL: ' ' })).toMatchObject({
+    host: '127.0.0.1',
+    publicUrl: 'http://127.0.0.1:4000',
+    databaseUrl: undefined,
+  });
+});
+
+test('production needs its public address', () => {
+  expect(() => readConfig('serve', {})).toThrow('PUBLIC_URL');
+  expect(readConfig('serve', { PUBLIC_URL: 'https://Sport.example.org/' }).publicUrl).toBe(
+    'https://sport.example.org',
+  );
+});
+
+test('the demo keeps to its own folder and reaches no outside service', () => {
+  const config = readConfig('demo', {
+    DATA_DIR: '/srv/data',
+    DATABASE_URL: 'postgres://real/db',
+    SMTP_URL: 'smtp://real',
+  });
+  expect(config).toMatchObject({
+    dataDir: '/srv/data/demo',
+    databaseUrl: undefined,
+    smtp: undefined,
+    mapStyleUrl: null,
+  });
+});
+
+test.each([
+  [{ PORT: 'eighty' }, 'PORT: must be a number'],
+  [{ PUBLIC_URL: 'example.org' }, 'PUBLIC_URL: must be an http'],
+  [{ PUBLIC_URL: 'https://example.org/sport' }, 'PUBLIC_URL: must have no path'],
+  [{ SMTP_URL: 'smtp://mail' }, 'MAIL_FROM: is needed when SMTP_URL is set'],
+  [{ APPLE_CLIENT_ID: 'org.example' }, 'APPLE_PRIVATE_KEY: is needed'],
+  [{ MAP_STYLE_URL: 'off' }, 'MAP_STYLE_URL: must be "none"'],
+])('a wrong setting is named: %j', (env, message) => {
+  expect(() => readConfig('local', env)).toThrow(message);
+});

@@ -1,0 +1,155 @@
+import { networkInterfaces } from 'node:os';
+import { resolve } from 'node:path';
+import { z } from 'zod';
+
+/** `local` and `demo` are sandboxes for trying and developing; `serve` is production. */
+export type Mode = 'local' | 'demo' | 'serve';
+
+export interface AppleConfig {
+  clientId: string;
+  teamId: string;
+  keyId: string;
+  privateKey: string;
+  /** Where Apple's keys and token endpoints are. */
+  url: string;
+}
+
+export interface Config {
+  mode: Mode;
+  host: string;
+  port: number;
+  /** An origin, without a trailing slash. */
+  publicUrl: string;
+  corsOrigins: string[];
+  trustedProxies: string[];
+  dataDir: string;
+  databaseUrl: string | undefined;
+  mapStyleUrl: string | null;
+  logLevel: string;
+  smtp: { url: string; from: string } | undefined;
+  apple: AppleConfig | undefined;
+}
+
+/** Something that the operator has to put right. The command prints it without a stack trace. */
+export class SetupError extends Error {}
+
+const DEFAULT_MAP_STYLE = 'https://tiles.openfreemap.org/styles/positron';
+
+const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address', abort: true });
+const origin = webAddress
+  .refine((url) => new URL(url).pathname === '/', 'must have no path')
+  .transform((url) => new URL(url).origin);
+const commaList = z.string().transform((list) => list.split(',').map((entry) => entry.trim()));
+
+const GROUPS = [
+  ['SMTP_URL', 'MAIL_FROM'],
+  ['APPLE_CLIENT_ID', 'APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'],
+] as const;
+
+const settings = z
+  .object({
+    PORT: z.coerce.number('must be a number').int().min(1).max(65_535).default(4000),
+    HOST: z.string().optional(),
+    PUBLIC_URL: origin.optional(),
+    CORS_ORIGINS: commaList.pipe(z.array(origin)).default([]),
+    TRUSTED_PROXIES: commaList.default(['loopback']),
+    DATA_DIR: z.string().default('.data'),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+      .optional(),
+    MAP_STYLE_URL: z
+      .string()
+      .regex(/^(none$|https?:\/\/[^\s/]+(\/|$))/i, 'must be "none" or an http or https address')
+      .optional(),
+    LOG_LEVEL: z
+      .string()
+      .toLowerCase()
+      .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))
+      .optional(),
+    SMTP_URL: z
+      .string()
+      .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://')
+      .optional(),
+    MAIL_FROM: z.string().includes('@', 'must be an email address').optional(),
+    APPLE_CLIENT_ID: z.string().optional(),
+    APPLE_TEAM_ID: z.string().optional(),
+    APPLE_KEY_ID: z.string().optional(),
+    APPLE_PRIVATE_KEY: z.string().includes('PRIVATE KEY', 'must be the text of the .p8 file').optional(),
+  })
+  .superRefine((values, context) => {
+    for (const group of GROUPS) {
+      const given = group.find((name) => values[name]);
+      for (const name of group.filter((name) => given && !values[name])) {
+        context.addIssue({ code: 'custom', path: [name], message: `is needed when ${given} is set` });
+      }
+    }
+  });
+
+type Settings = z.output<typeof settings>;
+
+const bracketed = (host: string): string => (host.includes(':') ? `[${host}]` : host);
+
+/** The names under which a server that listens on `host` is reached, the most useful first. */
+export function hostNames(host: string): string[] {
+  const loopback = ['localhost', '127.0.0.1', '[::1]'];
+  if (host !== '0.0.0.0' && host !== '::') return [bracketed(host), ...loopback];
+  const own = Object.values(networkInterfaces())
+    .flatMap((addresses) => addresses ?? [])
+    .filter(({ internal, family }) => !internal && family === 'IPv4');
+  return [...own.map(({ address }) => address), ...loopback];
+}
+
+function outsideServices(env: Settings): Pick<Config, 'databaseUrl' | 'smtp' | 'apple'> {
+  const {
+    APPLE_CLIENT_ID: clientId,
+    APPLE_TEAM_ID: teamId,
+    APPLE_KEY_ID: keyId,
+    APPLE_PRIVATE_KEY: key,
+  } = env;
+  return {
+    databaseUrl: env.DATABASE_URL,
+    smtp: env.SMTP_URL && env.MAIL_FROM ? { url: env.SMTP_URL, from: env.MAIL_FROM } : undefined,
+    apple:
+      clientId && teamId && keyId && key
+        ? {
+            clientId,
+            teamId,
+            keyId,
+            privateKey: key.replaceAll('\\n', '\n'),
+            url: 'https://appleid.apple.com',
+          }
+        : undefined,
+  };
+}
+
+export function readConfig(mode: Mode, environment: NodeJS.ProcessEnv): Config {
+  const demo = mode === 'demo';
+  const given = Object.entries(environment)
+    .filter(([name]) => !(demo && /^(DATABASE_URL|SMTP_URL|MAIL_FROM|APPLE_)/.test(name)))
+    .map(([name, value]) => [name, value?.trim() || undefined]);
+  const parsed = settings.safeParse(Object.fromEntries(given));
+  if (!parsed.success) {
+    throw new SetupError(
+      parsed.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`).join('\n'),
+    );
+  }
+  const env = parsed.data;
+  if (mode === 'serve' && !env.PUBLIC_URL) {
+    throw new SetupError('PUBLIC_URL: is needed to serve, for example https://fieldday.example.org');
+  }
+  const host = env.HOST ?? (mode === 'serve' ? '0.0.0.0' : '127.0.0.1');
+  const mapStyle = env.MAP_STYLE_URL ?? (demo ? 'none' : DEFAULT_MAP_STYLE);
+  return {
+    mode,
+    host,
+    port: env.PORT,
+    publicUrl: env.PUBLIC_URL ?? new URL(`http://${hostNames(host)[0]}:${env.PORT}`).origin,
+    corsOrigins: env.CORS_ORIGINS,
+    trustedProxies: env.TRUSTED_PROXIES,
+    dataDir: resolve(env.DATA_DIR, demo ? 'demo' : '.'),
+    mapStyleUrl: mapStyle.toLowerCase() === 'none' ? null : mapStyle,
+    logLevel: env.LOG_LEVEL ?? (mode === 'serve' ? 'info' : 'warn'),
+    ...outsideServices(env),
+  };
+}

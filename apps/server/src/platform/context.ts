@@ -1,0 +1,38 @@
+import type { Kysely, Transaction } from 'kysely';
+import type { Config } from './config';
+import type { DB } from './db/tables.generated';
+import type { JobQueue } from './jobs';
+import type { Log } from './log';
+import type { Mailer } from './mail';
+import type { Signer } from './signer';
+import type { Storage } from './storage';
+
+export type Clock = () => Date;
+
+/** What a request or job works with. `now` is read once, when it starts. */
+export interface Ctx {
+  db: Kysely<DB>;
+  now: Date;
+  config: Config;
+  log: Log;
+  signer: Signer;
+  storage: Storage;
+  /** Absent when mail is off. */
+  mailer: Mailer | undefined;
+  jobs: JobQueue;
+}
+
+/** A context inside a transaction. A function that takes one commits or rolls back with its caller. */
+export interface Tx extends Ctx {
+  db: Transaction<DB>;
+  afterCommit(effect: () => void): void;
+}
+
+export async function transact<Result>(ctx: Ctx, work: (tx: Tx) => Promise<Result>): Promise<Result> {
+  const effects: (() => void)[] = [];
+  const result = await ctx.db
+    .transaction()
+    .execute((db) => work({ ...ctx, db, afterCommit: (effect) => effects.push(effect) }));
+  for (const effect of effects) effect();
+  return result;
+}

@@ -1,0 +1,43 @@
+import pg from 'pg';
+import { SetupError } from '../config';
+import type { Log } from '../log';
+import type { Engine } from './engine';
+
+const RECONNECT_MS = 1000;
+
+export async function openPostgres(connectionString: string, log: Log): Promise<Engine> {
+  const settings = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
+  // Compiling a plan costs far more than any of these short queries.
+  const pool = new pg.Pool({ ...settings, max: 10, options: '-c jit=off' });
+  const lost = (err: Error): void => log.warn({ err }, 'database connection lost');
+  pool.on('connect', (client) => client.on('error', lost));
+  pool.on('error', () => {});
+  await pool.query('select').catch(async (error: NodeJS.ErrnoException) => {
+    await pool.end();
+    throw new SetupError(`DATABASE_URL: cannot connect (${error.message || error.code}).`);
+  });
+
+  return {
+    pool,
+    async listen(channel, onPayload, onGap) {
+      let client: pg.Client;
+      let retry: NodeJS.Timeout | undefined;
+      async function connect(): Promise<void> {
+        client = new pg.Client(settings);
+        client.on('error', lost);
+        client.on('notification', ({ payload }) => onPayload(payload ?? ''));
+        client.once('end', () => {
+          retry = setTimeout(() => connect().then(onGap, () => client.end()), RECONNECT_MS);
+        });
+        await client.connect();
+        await client.query(`listen ${channel}`);
+      }
+      await connect();
+      return async () => {
+        clearTimeout(retry);
+        await client.removeAllListeners('end').end();
+      };
+    },
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,97 @@
+import { ApiError, allRoutes, invalid, type Route, signedOut } from '@fieldday/core';
+import { jsonSchemaOf } from '@fieldday/core/openapi';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Ctx } from '../context';
+import { callerAddress } from './callers';
+import type { Endpoint, FileReply, Viewer } from './endpoint';
+import { parseInput, queryParser } from './input';
+
+export interface Gate {
+  context(): Ctx;
+  /** Who holds this token, if anyone still does. */
+  authenticate(ctx: Ctx, token: string): Promise<Viewer | undefined>;
+}
+
+const MAX_IDEMPOTENCY_KEY = 255;
+
+/** Denies by default: only `public` skips the token, and only `account` skips the profile. */
+async function admit(
+  gate: Gate,
+  ctx: Ctx,
+  { access }: Route,
+  request: FastifyRequest,
+): Promise<Viewer | undefined> {
+  if (access === 'public') return undefined;
+  const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+  const viewer = token && (await gate.authenticate(ctx, token));
+  if (!viewer) throw signedOut();
+  if (access !== 'account' && !viewer.hasProfile) {
+    throw new ApiError(403, 'profile_required', 'Set up your profile first.');
+  }
+  return viewer;
+}
+
+function idempotencyKeyOf(request: FastifyRequest): string | undefined {
+  const key = request.headers['idempotency-key']?.toString();
+  if (key && key.length > MAX_IDEMPOTENCY_KEY) {
+    throw invalid({ 'Idempotency-Key': `Use at most ${MAX_IDEMPOTENCY_KEY} characters.` });
+  }
+  return key;
+}
+
+function mountOne(app: FastifyInstance, gate: Gate, { route, handle }: Endpoint): void {
+  const parseQuery = route.query && queryParser(route.query);
+  app.route({
+    method: route.method,
+    url: route.path,
+    // Fastify writes only the declared fields, so a column that a query selects by mistake goes nowhere.
+    schema: typeof route.reply === 'string' ? {} : { response: { 200: jsonSchemaOf(route.reply, 'output') } },
+    async handler(request, reply) {
+      const ctx = gate.context();
+      const result = await handle(ctx, {
+        viewer: await admit(gate, ctx, route, request),
+        params: route.params && parseInput(route.params, request.params),
+        query: parseQuery?.(request.query),
+        body: route.body === 'bytes' ? request.raw : route.body && parseInput(route.body, request.body ?? {}),
+        address: callerAddress(ctx.config, request),
+        idempotencyKey: idempotencyKeyOf(request),
+      });
+      reply.header('cache-control', 'no-store');
+      if (typeof route.reply !== 'string') return result;
+      const { content, headers = {} } = result as FileReply;
+      const type = route.reply.startsWith('text/') ? `${route.reply}; charset=utf-8` : route.reply;
+      return reply.type(type).headers(headers).send(content);
+    },
+  });
+}
+
+/** Refuses to start unless the endpoints are exactly the contract, and each declares its access. */
+export function checkAgainstContract(endpoints: Endpoint[]): void {
+  const declared = new Set(allRoutes().map(({ route }) => route));
+  for (const { route } of endpoints) {
+    if (!route.access) throw new Error(`${route.method} ${route.path} declares no access`);
+    if (!declared.delete(route)) throw new Error(`${route.method} ${route.path} is not in the contract`);
+  }
+  for (const route of declared) throw new Error(`${route.method} ${route.path} has no handler`);
+}
+
+export async function mountEndpoints(app: FastifyInstance, gate: Gate, endpoints: Endpoint[]): Promise<void> {
+  checkAgainstContract(endpoints);
+  const takesBytes = ({ route }: Endpoint): boolean => route.body === 'bytes';
+
+  await app.register(async (json) => {
+    const parseJson = json.getDefaultJsonParser('error', 'error');
+    json.removeAllContentTypeParsers();
+    // Many HTTP clients send the JSON content type with every POST, whether or not it has a body.
+    json.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text: string, done) =>
+      text === '' ? done(null, {}) : parseJson(request, text, done),
+    );
+    for (const endpoint of endpoints) if (!takesBytes(endpoint)) mountOne(json, gate, endpoint);
+  });
+
+  await app.register(async (bytes) => {
+    bytes.removeAllContentTypeParsers();
+    bytes.addContentTypeParser('*', (_request, _stream, done) => done(null));
+    for (const endpoint of endpoints.filter(takesBytes)) mountOne(bytes, gate, endpoint);
+  });
+}

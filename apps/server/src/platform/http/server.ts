@@ -1,0 +1,72 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
+import { ApiError } from '@fieldday/core';
+import fastify, { type FastifyError, type FastifyInstance } from 'fastify';
+import type { Config } from '../config';
+import type { Log } from '../log';
+import { ownOrigins, refuseOtherSites } from './callers';
+import { sendError } from './errors';
+import { serveWebApp } from './web-app';
+
+const MAX_JSON_BYTES = 256 * 1024;
+
+function securityHeaders(config: Config): FastifyHelmetOptions {
+  // A style names its own tile hosts, which are not known here.
+  const tiles = config.mapStyleUrl ? ['https:', new URL(config.mapStyleUrl).origin] : [];
+  const own = ["'self'", config.publicUrl, 'data:', 'blob:', ...tiles];
+  const https = config.publicUrl.startsWith('https:');
+  return {
+    strictTransportSecurity: https && { includeSubDomains: false },
+    // Files are guarded by their signed addresses, and link previews are shown on other sites.
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    contentSecurityPolicy: {
+      directives: {
+        connectSrc: own,
+        imgSrc: own,
+        fontSrc: ["'self'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        workerSrc: ["'self'", 'blob:'],
+        upgradeInsecureRequests: https ? [] : null,
+      },
+    },
+  };
+}
+
+export async function createHttpServer(config: Config, log: Log): Promise<FastifyInstance> {
+  const app = fastify({
+    bodyLimit: MAX_JSON_BYTES,
+    trustProxy: config.trustedProxies,
+    requestTimeout: 10 * 60_000,
+    routerOptions: { maxParamLength: 300 },
+    frameworkErrors: (error, _request, reply) => sendError(log, error, reply),
+  });
+  app.setErrorHandler<FastifyError>((error, _request, reply) => sendError(log, error, reply));
+  app.setNotFoundHandler(() => {
+    throw new ApiError(404, 'not_found', 'There is nothing at this address.');
+  });
+
+  // The route's pattern stands for the address, which may hold tokens and coordinates.
+  app.addHook('onResponse', ({ method, routeOptions }, reply, done) => {
+    log.info(
+      { method, route: routeOptions.url, status: reply.statusCode, ms: Math.round(reply.elapsedTime) },
+      'request',
+    );
+    done();
+  });
+  if (config.mode !== 'serve') app.addHook('onRequest', refuseOtherSites(config));
+
+  await app.register(helmet, securityHeaders(config));
+  await app.register(cors, {
+    origin: [...ownOrigins(config), ...config.corsOrigins],
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+  });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: 8192,
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
+  await serveWebApp(app);
+  return app;
+}

@@ -1,0 +1,28 @@
+import { type DestinationStream, type Logger, pino } from 'pino';
+
+export type Log = Logger;
+
+/** Database and mail errors carry the rows and addresses they failed on, so only these parts are kept. */
+function describeError(error: Error & { code?: unknown }): object {
+  return {
+    type: error.name,
+    code: error.code,
+    stack: error.stack?.replace(/[^\s<"']+@[\w-]+\.[\w.-]+/g, '(address)'),
+  };
+}
+
+export function createLog(level: string, destination?: DestinationStream): Log {
+  return pino(
+    {
+      level,
+      serializers: { err: describeError },
+      hooks: {
+        // Without a message of its own, an entry would take the error's, unfiltered.
+        logMethod(parts, write) {
+          write.apply(this, parts.length === 1 && typeof parts[0] === 'object' ? [parts[0], 'error'] : parts);
+        },
+      },
+    },
+    destination,
+  );
+}

@@ -1,0 +1,19 @@
+import type { Ctx, Tx } from './context';
+import type { DB } from './db/tables.generated';
+import type { Endpoint } from './http/endpoint';
+import type { Job } from './jobs';
+
+/** What a module stores about a person. Every table with a foreign key to `users` has one claimant. */
+export interface PersonalData {
+  tables: (keyof DB)[];
+  export(ctx: Ctx, userId: string): Promise<Record<string, unknown>>;
+  erase(tx: Tx, userId: string): Promise<void>;
+}
+
+export interface Module {
+  endpoints: Endpoint[];
+  jobs?: Job<never>[];
+  personalData?: PersonalData;
+  /** Runs at each start, after the migrations. */
+  prepare?(ctx: Ctx): Promise<void>;
+}

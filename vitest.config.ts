@@ -1,0 +1,36 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+const api = (database: string) => ({
+  test: {
+    name: database,
+    include: ['apps/server/**/*.test.ts'],
+    exclude: database === 'postgres' ? [] : ['**/*.postgres.test.ts'],
+    env: { TEST_DATABASE: database },
+    globalSetup: [`apps/server/test/setup-${database}.ts`],
+    // Each worker opens one database and keeps it for all its files.
+    isolate: false,
+    sequence: { groupOrder: database === 'postgres' ? 1 : 2 },
+    maxWorkers: 2,
+    testTimeout: 120_000,
+    hookTimeout: 180_000,
+    expect: { poll: { timeout: 15_000 } },
+  },
+});
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        resolve: { alias: { '@': fileURLToPath(new URL('apps/app/src', import.meta.url)) } },
+        test: {
+          name: 'rules',
+          include: ['packages/**/*.test.ts', 'apps/app/**/*.test.ts'],
+          testTimeout: 120_000,
+        },
+      },
+      api('postgres'),
+      api('embedded'),
+    ],
+  },
+});
