@@ -1,0 +1,82 @@
+import type { ExpoConfig } from 'expo/config';
+
+const INK = '#0F1420';
+const APP_ID = process.env.APP_ID ?? 'app.fieldday';
+
+const HEALTH_RECORDS = ['STEPS', 'DISTANCE', 'ACTIVE_CALORIES_BURNED', 'EXERCISE'];
+
+const config: ExpoConfig = {
+  name: 'Fieldday',
+  slug: 'fieldday',
+  scheme: 'fieldday',
+  version: '0.1.0',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: INK },
+    permissions: HEALTH_RECORDS.flatMap((record) =>
+      ['READ', 'WRITE'].map((use) => `android.permission.health.${use}_${record}`),
+    ),
+    // Libraries ask for these by default. The system's own pickers and dialogs need none of them.
+    blockedPermissions: [
+      'SYSTEM_ALERT_WINDOW',
+      'READ_CALENDAR',
+      'WRITE_CALENDAR',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  experiments: { baseUrl: '/app' },
+  extra: { serverUrl: process.env.SERVER_URL },
+  plugins: [
+    'expo-apple-authentication',
+    'expo-notifications',
+    'react-native-health-connect',
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    ['expo-splash-screen', { image: './assets/icon-foreground.png', imageWidth: 200, backgroundColor: INK }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Fieldday uses your location to show games near you.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Fieldday uses the photos that you choose to share.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: 'Fieldday adds the events that you choose to your calendar.',
+        remindersPermission: "Fieldday doesn't read or change your reminders.",
+      },
+    ],
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        NSHealthShareUsageDescription:
+          'Fieldday reads your steps, distance, calories and workouts to show your training.',
+        NSHealthUpdateUsageDescription: 'Fieldday saves the workouts that you enter to Health.',
+        background: false,
+      },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,28 @@
+import { contract, createClient, type Me, type ServerSettings, type SignedIn } from '@fieldday/core';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { SERVER_URL } from '@/platform/server-url';
+import { api } from './api';
+import { KEPT } from './query-client';
+import { remember, useRead } from './reads';
+import { forgetSession, keepSession, useSession } from './session';
+
+export function useMe(): UseQueryResult<Me> {
+  const signedIn = useSession(({ session }) => session !== undefined);
+  return useRead(contract.people.me, {}, { ...KEPT, enabled: signedIn });
+}
+
+export function useServerSettings(): ServerSettings | undefined {
+  return useRead(contract.system.settings, {}, KEPT).data;
+}
+
+/** Loads the account first, so that the app goes straight to onboarding or to the map. */
+export async function beginSession(session: SignedIn): Promise<void> {
+  const me = await createClient(SERVER_URL, () => session.token)(contract.people.me).catch(() => undefined);
+  await keepSession(session, () => me && remember(contract.people.me, {}, me));
+}
+
+/** Works offline too: the token then stays listed among the devices until it is ended there, or lapses. */
+export async function signOut(): Promise<void> {
+  void api(contract.auth.signOut).catch(() => undefined);
+  await forgetSession({ revoked: false });
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Button } from '@/ui/button';
+import type { IconName } from '@/ui/icon';
+import { Screen } from '@/ui/screen';
+import { Empty } from '@/ui/states';
+
+function EmptyTab({
+  name,
+  ...empty
+}: {
+  name: string;
+  icon: IconName;
+  title: string;
+  text: string;
+}): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Screen tab title={name}>
+      <Empty {...empty}>
+        <Button
+          kind="primary"
+          icon="map"
+          label="Find a game"
+          onPress={() => navigation.navigate('Tabs', { screen: 'Map' })}
+        />
+      </Empty>
+    </Screen>
+  );
+}
+
+export const FeedScreen = (): ReactNode => (
+  <EmptyTab
+    name="Feed"
+    icon="newspaper-variant"
+    title="No posts here"
+    text="This version of Fieldday has no posting or following. You meet people by playing with them."
+  />
+);
+
+export const ActivityScreen = (): ReactNode => (
+  <EmptyTab
+    name="Activity"
+    icon="chart-timeline-variant"
+    title="No training here"
+    text="This version of Fieldday doesn't record or import training. The games you played are under My events."
+  />
+);
+
+export const MarketScreen = (): ReactNode => (
+  <EmptyTab
+    name="Market"
+    icon="storefront"
+    title="Nothing for sale here"
+    text="This version of Fieldday has no buying or selling of gear."
+  />
+);

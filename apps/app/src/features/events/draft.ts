@@ -1,0 +1,197 @@
+import {
+  type EventDetail,
+  type EventVisibility,
+  eventFields,
+  eventTimeErrors,
+  type FieldErrors,
+  type Level,
+  type Repeat,
+  repeatDates,
+  repeatErrors,
+  type Sport,
+  type Wanted,
+  type ZonedSpan,
+} from '@fieldday/core';
+import { DateTime } from 'luxon';
+import type { z } from 'zod';
+import type { ChosenPlace } from '@/features/places';
+
+/** What a calendar and a clock at the place show. */
+export interface WallTime {
+  date: string;
+  time: string;
+}
+
+/** An event as its form holds it. */
+export interface Draft {
+  title: string;
+  description: string;
+  sports: Sport[];
+  place: ChosenPlace | null;
+  startsAt: WallTime;
+  endsAt: WallTime;
+  repeat: { every: 'never' | 'week' | 'fortnight'; otherWeekdays: number[]; until: string };
+  capacity: string;
+  level: Level;
+  wanted: Wanted[];
+  priceNote: string;
+  visibility: EventVisibility;
+}
+
+export type EventBody = z.output<typeof eventFields> & { repeat?: Repeat };
+
+const SERIES_WEEKS = 12;
+
+/** Wall times are worked with in UTC, where no clock changes get in the way. */
+const fromWall = ({ date, time }: WallTime, zone = 'utc'): DateTime =>
+  DateTime.fromISO(`${date}T${time}`, { zone });
+const toWall = (time: DateTime): WallTime => ({
+  date: time.toISODate() ?? '',
+  time: time.toISOTime()?.slice(0, 5) ?? '',
+});
+
+export const weekdayOf = (wall: WallTime): number => fromWall(wall).weekday;
+
+export const seriesEndFrom = (start: WallTime): string =>
+  toWall(fromWall(start).plus({ weeks: SERIES_WEEKS })).date;
+
+/** Moving the start takes the end along, so that the length stays. */
+export function endAfterMove(
+  { startsAt, endsAt }: Pick<Draft, 'startsAt' | 'endsAt'>,
+  moved: WallTime,
+): WallTime {
+  const end = fromWall(moved).plus(fromWall(endsAt).toMillis() - fromWall(startsAt).toMillis() || 0);
+  return end.isValid && fromWall(startsAt).isValid && fromWall(endsAt).isValid ? toWall(end) : endsAt;
+}
+
+function timesFrom(start: DateTime, minutes: number): Pick<Draft, 'startsAt' | 'endsAt' | 'repeat'> {
+  const startsAt = toWall(start);
+  return {
+    startsAt,
+    endsAt: toWall(start.plus({ minutes })),
+    repeat: { every: 'never', otherWeekdays: [], until: seriesEndFrom(startsAt) },
+  };
+}
+
+/** Tomorrow evening, for an hour and a half. */
+export function blankDraft(now: DateTime, sport: Sport | undefined, place: ChosenPlace | undefined): Draft {
+  return {
+    ...timesFrom(now.plus({ days: 1 }).set({ hour: 18, minute: 0 }), 90),
+    title: '',
+    description: '',
+    sports: sport ? [sport] : [],
+    place: place ?? null,
+    capacity: '10',
+    level: 'any',
+    wanted: [],
+    priceNote: '',
+    visibility: 'public',
+  };
+}
+
+/** With `after`, the times move on by whole weeks until they lie beyond it, as for a copy. */
+export function draftOf(event: EventDetail, after?: DateTime): Draft {
+  const { title, description, sports, lat, lng, level, wanted, visibility } = event;
+  const start = DateTime.fromISO(event.startsAt, { zone: event.timeZone });
+  const weeks = after ? Math.max(1, Math.floor(after.diff(start).as('weeks')) + 1) : 0;
+  return {
+    ...timesFrom(start.plus({ weeks }), DateTime.fromISO(event.endsAt).diff(start).as('minutes')),
+    ...{ title, description, sports, level, wanted, visibility },
+    place: { name: event.placeName, lat, lng },
+    capacity: String(event.capacity),
+    priceNote: event.priceNote ?? '',
+  };
+}
+
+export function spanOf(
+  { startsAt, endsAt }: Pick<Draft, 'startsAt' | 'endsAt'>,
+  timeZone: string,
+): ZonedSpan | undefined {
+  const [start, end] = [fromWall(startsAt, timeZone), fromWall(endsAt, timeZone)];
+  return start.isValid && end.isValid
+    ? { startsAt: start.toJSDate(), endsAt: end.toJSDate(), timeZone }
+    : undefined;
+}
+
+function repeatOf({
+  repeat: { every, otherWeekdays, until },
+  startsAt,
+}: Pick<Draft, 'repeat' | 'startsAt'>): Repeat | undefined {
+  if (every === 'never') return undefined;
+  return {
+    everyWeeks: every === 'week' ? 1 : 2,
+    weekdays: [...new Set([weekdayOf(startsAt), ...otherWeekdays])].sort(),
+    until,
+  };
+}
+
+function repeatError(span: ZonedSpan, repeat: Repeat, now: Date): string | undefined {
+  if (!DateTime.fromISO(repeat.until).isValid) return 'Choose the last day.';
+  return Object.values(repeatErrors(span, repeat, now) ?? {})[0];
+}
+
+export function countDates(
+  draft: Pick<Draft, 'startsAt' | 'endsAt' | 'repeat'>,
+  timeZone: string,
+  now: Date,
+): number | undefined {
+  const [span, repeat] = [spanOf(draft, timeZone), repeatOf(draft)];
+  return span && repeat && !repeatError(span, repeat, now)
+    ? repeatDates(span, repeat, now).length
+    : undefined;
+}
+
+/** Times that were not touched stay exactly as stored, even in an hour that the clocks repeat. */
+function spanToSave(draft: Draft, timeZone: string, editing: EventDetail | undefined): ZonedSpan | undefined {
+  const before = editing?.timeZone === timeZone && draftOf(editing);
+  const untouched =
+    before &&
+    JSON.stringify([before.startsAt, before.endsAt]) === JSON.stringify([draft.startsAt, draft.endsAt]);
+  return untouched
+    ? { startsAt: new Date(editing.startsAt), endsAt: new Date(editing.endsAt), timeZone }
+    : spanOf(draft, timeZone);
+}
+
+function timeErrors(draft: Draft, span: ZonedSpan | undefined, now: Date): FieldErrors {
+  if (!span)
+    return { [fromWall(draft.startsAt).isValid ? 'endsAt' : 'startsAt']: 'Choose a day and a time.' };
+  const errors = eventTimeErrors(span, now) ?? (span.endsAt <= now && { startsAt: 'That time has passed.' });
+  if (errors) return errors;
+  const repeat = repeatOf(draft);
+  const problem = repeat && repeatError(span, repeat, now);
+  return problem ? { repeat: problem } : {};
+}
+
+const otherFields = eventFields.omit({ startsAt: true, endsAt: true });
+
+/** The request for a draft, or what is wrong with it, by the same rules as the server's. */
+export function checkDraft(
+  draft: Draft,
+  timeZone: string,
+  now: Date,
+  editing?: EventDetail,
+): { body: EventBody } | { errors: FieldErrors } {
+  const { place, capacity } = draft;
+  const parsed = otherFields.safeParse({
+    ...draft,
+    ...place,
+    placeName: place?.name,
+    capacity: Number(capacity.trim() || Number.NaN),
+  });
+  const span = spanToSave(draft, timeZone, editing);
+  const errors = timeErrors(draft, span, now);
+  for (const { path, message } of parsed.error?.issues ?? []) {
+    const field = String(path[0]);
+    if (field in draft) errors[field] ??= message;
+    else errors.place = 'Choose a place.';
+  }
+  if (!parsed.data || !span || Object.keys(errors).length > 0) return { errors };
+  return {
+    body: {
+      ...parsed.data,
+      startsAt: span.startsAt.toISOString(),
+      endsAt: span.endsAt.toISOString(),
+      repeat: repeatOf(draft),
+    },
+  };
+}

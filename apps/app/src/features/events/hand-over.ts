@@ -1,0 +1,14 @@
+import type { LatLng } from '@fieldday/core';
+import { create } from 'zustand';
+import type { ChosenPlace } from '@/features/places';
+
+interface HandOver {
+  /** From the map to the form: where the person was looking, and a venue if they chose one. */
+  near?: LatLng | undefined;
+  venue?: ChosenPlace | undefined;
+  /** From the form to the map: an event to bring into view. */
+  saved?: LatLng | undefined;
+}
+
+/** Kept out of the address, which would put coordinates into the browser's history. */
+export const useHandOver = create<HandOver>(() => ({}));

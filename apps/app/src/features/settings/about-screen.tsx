@@ -1,0 +1,34 @@
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
+import { SERVER_URL } from '@/platform/server-url';
+import { Section } from '@/ui/layout';
+import { Body } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { SettingsPage } from './settings-frame';
+
+const CREDITS = {
+  Towns: 'GeoNames (geonames.org), under CC BY 4.0.',
+  Map: 'The bundled map is drawn from Natural Earth, in the public domain. Street maps are © OpenStreetMap contributors, OpenMapTiles and OpenFreeMap, or Apple on iOS.',
+  Venues:
+    'The starter list is model-written, and checked to lie near its towns. Other venues were saved by members.',
+  'Type and icons': 'Saira, under the SIL Open Font License. Material Design Icons, under Apache 2.0.',
+};
+
+export function AboutScreen(): ReactNode {
+  return (
+    <SettingsPage>
+      <Body>
+        <Section title="Version">
+          <Text selectable>
+            Fieldday {Constants.expoConfig?.version}, on {SERVER_URL}
+          </Text>
+        </Section>
+        {Object.entries(CREDITS).map(([title, text]) => (
+          <Section key={title} title={title}>
+            <Text>{text}</Text>
+          </Section>
+        ))}
+      </Body>
+    </SettingsPage>
+  );
+}

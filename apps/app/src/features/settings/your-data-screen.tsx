@@ -1,0 +1,67 @@
+import { contract } from '@fieldday/core';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useMe } from '@/data/account';
+import { api } from '@/data/api';
+import { forgetSession, useSession } from '@/data/session';
+import { CURRENT_PASSWORD } from '@/features/auth';
+import { saveFile } from '@/platform/files';
+import { ask } from '@/ui/ask';
+import { Button } from '@/ui/button';
+import { FormError, submitter, TextField } from '@/ui/form';
+import { Section } from '@/ui/layout';
+import { Body } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { useAction } from '@/ui/use-action';
+import { SettingsPage } from './settings-frame';
+
+const { privacy } = contract;
+
+export function YourDataScreen(): ReactNode {
+  const hasPassword = useMe().data?.hasPassword;
+  const download = useAction(async () => saveFile('fieldday.json', await api(privacy.export)));
+  const form = useForm({ defaultValues: { password: '' } });
+  const erase = submitter(form, async (body) => {
+    if (
+      !(await ask({
+        title: 'Delete your account?',
+        text: "This happens at once, and can't be undone.",
+        answers: { erase: 'Delete for good' },
+        dismiss: 'Keep my account',
+      }))
+    )
+      return;
+    await api(privacy.deleteAccount, { body });
+    await forgetSession({ revoked: false });
+    // The socket may have told of the end first, as if someone else had caused it.
+    useSession.setState({ revoked: false });
+    toast('Your account is deleted.');
+  });
+  return (
+    <SettingsPage>
+      <Body>
+        <Section title="Download">
+          <Text>Everything that Fieldday stores about you, as one file.</Text>
+          <Button icon="download" label="Download my data" busy={download.busy} onPress={download.run} />
+        </Section>
+        <Section title="Delete account">
+          <Text>
+            Your profile, photos and events are erased. Players of your coming events are told that they're
+            cancelled, and your spots go to the waitlist.
+          </Text>
+          {hasPassword && (
+            <TextField form={form} name="password" label="Your password" {...CURRENT_PASSWORD} />
+          )}
+          <FormError form={form} />
+          <Button
+            kind="danger"
+            label="Delete my account"
+            busy={form.formState.isSubmitting}
+            onPress={erase}
+          />
+        </Section>
+      </Body>
+    </SettingsPage>
+  );
+}

@@ -1,0 +1,84 @@
+import {
+  createNavigationContainerRef,
+  DarkTheme,
+  DefaultTheme,
+  getActionFromState,
+  type LinkingOptions,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type ComponentType, type ReactNode, useEffect, useRef, useState } from 'react';
+import { takeDestination } from '@/data/destination';
+import { NotificationBanners } from '@/features/notifications';
+import { SERVER_URL } from '@/platform/server-url';
+import { Column, Row } from '@/ui/layout';
+import { useColors, useScheme, useWide } from '@/ui/theme';
+import { stateFor } from './links';
+import { Rail } from './rail';
+import { ADDRESSES, type RootParams } from './routes';
+import { SCREENS, type Stage, screensFor } from './screens';
+
+const Stack = createNativeStackNavigator<RootParams>();
+const navigation = createNavigationContainerRef<RootParams>();
+
+/** Opens an address on top of what is there, so that nothing half-typed beneath is lost. */
+function open(path: string): void {
+  const action = getActionFromState({ routes: stateFor(path, 'member').routes.slice(-1) });
+  if (action) navigation.dispatch(action);
+}
+
+export function Navigation({ stage }: { stage: Stage }): ReactNode {
+  const colors = useColors();
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const wide = useWide();
+  const [ready, setReady] = useState(false);
+  const [screen, setScreen] = useState<string>();
+  const noteScreen = (): void => setScreen(navigation.getCurrentRoute()?.name);
+
+  const linking: LinkingOptions<RootParams> = {
+    prefixes: ['fieldday://', SERVER_URL],
+    config: ADDRESSES,
+    getStateFromPath: (path) => stateFor(path, stage),
+  };
+
+  // Signing in, finishing onboarding and signing out each start afresh, at the place that was kept.
+  const shownStage = useRef(stage);
+  useEffect(() => {
+    if (shownStage.current === stage) return;
+    shownStage.current = stage;
+    navigation.resetRoot(stateFor('', stage));
+    if (stage === 'member')
+      void takeDestination().then((path) => path && navigation.resetRoot(stateFor(path, stage)));
+  }, [stage]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      linking={linking}
+      theme={{ ...base, colors: { ...base.colors, background: colors.ground, card: colors.board } }}
+      documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · Fieldday` }}
+      onReady={() => {
+        setReady(true);
+        noteScreen();
+      }}
+      onStateChange={noteScreen}
+    >
+      <Row fill style={{ gap: 0, alignItems: 'stretch' }}>
+        {stage === 'member' && wide && <Rail screen={screen} />}
+        <Column fill>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {screensFor(stage).map((name) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={SCREENS[name].component as ComponentType}
+                options={{ title: SCREENS[name].title }}
+              />
+            ))}
+          </Stack.Navigator>
+        </Column>
+      </Row>
+      {stage === 'member' && ready && <NotificationBanners open={open} />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,121 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Tap } from './tap';
+import { Text } from './text';
+import { themed, useColors } from './theme';
+import { type Colors, FLOATING, RADIUS, SPACE, TARGET } from './tokens';
+
+const INK = { primary: 'onAmber', secondary: 'text', plain: 'accent', danger: 'danger' } as const;
+
+export type ButtonKind = keyof typeof INK;
+
+interface ButtonProps {
+  label: string;
+  onPress(): void;
+  kind?: ButtonKind;
+  icon?: IconName;
+  busy?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  kind = 'secondary',
+  icon,
+  busy = false,
+  style,
+}: ButtonProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <Tap
+      onPress={() => busy || onPress()}
+      aria-label={label}
+      aria-busy={busy}
+      style={[styles.button, styles[kind], style]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors[INK[kind]]} />
+      ) : (
+        icon && <Icon name={icon} size={20} color={INK[kind]} />
+      )}
+      <Text variant="strong" color={INK[kind]} center>
+        {label}
+      </Text>
+    </Tap>
+  );
+}
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  color?: keyof Colors;
+  /** For use over the map. */
+  floating?: boolean;
+  badge?: number;
+}
+
+export function IconButton({ icon, label, onPress, color, floating, badge = 0 }: IconButtonProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tap
+      onPress={onPress}
+      aria-label={badge > 0 ? `${label}, ${badge} unread` : label}
+      style={[styles.square, floating && styles.floating]}
+    >
+      <Icon name={icon} size={24} color={color} />
+      <Badge count={badge} />
+    </Tap>
+  );
+}
+
+/** A count in the top corner of its parent. */
+export function Badge({ count }: { count: number }): ReactNode {
+  const styles = useStyles();
+  if (count === 0) return null;
+  return (
+    <View aria-hidden style={styles.badge}>
+      <Text variant="label" color="onAmber" style={{ letterSpacing: 0 }} allowFontScaling={false}>
+        {count > 99 ? '99+' : count}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  button: {
+    minHeight: 48,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.s,
+  },
+  primary: { backgroundColor: colors.amber },
+  secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.edge },
+  plain: { paddingHorizontal: SPACE.s, minHeight: TARGET },
+  danger: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.danger },
+  square: {
+    width: TARGET,
+    height: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS,
+  },
+  floating: { ...FLOATING, width: 48, height: 48, backgroundColor: colors.surface },
+  badge: {
+    position: 'absolute',
+    top: 3,
+    right: 3,
+    minWidth: 17,
+    paddingHorizontal: 4,
+    alignItems: 'center',
+    borderRadius: RADIUS,
+    backgroundColor: colors.amber,
+  },
+}));

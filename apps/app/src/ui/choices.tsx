@@ -1,0 +1,158 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Row } from './layout';
+import { Tap, type TapProps } from './tap';
+import { Text } from './text';
+import { themed } from './theme';
+import { FLOATING, RADIUS, SPACE, TARGET } from './tokens';
+
+interface ChipProps extends Pick<TapProps, 'role' | 'onPress' | 'aria-label'> {
+  label: string;
+  selected: boolean;
+  before?: ReactNode;
+  after?: ReactNode;
+  floating?: boolean;
+}
+
+export function Chip({
+  label,
+  selected,
+  before,
+  after,
+  floating,
+  role = 'checkbox',
+  ...props
+}: ChipProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tap
+      {...props}
+      role={role}
+      aria-checked={role === 'button' ? undefined : selected}
+      style={[styles.chip, floating && styles.floating, selected && styles.selected]}
+    >
+      {before}
+      <Text variant="smallStrong" color={selected ? 'surface' : 'text'} numberOfLines={1}>
+        {label}
+      </Text>
+      {after}
+    </Tap>
+  );
+}
+
+/** Each choice's label, in the order to show them. */
+export type Options<Value extends string> = Record<Value, string>;
+
+const entriesOf = <Value extends string>(options: Options<Value>): [Value, string][] =>
+  Object.entries(options) as [Value, string][];
+
+export const toggled = <Value,>(values: Value[], value: Value): Value[] =>
+  values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+
+interface ChoiceProps<Value extends string, Chosen> {
+  label: string;
+  options: Options<Value>;
+  value: Chosen;
+  onChange(value: Chosen): void;
+}
+
+export function ChooseOne<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value, Value>): ReactNode {
+  return (
+    <Row wrap role="radiogroup" aria-label={label}>
+      {entriesOf(options).map(([option, name]) => (
+        <Chip
+          key={option}
+          role="radio"
+          label={name}
+          selected={option === value}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+export function ChooseMany<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value, Value[]>): ReactNode {
+  return (
+    <Row wrap role="group" aria-label={label}>
+      {entriesOf(options).map(([option, name]) => (
+        <Chip
+          key={option}
+          label={name}
+          selected={value.includes(option)}
+          onPress={() => onChange(toggled(value, option))}
+        />
+      ))}
+    </Row>
+  );
+}
+
+/** Two or three choices, side by side in one control. */
+export function Segments<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  floating,
+}: ChoiceProps<Value, Value> & { floating?: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.segments, floating && styles.floating]}>
+      {entriesOf(options).map(([option, name]) => (
+        <Tap
+          key={option}
+          role="radio"
+          aria-checked={option === value}
+          onPress={() => onChange(option)}
+          style={[styles.segment, option === value && styles.selected]}
+        >
+          <Text variant="smallStrong" color={option === value ? 'surface' : 'text'} numberOfLines={1}>
+            {name}
+          </Text>
+        </Tap>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => {
+  const frame = {
+    borderWidth: 1,
+    borderColor: colors.edge,
+    borderRadius: RADIUS,
+    backgroundColor: colors.surface,
+    flexDirection: 'row',
+  } as const;
+  return {
+    chip: {
+      ...frame,
+      minHeight: TARGET,
+      minWidth: TARGET,
+      paddingHorizontal: SPACE.m,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 6,
+    },
+    segments: { ...frame, overflow: 'hidden' },
+    segment: {
+      flexGrow: 1,
+      flexShrink: 1,
+      minHeight: TARGET,
+      paddingHorizontal: SPACE.m,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+    selected: { backgroundColor: colors.text, borderColor: colors.text },
+    floating: { ...FLOATING, borderWidth: 0 },
+  };
+});

@@ -1,0 +1,91 @@
+import { DateTime } from 'luxon';
+
+export interface Region {
+  locale: string;
+  zone: string;
+  clock24: boolean;
+  miles: boolean;
+  /** ISO: Monday is 1. */
+  firstWeekday: number;
+}
+
+interface Times {
+  startsAt: string;
+  endsAt: string;
+}
+
+export interface Format {
+  region: Region;
+  /** An ISO time in the person's zone. */
+  local(iso: string): DateTime;
+  /** "19:00" or "7:00 PM". */
+  clock(time: DateTime): string;
+  /** "Tue 4 May", with the year when it is another. */
+  date(time: DateTime): string;
+  /** "Today", "Tomorrow", or the date. */
+  day(time: DateTime): string;
+  /** "Tomorrow 19:00". */
+  moment(iso: string): string;
+  /** "until 20:30", naming the last day when it is another. */
+  until(times: Times): string;
+  /** The start at the place, when its clocks differ from the person's. */
+  atPlace(startsAt: string, timeZone: string): string | undefined;
+  ago(iso: string): string;
+  distance(metres: number): string;
+}
+
+const METRES_PER_MILE = 1609.344;
+const MONTH_FIRST = /-(US|CA|PH)$/;
+
+export const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+
+/** Names come from luxon's own English, which needs nothing of `Intl` that Hermes lacks. */
+const spell = (time: DateTime, pattern: string): string => time.toFormat(pattern, { locale: 'en-US' });
+
+export function createFormat(region: Region, now: () => Date = () => new Date()): Format {
+  const local = (iso: string): DateTime => DateTime.fromISO(iso, { zone: region.zone });
+  const today = (): DateTime => DateTime.fromJSDate(now(), { zone: region.zone }).startOf('day');
+  const clock = (time: DateTime): string => spell(time, region.clock24 ? 'HH:mm' : 'h:mm\u00a0a');
+  const date = (time: DateTime): string =>
+    spell(
+      time,
+      (MONTH_FIRST.test(region.locale) ? 'ccc LLL d' : 'ccc d LLL') +
+        (time.year === today().year ? '' : ' yyyy'),
+    );
+  const day = (time: DateTime): string =>
+    ['Yesterday', 'Today', 'Tomorrow'][Math.round(time.startOf('day').diff(today()).as('days')) + 1] ??
+    date(time);
+  const decimal = new Intl.NumberFormat(region.locale, { maximumFractionDigits: 1 });
+
+  return {
+    region,
+    local,
+    clock,
+    date,
+    day,
+    moment: (iso) => `${day(local(iso))} ${clock(local(iso))}`,
+
+    until({ startsAt, endsAt }) {
+      const [start, end] = [local(startsAt), local(endsAt)];
+      return `until ${start.hasSame(end, 'day') ? '' : `${date(end)} `}${clock(end)}`;
+    },
+
+    atPlace(startsAt, timeZone) {
+      const [here, there] = [local(startsAt), DateTime.fromISO(startsAt, { zone: timeZone })];
+      if (!there.isValid || here.offset === there.offset) return undefined;
+      return `${here.day === there.day ? '' : `${spell(there, 'ccc')} `}${clock(there)} local time`;
+    },
+
+    ago(iso) {
+      const minutes = Math.floor((now().getTime() - Date.parse(iso)) / 60_000);
+      if (minutes < 1) return 'Just now';
+      if (minutes < 60) return `${minutes} min ago`;
+      return minutes < 24 * 60 ? `${Math.floor(minutes / 60)} h ago` : day(local(iso));
+    },
+
+    distance(metres) {
+      const amount = metres / (region.miles ? METRES_PER_MILE : 1000);
+      return `${decimal.format(amount < 100 ? amount : Math.round(amount))} ${region.miles ? 'mi' : 'km'}`;
+    },
+  };
+}

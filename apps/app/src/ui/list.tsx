@@ -1,0 +1,124 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { ActivityIndicator, FlatList, View } from 'react-native';
+import { Button } from './button';
+import { Icon, type IconName } from './icon';
+import { Column } from './layout';
+import { Failed, Skeleton } from './states';
+import { Tap } from './tap';
+import { Text } from './text';
+import { themed, useColors } from './theme';
+import { SPACE } from './tokens';
+
+export interface ListSource<Item> {
+  /** Undefined until the first reply. */
+  items: Item[] | undefined;
+  error: unknown;
+  reload(): Promise<unknown>;
+  loadMore?: (() => unknown) | undefined;
+}
+
+interface ListProps<Item> {
+  source: ListSource<Item>;
+  row(item: Item): ReactElement;
+  empty: ReactElement;
+  footer?: ReactElement | undefined;
+}
+
+/** Every list's skeleton, empty state, error with Retry, paging and pull to refresh. */
+export function List<Item extends { id: string }>({
+  source: { items, error, reload, loadMore },
+  row,
+  empty,
+  footer,
+}: ListProps<Item>): ReactNode {
+  const colors = useColors();
+  const [refreshing, setRefreshing] = useState(false);
+  function pull(): void {
+    setRefreshing(true);
+    void reload().finally(() => setRefreshing(false));
+  }
+  const more = error ? (
+    <Button kind="plain" label="Load more" onPress={() => loadMore?.()} />
+  ) : (
+    <ActivityIndicator aria-label="Loading more" color={colors.quiet} style={{ padding: SPACE.l }} />
+  );
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => row(item)}
+      ListEmptyComponent={items ? empty : error ? <Failed error={error} onRetry={reload} /> : <Skeleton />}
+      ListFooterComponent={loadMore ? more : footer}
+      onEndReached={() => error || loadMore?.()}
+      refreshing={refreshing}
+      onRefresh={pull}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
+
+interface ListRowProps {
+  onPress?: (() => void) | undefined;
+  label?: string;
+  selected?: boolean | undefined;
+  children: ReactNode;
+}
+
+export function ListRow({ onPress, label, selected, children }: ListRowProps): ReactNode {
+  const styles = useStyles();
+  const style = [styles.row, selected && styles.selected];
+  if (!onPress) return <View style={style}>{children}</View>;
+  return (
+    <Tap onPress={onPress} aria-label={label} style={style}>
+      {children}
+    </Tap>
+  );
+}
+
+export function RowText({ title, text }: { title: string; text?: string | undefined }): ReactNode {
+  return (
+    <Column fill>
+      <Text variant="strong">{title}</Text>
+      {text ? (
+        <Text variant="small" color="quiet">
+          {text}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+interface MenuRowProps {
+  icon: IconName;
+  title: string;
+  text?: string | undefined;
+  onPress(): void;
+  selected?: boolean;
+  danger?: boolean;
+}
+
+export function MenuRow({ icon, title, text, onPress, selected, danger }: MenuRowProps): ReactNode {
+  return (
+    <ListRow onPress={onPress} selected={selected}>
+      <Icon name={icon} color={danger ? 'danger' : 'quiet'} />
+      <RowText title={title} text={text} />
+      <Icon name="chevron-right" color="quiet" />
+    </ListRow>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.m,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.surface,
+  },
+  selected: { backgroundColor: colors.sunken },
+}));

@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { themed, useWide } from './theme';
+import { SPACE } from './tokens';
+
+export const PANE_WIDTH = 440;
+const READING_WIDTH = 640;
+
+interface ScreenProps {
+  title: string;
+  /** A tab has no way back, and the tab bar keeps clear of the home bar for it. */
+  tab?: boolean;
+  actions?: ReactNode;
+  /** What stands beside it on a wide screen. */
+  beside?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({ title, tab, actions, beside, children }: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const split = useWide() && beside !== undefined;
+  return (
+    <View role="main" style={styles.panes}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[split ? styles.pane : styles.whole, { paddingLeft: left, paddingRight: right }]}
+      >
+        <Row
+          gap="xs"
+          style={[styles.header, tab && styles.tabHeader, { paddingTop: top, minHeight: 56 + top }]}
+        >
+          {!tab && navigation.canGoBack() && (
+            <IconButton icon="arrow-left" label="Back" color="onBoard" onPress={() => navigation.goBack()} />
+          )}
+          <Column fill>
+            <Text
+              variant={tab ? 'title' : 'heading'}
+              color="onBoard"
+              numberOfLines={1}
+              role="heading"
+              aria-level={1}
+            >
+              {title}
+            </Text>
+          </Column>
+          {actions}
+        </Row>
+        <Column fill style={!tab && { paddingBottom: bottom }}>
+          {children}
+        </Column>
+      </KeyboardAvoidingView>
+      {split && <Column fill>{beside}</Column>}
+    </View>
+  );
+}
+
+/** Scrolling content at a width that reads well. `flush` is for rows that bring their own padding. */
+export function Body({ flush, children }: { flush?: boolean; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.reading, !flush && styles.padded]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** The screen's main action, within reach of the thumb. */
+export function Footer({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.footer}>
+      <View style={[styles.reading, styles.actions]}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.ground },
+  whole: { flex: 1 },
+  pane: { width: PANE_WIDTH, borderRightWidth: 1, borderColor: colors.rule },
+  header: { paddingHorizontal: 6, backgroundColor: colors.board },
+  tabHeader: { paddingLeft: SPACE.l },
+  reading: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
+  padded: { padding: SPACE.l, paddingVertical: SPACE.xl, gap: SPACE.xl },
+  footer: { borderTopWidth: 1, borderColor: colors.rule, backgroundColor: colors.surface },
+  actions: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m, gap: SPACE.s },
+}));

@@ -1,0 +1,98 @@
+import { ApiError, UnreachableError } from '@fieldday/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from './button';
+import { messageOf } from './error-message';
+import { Icon, type IconName } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { themed } from './theme';
+import { RADIUS, SPACE } from './tokens';
+
+interface EmptyProps {
+  icon?: IconName;
+  title: string;
+  text: string;
+  /** The next step. */
+  children?: ReactNode;
+}
+
+export function Empty({ icon, title, text, children }: EmptyProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Column gap="l" style={[styles.empty, icon && styles.roomy]}>
+      {icon && (
+        <View style={styles.lamp}>
+          <Icon name={icon} size={32} color="amber" />
+        </View>
+      )}
+      <Column gap="xs">
+        <Text variant="heading" center role="heading" aria-level={2}>
+          {title}
+        </Text>
+        <Text color="quiet" center>
+          {text}
+        </Text>
+      </Column>
+      {children}
+    </Column>
+  );
+}
+
+export function Failed({ error, onRetry }: { error: unknown; onRetry(): unknown }): ReactNode {
+  if (error instanceof ApiError && error.status === 404)
+    return <Empty icon="link-off" title="Not available" text={error.message} />;
+  const offline = error instanceof UnreachableError;
+  return (
+    <Empty
+      icon={offline ? 'cloud-off-outline' : 'alert-circle'}
+      title={offline ? "You're offline" : "That didn't load"}
+      text={messageOf(error)}
+    >
+      <Button label="Retry" onPress={onRetry} />
+    </Empty>
+  );
+}
+
+export function Skeleton(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="progressbar" aria-label="Loading">
+      {[70, 55, 80, 60].map((width) => (
+        <Row key={width} gap="m" style={styles.row}>
+          <View style={[styles.bone, { width: 48, height: 48 }]} />
+          <Column gap="s" fill>
+            <View style={[styles.bone, { width: `${width}%`, height: 16 }]} />
+            <View style={[styles.bone, { width: '40%', height: 12 }]} />
+          </Column>
+        </Row>
+      ))}
+    </View>
+  );
+}
+
+interface LoadedProps<Data> {
+  query: { data: Data | undefined; error: unknown; refetch(): unknown };
+  children(data: Data): ReactNode;
+}
+
+/** What was loaded stays through a failed refresh, unless the server says that it is gone. */
+export function Loaded<Data>({ query: { data, error, refetch }, children }: LoadedProps<Data>): ReactNode {
+  const gone = error instanceof ApiError && error.status === 404;
+  if (data !== undefined && !gone) return children(data);
+  return error ? <Failed error={error} onRetry={refetch} /> : <Skeleton />;
+}
+
+const useStyles = themed((colors) => ({
+  empty: { alignItems: 'center', alignSelf: 'center', maxWidth: 400, padding: SPACE.l },
+  roomy: { paddingVertical: 48, paddingHorizontal: SPACE.xl },
+  lamp: {
+    padding: SPACE.l,
+    borderRadius: RADIUS,
+    backgroundColor: colors.board,
+    borderWidth: 1,
+    borderColor: colors.boardRule,
+  },
+  row: { padding: SPACE.l },
+  bone: { borderRadius: RADIUS, backgroundColor: colors.sunken },
+}));

@@ -1,0 +1,29 @@
+import {
+  type ImageStyle,
+  StyleSheet,
+  type TextStyle,
+  useColorScheme,
+  useWindowDimensions,
+  type ViewStyle,
+} from 'react-native';
+import { COLORS, type Colors, type Scheme, WIDE } from './tokens';
+
+export const useScheme = (): Scheme => (useColorScheme() === 'dark' ? 'dark' : 'light');
+
+export const useColors = (): Colors => COLORS[useScheme()];
+
+export const useWide = (): boolean => useWindowDimensions().width >= WIDE;
+
+/** A hook for styles that depend on the colours. Each scheme's sheet is made once. */
+export function themed<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
+  build: (colors: Colors) => Styles,
+): () => Styles {
+  const sheets = {
+    light: StyleSheet.create(build(COLORS.light)),
+    dark: StyleSheet.create(build(COLORS.dark)),
+  };
+  // biome-ignore lint/correctness/noComponentHookFactories: called once for each module, as it loads
+  return function useStyles() {
+    return sheets[useScheme()];
+  };
+}
