@@ -8,7 +8,7 @@ import getPort from 'get-port';
 const DEBIAN = '/usr/lib/postgresql';
 
 /** The programs of an installed Postgres that has PostGIS, if there is one. */
-function findPostgres() {
+export function findPostgres() {
   const debian = existsSync(DEBIAN) ? readdirSync(DEBIAN).map((version) => join(DEBIAN, version, 'bin')) : [];
   return [...debian, ...(process.env.PATH ?? '').split(delimiter)].find((bin) => {
     if (!existsSync(join(bin, 'initdb'))) return false;

@@ -9,7 +9,7 @@ import { readConfig } from '../src/platform/config';
 import { createLog } from '../src/platform/log';
 import { emptyTables, scratchFolder, workerDatabase } from './databases';
 
-export const START = new Date('2027-03-01T12:00:00Z');
+const START = new Date('2027-03-01T12:00:00Z');
 export const BERLIN = { lat: 52.52, lng: 13.405 };
 export const PASSWORD = 'correct horse battery';
 
@@ -49,7 +49,7 @@ export function clientOf(url, token) {
 }
 
 /** Gives each test of the file an empty database, a server, and a clock that stands still until moved. */
-export function useWorld(options = () => ({})) {
+export function setUpWorld(options = () => ({})) {
   const world = {
     now: START,
     server: undefined,

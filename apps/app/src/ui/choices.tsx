@@ -29,7 +29,7 @@ export function Chip({
       {...props}
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
-      style={[styles.chip, floating && styles.floating, selected && styles.selected]}
+      style={[styles.chip, floating && [styles.floating, styles.tight], selected && styles.selected]}
     >
       {before}
       <Text variant="smallStrong" color={selected ? 'surface' : 'text'} numberOfLines={1}>
@@ -148,11 +148,12 @@ const useStyles = themed((colors) => {
       flexGrow: 1,
       flexShrink: 1,
       minHeight: TARGET,
-      paddingHorizontal: SPACE.m,
+      paddingHorizontal: 10,
       alignItems: 'center',
       justifyContent: 'center',
     },
     selected: { backgroundColor: colors.text, borderColor: colors.text },
+    tight: { paddingLeft: 10, paddingRight: 6, gap: 2 },
     floating: { ...FLOATING, borderWidth: 0 },
   };
 });

@@ -8,7 +8,7 @@ import { Text } from './text';
 import { themed, useWide } from './theme';
 import { SPACE } from './tokens';
 
-export const PANE_WIDTH = 440;
+const PANE_WIDTH = 440;
 const READING_WIDTH = 640;
 
 interface ScreenProps {

@@ -5,7 +5,7 @@ const require = createRequire(import.meta.url);
 
 export const { version } = require('#package') as { version: string };
 
-/** Finds a file in the same place from the sources and from the bundle. */
-export const locate = (specifier: string): string => require.resolve(specifier);
-
-export const WEB_APP_DIR = join(dirname(locate('#package')), '../app/dist');
+// These are found in the same place from the sources and from the bundle.
+export const EMBEDDED_WORKER = require.resolve('#embedded-worker');
+export const FONT_FILE = require.resolve('@expo-google-fonts/saira/600SemiBold/Saira_600SemiBold.ttf');
+export const WEB_APP_DIR = join(dirname(require.resolve('#package')), '../app/dist');

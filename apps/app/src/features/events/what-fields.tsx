@@ -4,7 +4,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useMe } from '@/data/account';
 import { PlacePicker, PlacePreview, useHome } from '@/features/places';
 import { Button, IconButton } from '@/ui/button';
-import { ChooseMany, ChooseOne, Segments } from '@/ui/choices';
+import { ChooseMany, Segments } from '@/ui/choices';
 import { Field, Input, PickerField } from '@/ui/field';
 import type { Form } from '@/ui/form';
 import { Row } from '@/ui/layout';
@@ -107,7 +107,12 @@ export function WhoFields({ form: { control } }: Props): ReactNode {
   return (
     <>
       <Field label="Level">
-        <ChooseOne label="Level" options={LEVELS} value={level.value} onChange={level.onChange} />
+        <Segments
+          label="Level"
+          options={{ ...LEVELS, any: 'Any' }}
+          value={level.value}
+          onChange={level.onChange}
+        />
       </Field>
       <Field label="Looking for">
         <ChooseMany label="Looking for" options={WANTED} value={wanted.value} onChange={wanted.onChange} />

@@ -4,7 +4,7 @@ import { text } from 'node:stream/consumers';
 import { contract } from '@fieldday/core';
 import { exportJWK, exportPKCS8, generateKeyPair, jwtVerify, SignJWT } from 'jose';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
-import { refusal, useWorld } from '../../../test/world';
+import { refusal, setUpWorld } from '../../../test/world';
 
 const CLIENT_ID = 'org.example.fieldday';
 const ISSUER = 'https://appleid.apple.com';
@@ -35,7 +35,7 @@ const fake = createServer(async (request, response) => {
 afterAll(() => fake.close());
 afterEach(() => vi.useRealTimers());
 
-const world = useWorld(async () => {
+const world = setUpWorld(async () => {
   await once(fake.listen(0, '127.0.0.1'), 'listening');
   const privateKey = await exportPKCS8(developerKey.privateKey);
   const url = `http://127.0.0.1:${fake.address().port}`;

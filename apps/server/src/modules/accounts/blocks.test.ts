@@ -1,9 +1,9 @@
 import { contract } from '@fieldday/core';
 import { expect, test } from 'vitest';
 import { create, inbox, join, near, shareToken, show } from '../../../test/events';
-import { refusal, useWorld } from '../../../test/world';
+import { refusal, setUpWorld } from '../../../test/world';
 
-const world = useWorld();
+const world = setUpWorld();
 const { people, events } = contract;
 const block = (blocker, { id }) => blocker.call(people.block, { params: { id } });
 

@@ -1,8 +1,8 @@
 import { contract, DAY_MS, HOUR_MS } from '@fieldday/core';
 import { expect, test } from 'vitest';
-import { PASSWORD, refusal, useWorld } from '../../../test/world';
+import { PASSWORD, refusal, setUpWorld } from '../../../test/world';
 
-const world = useWorld();
+const world = setUpWorld();
 const { auth, people } = contract;
 const signIn = (email, password) => world.anyone(auth.signIn, { body: { email, password } });
 const reset = (token) => world.anyone(auth.resetPassword, { body: { token, password: 'a new password' } });

@@ -4,9 +4,9 @@ import { contract } from '@fieldday/core';
 import { expect, test } from 'vitest';
 import { create } from '../../../test/events';
 import { uploadPhoto } from '../../../test/photos';
-import { profileOf, refusal, useWorld } from '../../../test/world';
+import { profileOf, refusal, setUpWorld } from '../../../test/world';
 
-const world = useWorld();
+const world = setUpWorld();
 const { people, media } = contract;
 const save = (person, fields) =>
   person.call(people.saveProfile, { body: { ...profileOf('Ada'), ...fields } });

@@ -1,9 +1,9 @@
 import { contract, DAY_MS, SOCKET_SIGNED_OUT } from '@fieldday/core';
 import { expect, test } from 'vitest';
 import { connect } from '../../../test/socket';
-import { clientOf, PASSWORD, refusal, useWorld } from '../../../test/world';
+import { clientOf, PASSWORD, refusal, setUpWorld } from '../../../test/world';
 
-const world = useWorld();
+const world = setUpWorld();
 const { auth, people } = contract;
 const signIn = (email, password = PASSWORD, deviceName = undefined) =>
   world.anyone(auth.signIn, { body: { email, password, deviceName } });

@@ -2,9 +2,9 @@ import { contract, HOUR_MS } from '@fieldday/core';
 import ICAL from 'ical.js';
 import { expect, test } from 'vitest';
 import { cancel, create, edit, join, leave, show } from '../../../test/events';
-import { allPages, refusal, useWorld } from '../../../test/world';
+import { allPages, refusal, setUpWorld } from '../../../test/world';
 
-const world = useWorld();
+const world = setUpWorld();
 const { events } = contract;
 
 test("a new event counts its host, and takes the place's time zone", async () => {

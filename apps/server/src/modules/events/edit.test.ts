@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { create, edit, eventBody, inbox, join, show } from '../../../test/events';
-import { refusal, useWorld } from '../../../test/world';
+import { refusal, setUpWorld } from '../../../test/world';
 
-const world = useWorld();
+const world = setUpWorld();
 
 async function fullEvent() {
   const [host, ...players] = await world.members('Host', 'Ada', 'Ben', 'Cy');

@@ -1,10 +1,10 @@
 import { contract } from '@fieldday/core';
 import { expect, test } from 'vitest';
 import { cancel, create, edit, eventBody, inbox, join, leave, show } from '../../../test/events';
-import { allPages, useWorld } from '../../../test/world';
+import { allPages, setUpWorld } from '../../../test/world';
 
 // The embedded database has one connection, so races can show only here.
-const world = useWorld();
+const world = setUpWorld();
 const crowd = (size) => Promise.all(Array.from({ length: size }, (_, n) => world.member(`Player${n}`)));
 const participants = (viewer, { id }) => allPages(viewer, contract.events.participants, { params: { id } });
 

@@ -1,9 +1,9 @@
 import { contract, HOUR_MS } from '@fieldday/core';
 import { expect, test } from 'vitest';
 import { cancel, create, edit, inbox, join, near } from '../../../test/events';
-import { allPages, refusal, useWorld } from '../../../test/world';
+import { allPages, refusal, setUpWorld } from '../../../test/world';
 
-const world = useWorld();
+const world = setUpWorld();
 const datesOf = (viewer, { id }) => allPages(viewer, contract.events.dates, { params: { id } });
 const starts = (dates) => dates.map(({ startsAt }) => startsAt.slice(5, 16));
 

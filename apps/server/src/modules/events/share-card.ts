@@ -4,7 +4,7 @@ import { DateTime } from 'luxon';
 import sharp, { type OverlayOptions } from 'sharp';
 import type { Ctx } from '../../platform/context';
 import type { Preview } from '../../platform/http/web-app';
-import { locate } from '../../platform/package';
+import { FONT_FILE } from '../../platform/package';
 
 /** A preview has no reader to ask for a zone, so it gives the time at the place. */
 const whenAtPlace = ({ startsAt, timeZone }: SharedEvent): string =>
@@ -24,19 +24,19 @@ const BACKGROUND = Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="1
   <rect width="1200" height="630" fill="${INK}"/>
   <path d="M1100 70 640 630h560V300z" fill="${AMBER}" opacity=".1"/>
   <g fill="none" stroke="#2A3345" stroke-width="4"><circle cx="1040" cy="630" r="170"/><path d="M1040 330v300"/></g>
-  <path d="M1052 48h26v26h-26zm34 0h26v26h-26zm34 0h26v26h-26zm-68 34h26v26h-26zm34 0h26v26h-26zm34 0h26v26h-26z" fill="${AMBER}"/>
+  <path d="M1052 48h26v26h-26zm34 0h26v26h-26zm34 0h26v26h-26zm-68 34h26v26h-26zm34 0h26v26h-26zm-34 34h26v26h-26z" fill="${AMBER}"/>
+  <path d="M1120 82h26v26h-26zm-34 34h26v26h-26zm34 0h26v26h-26z" fill="#2A3345"/>
 </svg>`);
 
 /** Text that shrinks to fit its box. */
 function textAt(top: number, height: number, color: string, text: string): OverlayOptions {
-  const fontfile = locate('@expo-google-fonts/saira/600SemiBold/Saira_600SemiBold.ttf');
   const markup = `<span foreground="${color}">${escapeHtml(text)}</span>`;
   return {
     input: {
       text: {
         text: markup,
         font: 'Saira SemiBold',
-        fontfile,
+        fontfile: FONT_FILE,
         width: 940,
         height,
         rgba: true,

@@ -2,9 +2,9 @@ import { contract } from '@fieldday/core';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { create, edit, join, near, shareToken, show } from '../../../test/events';
-import { refusal, useWorld } from '../../../test/world';
+import { refusal, setUpWorld } from '../../../test/world';
 
-const world = useWorld();
+const world = setUpWorld();
 const { events } = contract;
 const open = (person, token) => person.call(events.openShared, { params: { token } });
 const revoke = (person, { id }) => person.call(events.revokeShareLink, { params: { id } });

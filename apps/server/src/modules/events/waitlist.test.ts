@@ -2,9 +2,9 @@ import { contract, HOUR_MS } from '@fieldday/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { cancel, create, edit, inbox, join, leave, show } from '../../../test/events';
-import { allPages, refusal, useWorld } from '../../../test/world';
+import { allPages, refusal, setUpWorld } from '../../../test/world';
 
-const world = useWorld();
+const world = setUpWorld();
 
 test('a full event waitlists, and a leaver’s seat goes to whoever waited longest, who is told', async () => {
   const [host, ada, ben, cy] = await world.members('Host', 'Ada', 'Ben', 'Cy');

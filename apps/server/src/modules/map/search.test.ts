@@ -3,9 +3,9 @@ import { contract, distanceM, HOUR_MS, splitBox } from '@fieldday/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { cancel, create, near } from '../../../test/events';
-import { BERLIN, refusal, useWorld } from '../../../test/world';
+import { BERLIN, refusal, setUpWorld } from '../../../test/world';
 
-const world = useWorld();
+const world = setUpWorld();
 const titles = ({ items }) => items.map(({ title }) => title);
 const total = ({ events, clusters }) => events.length + clusters.reduce((sum, { count }) => sum + count, 0);
 const search = (person, query) => person.call(contract.map.search, { query: { ...BERLIN, ...query } });

@@ -2,10 +2,10 @@ import { contract, DAY_MS, HOUR_MS, MAX_IMAGE_BYTES } from '@fieldday/core';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { blank, upload, uploadPhoto } from '../../../test/photos';
-import { profileOf, useWorld } from '../../../test/world';
+import { profileOf, setUpWorld } from '../../../test/world';
 import { sweepUploads } from './lifetime';
 
-const world = useWorld();
+const world = setUpWorld();
 const download = async (url) => Buffer.from(await (await fetch(url)).arrayBuffer());
 
 test('a photo is turned upright, resized to 2048 px and stripped of its location', async () => {

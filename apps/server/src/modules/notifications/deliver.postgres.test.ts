@@ -3,11 +3,11 @@ import { expect, onTestFinished, test } from 'vitest';
 import { workerDatabase } from '../../../test/databases';
 import { create, join } from '../../../test/events';
 import { connect } from '../../../test/socket';
-import { startServer, useWorld } from '../../../test/world';
+import { setUpWorld, startServer } from '../../../test/world';
 import { openDatabase } from '../../platform/db';
 import { createLog } from '../../platform/log';
 
-const world = useWorld();
+const world = setUpWorld();
 
 test('a socket on another server hears of it, and again after the listening connection was lost', async () => {
   const database = await openDatabase({ databaseUrl: (await workerDatabase()).url }, createLog('silent'));

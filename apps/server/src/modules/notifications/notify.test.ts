@@ -2,11 +2,11 @@ import { contract, SOCKET_SIGNED_OUT } from '@fieldday/core';
 import { expect, test } from 'vitest';
 import { cancel, create, inbox, join } from '../../../test/events';
 import { connect, openSocket } from '../../../test/socket';
-import { allPages, useWorld } from '../../../test/world';
+import { allPages, setUpWorld } from '../../../test/world';
 import { transact } from '../../platform/context';
 import { notify } from './notify';
 
-const world = useWorld();
+const world = setUpWorld();
 const { notifications } = contract;
 
 test('a notification reaches every open socket of its owner, as the inbox has it, and nobody else', async () => {

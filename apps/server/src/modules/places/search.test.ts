@@ -1,8 +1,8 @@
 import { contract } from '@fieldday/core';
 import { expect, test } from 'vitest';
-import { BERLIN, refusal, useWorld } from '../../../test/world';
+import { BERLIN, refusal, setUpWorld } from '../../../test/world';
 
-const world = useWorld();
+const world = setUpWorld();
 const { places } = contract;
 const search = async (person, q, query = {}) =>
   (await person.call(places.search, { query: { q, ...query } })).items;

@@ -5,9 +5,9 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { create, eventBody, inbox, join, shareToken, show } from '../../../test/events';
 import { uploadPhoto } from '../../../test/photos';
-import { BERLIN, PASSWORD, profileOf, refusal, useWorld } from '../../../test/world';
+import { BERLIN, PASSWORD, profileOf, refusal, setUpWorld } from '../../../test/world';
 
-const world = useWorld();
+const world = setUpWorld();
 const { privacy, people, events, places } = contract;
 const camel = (name) => name.replace(/_(\w)/g, (_, letter) => letter.toUpperCase());
 

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { Duplex } from 'node:stream';
 import { Worker } from 'node:worker_threads';
 import pg from 'pg';
-import { locate } from '../package';
+import { EMBEDDED_WORKER } from '../package';
 import type { Engine } from './engine';
 import { lockFolder } from './folder-lock';
 
@@ -33,7 +33,7 @@ function socketTo(worker: Worker): Duplex {
 
 export async function openEmbedded(dataDir: string): Promise<Engine> {
   const unlock = lockFolder(dataDir);
-  const worker = new Worker(locate('#embedded-worker'), {
+  const worker = new Worker(EMBEDDED_WORKER, {
     workerData: join(dataDir, 'database'),
     execArgv: [],
   });

@@ -4,10 +4,10 @@ import { allRoutes, contract } from '@fieldday/core';
 import { Validator } from '@seriousme/openapi-schema-validator';
 import { expect, test } from 'vitest';
 import { create, eventBody, near, shareToken } from '../../../test/events';
-import { refusal, useWorld } from '../../../test/world';
+import { refusal, setUpWorld } from '../../../test/world';
 import { checkAgainstContract } from './mount';
 
-const world = useWorld();
+const world = setUpWorld();
 const { events } = contract;
 const ID = '01960000-0000-7000-8000-000000000000';
 

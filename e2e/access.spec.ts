@@ -1,0 +1,77 @@
+import AxeBuilder from '@axe-core/playwright';
+import { contract } from '@fieldday/core';
+import { expect, hostEvent, member, PASSWORD, test, WIDE } from './people';
+
+for (const [name, options] of [
+  ['on a phone, light', { colorScheme: 'light' }],
+  ['on a wide screen, dark', { ...WIDE, colorScheme: 'dark' }],
+]) {
+  test(`each screen opens at its address without a serious accessibility fault, ${name}`, async ({
+    browse,
+  }) => {
+    test.slow();
+    const [host, player] = [await member('Hal Host'), await member('Ada Example')];
+    const { id } = await hostEvent(host);
+    await player.call(contract.events.join, { params: { id } });
+    const person = await browse(null, '', options);
+    const faults = [];
+    async function check(path, text) {
+      await person.go(path);
+      await person.sees(text);
+      const { violations } = await new AxeBuilder({ page: person.page }).analyze();
+      for (const { id: rule, impact, nodes } of violations) {
+        if (impact === 'serious' || impact === 'critical')
+          faults.push(`${path}: ${rule} ${nodes[0].html.slice(0, 200)}`);
+      }
+    }
+
+    await check('sign-up', 'Create your account');
+    await check('sign-in', 'Forgot password?');
+    await person.signIn(host);
+    await person.sees('Five-a-side');
+    const screens = {
+      map: 'Five-a-side',
+      profile: 'Five-a-side',
+      market: 'Nothing for sale here',
+      'events/new': 'Who can find it',
+      [`events/${id}`]: '2/10',
+      [`events/${id}/players`]: 'Ada Example',
+      'my-events': 'Hosting',
+      inbox: 'Ada Example joined Five-a-side',
+      [`people/${player.id}`]: 'Ada Example',
+      'settings/profile': 'Home city',
+      'settings/devices': 'This device',
+      'no/such/screen': 'Nothing is at this address',
+    };
+    for (const [path, text] of Object.entries(screens)) await check(path, text);
+    expect(faults).toEqual([]);
+  });
+}
+
+test('an event can be found and joined by keyboard alone', async ({ browse }) => {
+  const host = await member('Hal Host');
+  await hostEvent(host);
+  const account = await member('Ada Example', host.home);
+  const ada = await browse(null, '', WIDE);
+  const { keyboard } = ada.page;
+  async function tabTo(target) {
+    await target.waitFor();
+    for (
+      let presses = 0;
+      presses < 40 && !(await target.evaluate((element) => element === document.activeElement));
+      presses++
+    )
+      await keyboard.press('Tab');
+    await expect(target).toBeFocused();
+  }
+
+  await tabTo(ada.field('Email'));
+  await keyboard.type(`${account.email}\n`);
+  await expect(ada.field('Password')).toBeFocused();
+  await keyboard.type(`${PASSWORD}\n`);
+  await tabTo(ada.control(/^Five-a-side, /));
+  await keyboard.press('Enter');
+  await tabTo(ada.control('Join'));
+  await keyboard.press('Space');
+  await ada.sees('2/10');
+});

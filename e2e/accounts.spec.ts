@@ -1,0 +1,139 @@
+import { contract } from '@fieldday/core';
+import sharp from 'sharp';
+import { expect, hostEvent, mailedLink, member, newEmail, PASSWORD, test } from './people';
+
+test('onboarding insists on a name, a home and the age, uploads a photo, and can use the location', async ({
+  browse,
+}) => {
+  const email = newEmail();
+  const ada = await browse(null, 'sign-up', {
+    permissions: ['geolocation'],
+    geolocation: { latitude: 59.33, longitude: 18.07 },
+  });
+  await ada.signUp(email);
+  await ada.press('Next');
+  for (const error of [
+    'Use at least 2 characters.',
+    'Choose your home city.',
+    'Fieldday is for people aged 16 and over.',
+  ])
+    await ada.sees(error);
+
+  const chooser = ada.page.waitForEvent('filechooser');
+  await ada.press('Add a photo');
+  const buffer = await sharp({ create: { width: 3000, height: 2000, channels: 3, background: '#c33' } })
+    .jpeg()
+    .toBuffer();
+  await (await chooser).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer });
+  await ada.introduce('Ada Example', 'oslo', /^Oslo, /);
+  await ada.press('Allow');
+  await ada.sees('Allowed.');
+  await ada.press('Open the map');
+  await expect.poll(ada.mapCenter).toEqual([expect.closeTo(59.33, 1), expect.closeTo(18.07, 1)]);
+
+  await ada.press('Profile', 'tab');
+  await expect(ada.page.locator('img[src*="/media/"]')).toHaveJSProperty('naturalHeight', 320);
+  await ada.sees(/^Verify /);
+  await ada.page.goto(await mailedLink(email, 'verify-email'));
+  await ada.press('Verify address');
+  await ada.press('Continue');
+  await ada.press('Profile', 'tab');
+  await ada.sees('Ada Example');
+  await expect(ada.text(/^Verify /)).toHaveCount(0);
+});
+
+test('a forgotten password is reset by mail, which signs the other device out at once', async ({
+  browse,
+}) => {
+  const account = await member('Ada Example');
+  const phone = await browse(account, 'profile');
+  const laptop = await browse(null);
+  await laptop.signIn(account, 'not my password');
+  await laptop.sees('The email address or password is wrong.');
+  await laptop.press('Forgot password?');
+  await laptop.fill({ Email: account.email.toUpperCase() });
+  await laptop.press('Send link');
+  await laptop.sees(/a link is on its way/);
+
+  await laptop.page.goto(await mailedLink(account.email, 'reset-password'));
+  await laptop.fill({ 'New password': 'another good password' });
+  await laptop.press('Set password');
+  await laptop.sees('No games here yet');
+  await phone.sees(/This device was signed out/);
+});
+
+test('settings change the profile and password, and end another device’s sign-in', async ({ browse }) => {
+  const account = await member('Ada Example');
+  const ada = await browse(account, 'profile');
+  await ada.press('Edit profile');
+  await ada.fill({ Bio: 'Left back' });
+  await ada.press('Save');
+  await ada.sees('Left back');
+
+  await ada.press('Settings');
+  await ada.press('Signed-in devices');
+  await ada.press('Sign out');
+  await ada.press('Sign it out');
+  await expect(ada.text('Unknown device')).toHaveCount(0);
+  await expect(account.call(contract.people.me)).rejects.toMatchObject({ status: 401 });
+
+  await ada.press('Back');
+  await ada.press('Password');
+  await ada.fill({ 'Current password': 'wrong', 'New password': 'another good password' });
+  await ada.press('Change password');
+  await ada.sees("That isn't your password.");
+  await ada.fill({ 'Current password': PASSWORD });
+  await ada.press('Change password');
+  await expect(ada.toast()).toContainText('Password changed');
+
+  await ada.press('Back');
+  await ada.press(/^Sign out/);
+  await ada.press('Sign out of this device');
+  await ada.signIn(account, 'another good password');
+  await ada.sees('No games here yet');
+});
+
+test('with the server out of reach the app keeps its sign-in, says so, and recovers by itself', async ({
+  browse,
+}) => {
+  const account = await member('Ada Example');
+  await hostEvent(account);
+  const ada = await browse(account, 'my-events');
+  await ada.sees('Five-a-side');
+  const kept = () =>
+    new Promise((resolve) => {
+      indexedDB.open('keyval-store').onsuccess = ({ target }) => {
+        target.result.transaction('keyval').objectStore('keyval').get('replies').onsuccess = (read) =>
+          resolve(read.target.result);
+      };
+    });
+  await expect.poll(() => ada.page.evaluate(kept)).toContain('Five-a-side');
+
+  const api = (url) => !url.pathname.startsWith('/app/');
+  await ada.page.route(api, (route) => route.abort());
+  await ada.page.reload();
+  await ada.press('Back');
+  await ada.sees("Can't reach Fieldday. You're still signed in.");
+  await ada.sees("You're offline");
+  await ada.press('My events');
+  await ada.sees('Five-a-side');
+  await ada.press('Back');
+
+  await ada.page.unroute(api);
+  await expect(ada.pin('Five-a-side')).toBeVisible();
+  await expect(ada.text(/Can't reach Fieldday/)).toHaveCount(0);
+});
+
+test('one can download one’s data and delete the account', async ({ browse }) => {
+  const account = await member('Ada Example');
+  const ada = await browse(account, 'settings/data');
+  const download = ada.page.waitForEvent('download');
+  await ada.press('Download my data');
+  expect((await download).suggestedFilename()).toBe('fieldday.json');
+
+  await ada.fill({ 'Your password': PASSWORD });
+  await ada.press('Delete my account');
+  await ada.press('Delete for good');
+  await ada.signIn(account);
+  await ada.sees('The email address or password is wrong.');
+});
