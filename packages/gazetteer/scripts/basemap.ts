@@ -8,6 +8,8 @@ import { readLand, seaAround } from './land';
 import { townLights, townNames } from './town-marks';
 
 const EXTENT = 8192;
+/** Outlines run this far past a tile's edge, so that no stroke shows along it. */
+const BUFFER = 64;
 const GRID_LINES = 16;
 const MAJOR_EVERY = 4;
 /** A fixed date keeps the archive the same from build to build, and so in the phone's cache. */
@@ -18,8 +20,8 @@ type Cutter = (z: number, x: number, y: number) => TileFeature[];
 /** Every tile is there, also the empty ones, so that the map never asks for a missing file. */
 export function buildBasemap(towns: SourceTown[]): Uint8Array {
   const outlines = readLand();
-  const land = cutter(outlines.land, 64);
-  const borders = cutter(outlines.borders, 64);
+  const land = cutter(outlines.land, 2 * BUFFER);
+  const borders = cutter(outlines.borders, BUFFER);
   const files: Record<string, Uint8Array> = { [BASEMAP.grid]: encode({ grid: gridLines() }) };
 
   for (let z = 0; z <= BASEMAP.maxZoom; z++) {
@@ -29,7 +31,7 @@ export function buildBasemap(towns: SourceTown[]): Uint8Array {
       for (let y = 0; y < 2 ** z; y++) {
         const name = BASEMAP.tiles.replace('{z}', `${z}`).replace('{x}', `${x}`).replace('{y}', `${y}`);
         files[name] = encode({
-          sea: [seaAround(land(z, x, y), EXTENT)],
+          sea: seaAround(land(z, x, y), EXTENT, BUFFER),
           borders: borders(z, x, y),
           lights: lights(z, x, y),
           names: names(z, x, y),

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import type { Feature as TileFeature } from '@maplibre/vt-pbf';
+import ClipperLib from 'clipper-lib';
 import type { MultiLineString, MultiPolygon, Position } from 'geojson';
 import { feature, mesh } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
@@ -32,30 +33,33 @@ function unwrap(ring: Position[]): Position[] {
   });
 }
 
-/**
- * Turns a tile's land inside out, so that the sea can be drawn over the towns' light and cut it off at
- * the coast. Winding tells outline from hole: reversed, islands become holes and inland seas outlines.
- */
-export function seaAround(land: TileFeature[], extent: number): TileFeature {
-  const [near, far] = [-extent / 8, extent + extent / 8];
+/** The tile without its land: the sea is drawn over the towns' light, and cuts it off at the coast. */
+export function seaAround(land: TileFeature[], extent: number, buffer: number): TileFeature[] {
+  const [near, far] = [-buffer, extent + buffer];
   const frame: Ring = [
     [near, near],
     [far, near],
     [far, far],
     [near, far],
-    [near, near],
   ];
-  const rings = land
-    .flatMap((shape) => (shape.type === 3 ? shape.geometry : []))
-    .map((ring) => ring.toReversed());
-  const islands = rings.filter((ring) => signedArea(ring) < 0);
-  const inlandSeas = rings.filter((ring) => signedArea(ring) > 0);
-  return { type: 3, tags: {}, geometry: [frame, ...islands, ...inlandSeas] };
+  const coasts = land.flatMap((shape) => (shape.type === 3 ? shape.geometry : []));
+  const { Clipper, ClipType, JS, PolyFillType, PolyTree, PolyType } = ClipperLib;
+  const clipper = new Clipper();
+  const waters = new PolyTree();
+  clipper.AddPath(toPath(frame), PolyType.ptSubject, true);
+  clipper.AddPaths(coasts.map(toPath), PolyType.ptClip, true);
+  clipper.Execute(ClipType.ctDifference, waters, PolyFillType.pftNonZero, PolyFillType.pftNonZero);
+  return JS.PolyTreeToExPolygons(waters).map(({ outer, holes }) => ({
+    type: 3,
+    tags: {},
+    geometry: [outer, ...holes].map(toClosedRing),
+  }));
 }
 
-function signedArea(ring: Ring): number {
-  return ring.reduce((sum, [x, y], index) => {
-    const [nextX, nextY] = ring[index + 1] ?? [x, y];
-    return sum + (x * nextY - nextX * y) / 2;
-  }, 0);
+function toPath(ring: Ring): ClipperLib.Path {
+  return ring.map(([X, Y]) => ({ X, Y }));
+}
+
+function toClosedRing(path: ClipperLib.Path): Ring {
+  return [...path, ...path.slice(0, 1)].map(({ X, Y }) => [X, Y]);
 }

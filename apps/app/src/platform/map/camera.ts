@@ -60,11 +60,18 @@ export function viewportOf({ center, zoom }: Camera, { width, height }: Size): V
   };
 }
 
+/** How far right of and below `from` a point is drawn. */
+export function pointsBetween(from: LatLng, to: LatLng, zoom: number): { x: number; y: number } {
+  return {
+    x: (wrapLng(to.lng - from.lng) / 360) * worldWidth(zoom),
+    y: (mercatorY(to.lat) - mercatorY(from.lat)) * worldWidth(zoom),
+  };
+}
+
 /** True within half a point: the libraries hand back a camera with rounding errors. */
 export function looksTheSame(a: Camera, b: Camera): boolean {
-  const across = wrapLng(a.center.lng - b.center.lng) / 360;
-  const down = mercatorY(a.center.lat) - mercatorY(b.center.lat);
-  return Math.abs(a.zoom - b.zoom) < 0.001 && Math.hypot(across, down) * worldWidth(a.zoom) < 0.5;
+  const { x, y } = pointsBetween(a.center, b.center, a.zoom);
+  return Math.abs(a.zoom - b.zoom) < 0.001 && Math.hypot(x, y) < 0.5;
 }
 
 export function toLngLat({ lat, lng }: LatLng): [number, number] {

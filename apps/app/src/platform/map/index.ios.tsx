@@ -9,7 +9,7 @@ import AppleMap, {
   type Region,
 } from 'react-native-maps';
 import { type Camera, degreesAcross, zoomToSpan } from './camera';
-import { anchorOf, LocationDot, layerOf, MARK_HEIGHT, MarkFace } from './mark-face';
+import { LocationDot, layerOf, MarkFace } from './mark-face';
 import { circleStroke } from './search-circle';
 import type { MapViewProps } from './types';
 import { useMarks } from './use-marks';
@@ -81,7 +81,7 @@ export function MapView(props: MapViewProps): ReactElement {
             <Marker
               key={mark.key}
               coordinate={toCoordinate(mark)}
-              centerOffset={{ x: 0, y: anchorOf(mark) === 'bottom' ? -MARK_HEIGHT / 2 : 0 }}
+              centerOffset={mark.offset}
               zIndex={layerOf(mark)}
               onPress={() => press(mark)}
             >

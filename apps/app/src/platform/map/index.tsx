@@ -13,7 +13,7 @@ import { COLORS, SPACE } from '@/ui/tokens';
 import { useMapStyle } from './android/use-map-style';
 import { MAX_ZOOM, toLngLat } from './camera';
 import { MapFooter } from './map-footer';
-import { anchorOf, LocationDot, MarkFace } from './mark-face';
+import { LocationDot, MarkFace } from './mark-face';
 import { circleOutline, circlePaint } from './search-circle';
 import type { MapViewProps } from './types';
 import { useMarks } from './use-marks';
@@ -85,7 +85,7 @@ export function MapView(props: MapViewProps): ReactElement {
             // Marks stack in the order that they were added, so a pin is added anew when it is selected.
             key={mark.kind === 'pin' && mark.selected ? `selected:${mark.key}` : mark.key}
             lngLat={toLngLat(mark)}
-            anchor={anchorOf(mark)}
+            offset={[mark.offset.x, mark.offset.y]}
             onPress={(event) => {
               event.stopPropagation();
               press(mark);

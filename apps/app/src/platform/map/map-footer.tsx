@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { COLORS, FONTS, type Scheme, SPACE } from '@/ui/tokens';
+import { COLORS, FONTS, RADIUS, type Scheme, SPACE } from '@/ui/tokens';
+import { PALETTES } from './bundled/palette';
 import type { Camera } from './camera';
 import { scaleBar } from './scale';
 
@@ -15,16 +16,27 @@ interface MapFooterProps {
 export function MapFooter({ camera, scheme, bottom, isBundled }: MapFooterProps): ReactElement {
   const { label, width } = scaleBar(camera);
   const color = COLORS[scheme].quiet;
+  const backgroundColor = PALETTES[scheme].land;
   return (
     <View style={[styles.footer, { bottom }]}>
-      <View accessible role="img" aria-label={`Map scale, ${label}`} testID="map-scale">
+      <View
+        accessible
+        role="img"
+        aria-label={`Map scale, ${label}`}
+        testID="map-scale"
+        style={[styles.plate, { backgroundColor }]}
+      >
         <Text allowFontScaling={false} style={[styles.distance, { color }]}>
           {label}
         </Text>
         <View style={[styles.bar, { width, borderColor: color }]} />
       </View>
       {isBundled && (
-        <Text allowFontScaling={false} testID="map-credit" style={[styles.credit, { color }]}>
+        <Text
+          allowFontScaling={false}
+          testID="map-credit"
+          style={[styles.plate, styles.credit, { color, backgroundColor }]}
+        >
           GeoNames (CC BY 4.0) · Natural Earth
         </Text>
       )}
@@ -37,13 +49,14 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    paddingHorizontal: SPACE.m,
+    paddingHorizontal: SPACE.s,
     paddingBottom: SPACE.s,
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
     pointerEvents: 'none',
   },
+  plate: { paddingHorizontal: SPACE.xs, paddingVertical: 3, borderRadius: RADIUS },
   distance: {
     fontFamily: FONTS.semibold,
     fontSize: 12,

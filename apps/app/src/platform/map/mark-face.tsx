@@ -2,20 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { COLORS, FLOATING, FONTS, RADIUS, type Scheme, TARGET } from '@/ui/tokens';
-import { type Mark, shortCount } from './marks';
+import { MARK_HEIGHT, type Mark, shortCount } from './marks';
 
 const PIN_SIDES = { minor: 22, usual: 32, selected: 40 } as const;
 const POINTER = 6;
 const EDGE = 1.5;
 const LOCATION_BLUE = '#1F6FEB';
-
-/** Every mark stands in a box of this height, whatever it shows. */
-export const MARK_HEIGHT = 48;
-
-/** A pin with a pointer stands on its spot, and any other mark is centred on it. */
-export function anchorOf(mark: Mark): 'bottom' | 'center' {
-  return mark.kind === 'pin' && (mark.selected || !mark.pin.minor) ? 'bottom' : 'center';
-}
 
 export function layerOf(mark: Mark): number {
   if (mark.kind === 'cluster') return 3;

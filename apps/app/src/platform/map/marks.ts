@@ -1,6 +1,6 @@
 import { type Cluster, type LatLng, wrapLng } from '@fieldday/core';
 import Supercluster, { type PointFeature } from 'supercluster';
-import { type Camera, MAX_ZOOM } from './camera';
+import { type Camera, MAX_ZOOM, pointsBetween } from './camera';
 import type { MapPin } from './types';
 
 interface Placed extends LatLng {
@@ -9,6 +9,8 @@ interface Placed extends LatLng {
   label: string;
   /** The pins that it stands for. The server's clusters add none. */
   ids: string[];
+  /** From its spot to the middle of its box, in points. */
+  offset: { x: number; y: number };
 }
 
 /** What is drawn at one spot. */
@@ -31,8 +33,12 @@ export interface Grouping {
 
 type Member = { key: string; count: number; pin?: MapPin };
 
+/** Every mark stands in a box of this height, whatever it shows. */
+export const MARK_HEIGHT = 48;
+
 /** Marks nearer than this many points would overlap. */
 const SPACING = 44;
+const HIDDEN_WITHIN = 26;
 const ZOOM_STEPS = 4;
 /** The server groups by cells, which part after about this many zoom levels. */
 const SERVER_CLUSTER_DEPTH = 2;
@@ -89,12 +95,25 @@ export function placeMarks(
   });
   // A steady order, because an element that React moves loses the keyboard's focus.
   marks.sort((a, b) => (a.key < b.key ? -1 : 1));
-  return [...marks, ...pins.filter(({ id }) => id === selectedId).map((pin) => pinMark(pin, true))];
+  const selectedPin = pins.find(({ id }) => id === selectedId);
+  if (!selectedPin) return marks;
+  const selected = pinMark(selectedPin, true);
+  return [...marks.map((mark) => stepAside(mark, selected, zoom)), selected];
+}
+
+/** The selected pin joins no cluster, so whatever it would hide moves beside it. */
+function stepAside(mark: Mark, selected: Mark, zoom: number): Mark {
+  const { x, y } = pointsBetween(selected, mark, zoom);
+  const isHidden =
+    Math.abs(x) < HIDDEN_WITHIN && Math.abs(y + mark.offset.y - selected.offset.y) < HIDDEN_WITHIN;
+  return isHidden ? { ...mark, offset: { x: (x < 0 ? -SPACING : SPACING) - x, y: mark.offset.y } } : mark;
 }
 
 function pinMark(pin: MapPin, selected: boolean): Mark {
   const { id, label, lat, lng } = pin;
-  return { kind: 'pin', key: id, label, lat, lng, ids: [id], pin, selected };
+  const hasPointer = selected || !pin.minor;
+  const offset = { x: 0, y: hasPointer ? -MARK_HEIGHT / 2 : 0 };
+  return { kind: 'pin', key: id, label, lat, lng, offset, ids: [id], pin, selected };
 }
 
 function clusterMark(members: Member[], position: LatLng, splitsAtZoom: number): Mark {
@@ -104,6 +123,7 @@ function clusterMark(members: Member[], position: LatLng, splitsAtZoom: number):
     key: `cluster:${members.map(({ key }) => key).sort()[0]}`,
     label: count === 1 ? '1 result here' : `${count} results here`,
     ...position,
+    offset: { x: 0, y: 0 },
     ids: members.flatMap(({ pin }) => (pin ? [pin.id] : [])),
     count,
     splitsAtZoom,

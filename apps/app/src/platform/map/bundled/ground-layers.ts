@@ -5,15 +5,23 @@ import type { Palette } from './palette';
 
 const METRES_PER_POINT_AT_ZOOM_0 = (2 * Math.PI * EARTH_RADIUS_M) / 512;
 /** The glow has all but faded at half its radius, so it is drawn well past the town's edge. */
-const GLOW_SPREAD = 2.6;
+const GLOW_SPREAD = 2.1;
 
 function reachInPoints(zoom: number, spread: number): ExpressionSpecification {
   return ['*', ['get', 'reach'], (spread * 2 ** zoom) / METRES_PER_POINT_AT_ZOOM_0];
 }
 
+/** The glow rises in steps, like the contours of a hill: close up, a smooth one would have no shape. */
+function terraces({ land, glow: colors }: Palette): ExpressionSpecification {
+  const stops = colors.flatMap((color, step) => {
+    const density = 0.05 + 0.9 * (step / (colors.length - 1)) ** 1.2;
+    return [density - 0.012, colors[step - 1] ?? land, density, color];
+  });
+  return ['interpolate', ['linear'], ['heatmap-density'], ...stops];
+}
+
 /** Land, the light of towns, the grid, and then the sea, which cuts both off at the coast. */
 export function groundLayers(palette: Palette): LayerSpecification[] {
-  const [edge, suburb, city, heart] = palette.glow;
   return [
     { id: 'land', type: 'background', paint: { 'background-color': palette.land } },
     {
@@ -32,23 +40,9 @@ export function groundLayers(palette: Palette): LayerSpecification[] {
           MAX_ZOOM,
           reachInPoints(MAX_ZOOM, GLOW_SPREAD),
         ],
-        'heatmap-weight': 0.8,
-        'heatmap-color': [
-          'interpolate',
-          ['linear'],
-          ['heatmap-density'],
-          0.02,
-          palette.land,
-          0.1,
-          edge,
-          0.3,
-          suburb,
-          0.6,
-          city,
-          1,
-          heart,
-        ],
-        'heatmap-opacity': ['interpolate', ['linear'], ['zoom'], 5, 0, 6.5, 1, 13, 1, 16, 0.6],
+        'heatmap-weight': 0.6,
+        'heatmap-color': terraces(palette),
+        'heatmap-opacity': ['interpolate', ['linear'], ['zoom'], 5, 0, 7, 1, 13, 1, 16, 0.6],
       },
     },
     {
@@ -56,7 +50,7 @@ export function groundLayers(palette: Palette): LayerSpecification[] {
       type: 'circle',
       source: 'ground',
       'source-layer': 'lights',
-      maxzoom: 9,
+      maxzoom: 8.5,
       paint: {
         'circle-color': palette.spark,
         'circle-blur': 1,
@@ -71,7 +65,7 @@ export function groundLayers(palette: Palette): LayerSpecification[] {
           9,
           ['+', 0.9, reachInPoints(9, 1.2)],
         ],
-        'circle-opacity': ['interpolate', ['linear'], ['zoom'], 0, 0.35, 5, 0.35, 7, 0.2, 9, 0],
+        'circle-opacity': ['interpolate', ['linear'], ['zoom'], 0, 0.35, 5, 0.35, 7, 0.22, 8.5, 0],
       },
     },
     {
@@ -101,7 +95,8 @@ export function groundLayers(palette: Palette): LayerSpecification[] {
       paint: {
         'fill-color': palette.sea,
         // The coast is right to a kilometre or so, and should claim no more from close up.
-        'fill-opacity': ['interpolate', ['linear'], ['zoom'], 11, 1, 14, 0.45],
+        // Never quite opaque: MapLibre draws opaque fills first, and the glow would cover it.
+        'fill-opacity': ['interpolate', ['linear'], ['zoom'], 11.5, 0.99, 15, 0.4],
         'fill-antialias': false,
       },
     },

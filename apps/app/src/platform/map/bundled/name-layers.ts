@@ -27,8 +27,8 @@ export function nameLayers(palette: Palette): LayerSpecification[] {
         'circle-radius': ['interpolate', ['linear'], ['zoom'], 9, 1.5, 13, 3.5],
         'circle-opacity': 0.85,
         'circle-stroke-color': palette.venue,
-        'circle-stroke-width': ['interpolate', ['exponential', 1.6], ['zoom'], 9, 1.5, 13, 9, 17, 60],
-        'circle-stroke-opacity': 0.14,
+        'circle-stroke-width': ['interpolate', ['exponential', 2], ['zoom'], 9, 1.5, 17, 300],
+        'circle-stroke-opacity': 0.11,
       },
     },
     {
@@ -42,7 +42,7 @@ export function nameLayers(palette: Palette): LayerSpecification[] {
         'text-transform': 'uppercase',
         'text-letter-spacing': 0.12,
         'text-size': ['interpolate', ['linear'], ['zoom'], 9, 9.5, 13, 13],
-        'text-padding': 16,
+        'text-padding': 12,
       },
       paint: { 'text-color': palette.town, ...halo },
     },
@@ -50,7 +50,7 @@ export function nameLayers(palette: Palette): LayerSpecification[] {
       id: 'venues',
       type: 'symbol',
       source: 'venue-names',
-      minzoom: 11.5,
+      minzoom: 11.25,
       layout: {
         'text-field': ['get', 'name'],
         'text-font': [FONTS.semibold],

@@ -7,7 +7,7 @@ export interface Palette {
   border: string;
   grid: string;
   /** From the edge of a village to the heart of a city. */
-  glow: [string, string, string, string];
+  glow: string[];
   /** A town seen from far above. */
   spark: string;
   city: string;
@@ -18,29 +18,29 @@ export interface Palette {
 
 export const PALETTES: Record<Scheme, Palette> = {
   light: {
-    land: '#EDEFF2',
-    sea: '#C9D6E5',
-    coast: '#AFC0D4',
+    land: '#E4E8EE',
+    sea: '#BFCEE0',
+    coast: '#A6B8CF',
     border: '#A9B1C0',
     grid: '#535C6E',
-    glow: ['#F5F5F5', '#FCFAF5', '#FFF7E3', '#FFEFC7'],
+    glow: ['#EAEDF2', '#F0F2F5', '#F5F6F8', '#FAFAF9', '#FEFCF6', '#FFF9E9', '#FFF4D8'],
     spark: '#D99A1C',
     city: COLORS.light.text,
     town: COLORS.light.quiet,
     venue: COLORS.light.good,
-    halo: 'rgba(255, 253, 247, 0.7)',
+    halo: 'rgba(250, 250, 249, 0.6)',
   },
   dark: {
-    land: '#111723',
-    sea: '#060A12',
+    land: '#101622',
+    sea: '#05080F',
     coast: '#2A3345',
     border: '#3C475E',
     grid: '#A3ADC0',
-    glow: ['#171E2B', '#20252F', '#2D2D2F', '#3F382B'],
+    glow: ['#131A29', '#172031', '#1C2639', '#222D41', '#293448', '#323B4D', '#3D4350'],
     spark: '#FFC94D',
     city: COLORS.dark.text,
     town: COLORS.dark.quiet,
     venue: '#7CC79B',
-    halo: 'rgba(11, 15, 23, 0.55)',
+    halo: 'rgba(11, 15, 23, 0.4)',
   },
 };

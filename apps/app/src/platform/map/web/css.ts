@@ -29,9 +29,9 @@ export const MAP_CSS = `
 .maplibregl-interactive:active { cursor: grabbing; }
 .maplibregl-interactive, .maplibregl-interactive .maplibregl-canvas { touch-action: none; }
 .maplibregl-boxzoom { position: absolute; top: 0; left: 0; border: 1px dashed var(--text); }
-.maplibregl-ctrl-attrib { position: absolute; z-index: 5; right: ${SPACE.m}px; max-width: calc(100% - 128px);
+.maplibregl-ctrl-attrib { position: absolute; z-index: 5; right: ${SPACE.s}px; max-width: calc(100% - 136px);
   bottom: calc(var(--covered) + ${SPACE.s}px); font: 10px/12px ${FONTS.regular}, sans-serif;
-  color: var(--quiet); text-align: right; }
+  padding: 3px ${SPACE.xs}px; border-radius: ${RADIUS}px; background: var(--land); color: var(--quiet); text-align: right; }
 .maplibregl-ctrl-attrib a { color: inherit; }
 .maplibregl-ctrl-attrib summary, .maplibregl-attrib-empty { display: none; }
 
@@ -44,7 +44,7 @@ export const MAP_CSS = `
   .map-mark:enabled:hover { scale: 1.1; }
 }
 
-.map-zoom { position: absolute; right: ${SPACE.m}px; bottom: calc(var(--covered) + ${SPACE.xxl}px);
+.map-zoom { position: absolute; right: ${SPACE.s}px; bottom: calc(var(--covered) + ${SPACE.xxl + SPACE.xs}px);
   overflow: hidden; border: 1px solid var(--rule); border-radius: ${RADIUS}px; background: var(--surface);
   box-shadow: ${FLOATING.boxShadow}; }
 .map-zoom button { width: ${TARGET}px; height: ${TARGET}px; padding: ${SPACE.m}px; }

@@ -3,7 +3,7 @@ import type { Marker } from 'maplibre-gl';
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import type { Scheme } from '@/ui/tokens';
-import { anchorOf, layerOf, MARK_HEIGHT, MarkFace } from '../mark-face';
+import { layerOf, MarkFace } from '../mark-face';
 import type { Mark } from '../marks';
 import type { Engine } from './engine';
 
@@ -11,8 +11,7 @@ interface AnchoredProps {
   engine: Engine;
   point: LatLng;
   layer: number;
-  /** Points above the spot. */
-  lift?: number;
+  offset?: Mark['offset'];
   children: ReactNode;
 }
 
@@ -21,7 +20,7 @@ export function Anchored({
   engine,
   point: { lat, lng },
   layer,
-  lift = 0,
+  offset: { x, y } = { x: 0, y: 0 },
   children,
 }: AnchoredProps): ReactElement {
   const [element] = useState(() => document.createElement('div'));
@@ -35,9 +34,9 @@ export function Anchored({
   }, [engine]);
 
   useEffect(() => {
-    marker.current?.setLngLat({ lat, lng }).setOffset([0, -lift]);
+    marker.current?.setLngLat({ lat, lng }).setOffset([x, y]);
     element.style.zIndex = `${layer}`;
-  }, [element, lat, lng, lift, layer]);
+  }, [element, lat, lng, x, y, layer]);
 
   return createPortal(children, element);
 }
@@ -65,12 +64,7 @@ export function MarkButton({
       mark.lng >= west && mark.lng <= east && mark.lat >= south && mark.lat <= north,
   );
   return (
-    <Anchored
-      engine={engine}
-      point={mark}
-      layer={layerOf(mark)}
-      lift={anchorOf(mark) === 'bottom' ? MARK_HEIGHT / 2 : 0}
-    >
+    <Anchored engine={engine} point={mark} layer={layerOf(mark)} offset={mark.offset}>
       <button
         type="button"
         className="map-mark"
