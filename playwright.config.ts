@@ -3,7 +3,7 @@ import { findChromium } from './scripts/chromium.mjs';
 
 export default defineConfig({
   testDir: 'e2e',
-  globalSetup: './e2e/server.ts',
+  globalSetup: './scripts/test-server.mjs',
   fullyParallel: true,
   workers: 2,
   forbidOnly: true,

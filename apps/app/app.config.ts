@@ -16,6 +16,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     usesAppleSignIn: true,
+    // Plain HTTP only to a sandbox on the local network.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -64,7 +66,7 @@ const config: ExpoConfig = {
       'expo-calendar',
       {
         calendarPermission: 'Fieldday adds the events that you choose to your calendar.',
-        remindersPermission: "Fieldday doesn't read or change your reminders.",
+        remindersPermission: false,
       },
     ],
     [

@@ -107,7 +107,14 @@ const useStyles = themed((colors) => ({
     justifyContent: 'center',
     borderRadius: RADIUS,
   },
-  floating: { ...FLOATING, width: 48, height: 48, backgroundColor: colors.surface },
+  floating: {
+    ...FLOATING,
+    width: 48,
+    height: 48,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.surface,
+  },
   badge: {
     position: 'absolute',
     top: 3,

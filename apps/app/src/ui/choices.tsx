@@ -154,6 +154,6 @@ const useStyles = themed((colors) => {
     },
     selected: { backgroundColor: colors.text, borderColor: colors.text },
     tight: { paddingLeft: 10, paddingRight: 6, gap: 2 },
-    floating: { ...FLOATING, borderWidth: 0 },
+    floating: { ...FLOATING, borderColor: colors.rule },
   };
 });

@@ -165,7 +165,7 @@ const useStyles = themed((colors) => ({
   leading: { position: 'absolute', left: SPACE.m, pointerEvents: 'none' },
   trailing: { position: 'absolute', right: 2 },
   picker: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
-  floating: { ...FLOATING, borderWidth: 0 },
+  floating: { ...FLOATING, borderColor: colors.rule },
   checkRow: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   check: {
     width: 24,

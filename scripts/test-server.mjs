@@ -4,15 +4,16 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import getPort from 'get-port';
+import { ROOT } from './run.mjs';
 
-/** Runs the shipped command on an empty data folder, for all the browser tests. */
+/** Runs the shipped command on an empty data folder, for the app's tests. Gives a function that stops it. */
 export default async function startServer() {
   const env = {
     PORT: String(await getPort()),
-    DATA_DIR: mkdtempSync(join(tmpdir(), 'fieldday-e2e-')),
+    DATA_DIR: mkdtempSync(join(tmpdir(), 'fieldday-app-')),
     MAP_STYLE_URL: 'none',
   };
-  const server = spawn(process.execPath, ['bin/fieldday.mjs', 'local'], {
+  const server = spawn(process.execPath, [join(ROOT, 'bin/fieldday.mjs'), 'local'], {
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -1,0 +1,107 @@
+// Stand-ins for the phone's native modules. Everything above them, and the server, is real.
+
+Object.assign(globalThis, globalThis.network);
+
+// Replies and socket messages come when the server sends them, not inside a test's `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+jest.mock('expo-constants', () => ({
+  expoConfig: { version: '0.1.0', extra: { serverUrl: process.env.E2E_URL } },
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock('expo-image', () => ({ Image: 'Image' }));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ regionCode: 'DE', measurementSystem: 'metric' }],
+  getCalendars: () => [{ uses24hourClock: true, firstWeekday: 2 }],
+}));
+
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    items,
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after first unlock',
+    getItemAsync: jest.fn(async (key) => items.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void items.set(key, value)),
+    deleteItemAsync: async (key) => void items.delete(key),
+  };
+});
+jest.mock('expo-sqlite/kv-store', () => {
+  const items = new Map();
+  return {
+    items,
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  };
+});
+
+jest.mock('expo-location', () => ({
+  getForegroundPermissionsAsync: async () => ({ granted: false }),
+  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+}));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 4 },
+  setNotificationHandler() {},
+  setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: async () => ({ granted: true }),
+  scheduleNotificationAsync: jest.fn(),
+  getLastNotificationResponse: () => null,
+  clearLastNotificationResponse() {},
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+}));
+jest.mock('@kingstinct/react-native-healthkit', () => ({
+  isHealthDataAvailable: () => true,
+  requestAuthorization: jest.fn(async () => true),
+}));
+jest.mock('react-native-health-connect', () => ({
+  SdkAvailabilityStatus: { SDK_AVAILABLE: 3 },
+  getSdkStatus: async () => 3,
+  initialize: async () => true,
+  requestPermission: jest.fn(async (asked) => asked),
+}));
+jest.mock('expo-calendar/legacy', () => ({
+  requestCalendarPermissionsAsync: async () => ({ granted: true }),
+  createEventInCalendarAsync: jest.fn(),
+}));
+jest.mock('expo-apple-authentication', () => ({
+  ...jest.requireActual('expo-apple-authentication/src/AppleAuthentication.types'),
+  AppleAuthenticationButton: require('react-native').Pressable,
+  signInAsync: jest.fn(),
+}));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+jest.mock('react-native-maps', () => {
+  const { Component } = require('react');
+  class AppleMap extends Component {
+    animateToRegion() {}
+    render() {
+      return this.props.children;
+    }
+  }
+  return { __esModule: true, default: AppleMap, Marker: 'Marker', Circle: 'Circle' };
+});
+jest.mock('@maplibre/maplibre-react-native', () => ({
+  Map: 'MapLibre',
+  Camera: 'Camera',
+  LogManager: { onLog() {} },
+  GeoJSONSource: 'Source',
+  Layer: 'Layer',
+  Marker: 'Marker',
+}));
+
+// Unpacking the bundled map needs the phone's file system.
+jest.mock('@/platform/map/android/bundled-files', () => ({
+  loadBundledFiles: async () => ({ folder: 'file:///map/', font: 'file:///font' }),
+}));
