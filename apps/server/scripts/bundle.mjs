@@ -7,7 +7,11 @@ const { dependencies } = JSON.parse(readFileSync(`${root}/package.json`, 'utf8')
 
 await build({
   absWorkingDir: root,
-  entryPoints: { cli: 'src/cli/main.ts', 'embedded-worker': 'src/platform/db/embedded-worker.ts' },
+  entryPoints: {
+    cli: 'src/cli/main.ts',
+    'embedded-worker': 'src/platform/db/embedded-worker.ts',
+    'media-worker': 'src/modules/media/worker.ts',
+  },
   outdir: 'dist',
   bundle: true,
   format: 'esm',

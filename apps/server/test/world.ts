@@ -86,7 +86,7 @@ export function setUpWorld(options = () => ({})) {
     },
 
     async jobsDone() {
-      const pending = sql`select from pgboss.job where state in ('created', 'active') and name not like '\\_\\_pgboss%'`;
+      const pending = sql`select from pgboss.job where state in ('created', 'active') and start_after <= now() and name not like '\\_\\_pgboss%'`;
       await expect.poll(async () => (await pending.execute(world.db)).rows.length, { interval: 10 }).toBe(0);
     },
     /** Every mail to an address during this test, oldest first. */

@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { SetupError } from '../platform/config';
 import { version } from '../platform/package';
+import { runOperatorCommand } from './operator';
 import { runServer } from './run-server';
 
 const program = new Command('fieldday')
@@ -19,6 +20,16 @@ program
   .command('serve')
   .description('run in production (needs PUBLIC_URL)')
   .action(() => runServer('serve'));
+
+const moderator = program.command('moderator').description('choose who reviews reports');
+moderator
+  .command('add <email>')
+  .description('make the account with this verified address a moderator')
+  .action((email: string) => runOperatorCommand('addModerator', email));
+moderator
+  .command('remove <email>')
+  .description('take the role away')
+  .action((email: string) => runOperatorCommand('removeModerator', email));
 
 await program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof SetupError ? error.message : error);

@@ -2,6 +2,7 @@ import { type Migration, sql } from 'kysely';
 import { platform } from './001-platform';
 import { accounts } from './002-accounts';
 import { events } from './003-events';
+import { social } from './004-social';
 
 const script = (text: string): Migration => ({ up: async (db) => void (await sql.raw(text).execute(db)) });
 
@@ -10,4 +11,5 @@ export const migrations: Record<string, Migration> = {
   '001-platform': script(platform),
   '002-accounts': script(accounts),
   '003-events': script(events),
+  '004-social': script(social),
 };

@@ -1,3 +1,4 @@
+import { existsSync, readFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { resolve } from 'node:path';
 import { z } from 'zod';
@@ -28,6 +29,15 @@ export interface Config {
   logLevel: string;
   smtp: { url: string; from: string } | undefined;
   apple: AppleConfig | undefined;
+  expoAccessToken: string | undefined;
+  /** The entries of the operator's word filter. */
+  bannedWords: string[];
+  legal: {
+    operator: string | undefined;
+    contact: string | undefined;
+    terms: string | undefined;
+    privacy: string | undefined;
+  };
 }
 
 /** Something that the operator has to put right. The command prints it without a stack trace. */
@@ -40,6 +50,11 @@ const origin = webAddress
   .refine((url) => new URL(url).pathname === '/', 'must have no path')
   .transform((url) => new URL(url).origin);
 const commaList = z.string().transform((list) => list.split(',').map((entry) => entry.trim()));
+
+const textFile = z
+  .string()
+  .refine(existsSync, { error: 'names a file that does not exist', abort: true })
+  .transform((path) => new TextDecoder().decode(readFileSync(path)));
 
 const GROUPS = [
   ['SMTP_URL', 'MAIL_FROM'],
@@ -72,6 +87,12 @@ const settings = z
       .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://')
       .optional(),
     MAIL_FROM: z.string().includes('@', 'must be an email address').optional(),
+    EXPO_ACCESS_TOKEN: z.string().optional(),
+    WORD_FILTER_FILE: textFile.optional(),
+    TERMS_FILE: textFile.optional(),
+    PRIVACY_FILE: textFile.optional(),
+    OPERATOR_NAME: z.string().optional(),
+    CONTACT_EMAIL: z.string().includes('@', 'must be an email address').optional(),
     APPLE_CLIENT_ID: z.string().optional(),
     APPLE_TEAM_ID: z.string().optional(),
     APPLE_KEY_ID: z.string().optional(),
@@ -100,7 +121,7 @@ export function hostNames(host: string): string[] {
   return [...own.map(({ address }) => address), ...loopback];
 }
 
-function outsideServices(env: Settings): Pick<Config, 'databaseUrl' | 'smtp' | 'apple'> {
+function outsideServices(env: Settings): Pick<Config, 'databaseUrl' | 'smtp' | 'apple' | 'expoAccessToken'> {
   const {
     APPLE_CLIENT_ID: clientId,
     APPLE_TEAM_ID: teamId,
@@ -109,6 +130,7 @@ function outsideServices(env: Settings): Pick<Config, 'databaseUrl' | 'smtp' | '
   } = env;
   return {
     databaseUrl: env.DATABASE_URL,
+    expoAccessToken: env.EXPO_ACCESS_TOKEN,
     smtp: env.SMTP_URL && env.MAIL_FROM ? { url: env.SMTP_URL, from: env.MAIL_FROM } : undefined,
     apple:
       clientId && teamId && keyId && key
@@ -126,7 +148,7 @@ function outsideServices(env: Settings): Pick<Config, 'databaseUrl' | 'smtp' | '
 export function readConfig(mode: Mode, environment: NodeJS.ProcessEnv): Config {
   const demo = mode === 'demo';
   const given = Object.entries(environment)
-    .filter(([name]) => !(demo && /^(DATABASE_URL|SMTP_URL|MAIL_FROM|APPLE_)/.test(name)))
+    .filter(([name]) => !(demo && /^(DATABASE_URL|SMTP_URL|MAIL_FROM|APPLE_|EXPO_)/.test(name)))
     .map(([name, value]) => [name, value?.trim() || undefined]);
   const parsed = settings.safeParse(Object.fromEntries(given));
   if (!parsed.success) {
@@ -150,6 +172,13 @@ export function readConfig(mode: Mode, environment: NodeJS.ProcessEnv): Config {
     dataDir: resolve(env.DATA_DIR, demo ? 'demo' : '.'),
     mapStyleUrl: mapStyle.toLowerCase() === 'none' ? null : mapStyle,
     logLevel: env.LOG_LEVEL ?? (mode === 'serve' ? 'info' : 'warn'),
+    bannedWords: env.WORD_FILTER_FILE?.replace(/^\s*#.*/gm, '').split(/[\r\n,;\t]/) ?? [],
+    legal: {
+      operator: env.OPERATOR_NAME,
+      contact: env.CONTACT_EMAIL,
+      terms: env.TERMS_FILE,
+      privacy: env.PRIVACY_FILE,
+    },
     ...outsideServices(env),
   };
 }

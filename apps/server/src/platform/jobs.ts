@@ -9,6 +9,8 @@ export interface Job<Payload extends object> {
   name: string;
   /** A cron expression in UTC, for work that runs by itself. */
   schedule?: string;
+  /** How long it waits after being enqueued. */
+  delaySec?: number;
   run(ctx: Ctx, payload: Payload): Promise<void>;
 }
 
@@ -73,9 +75,9 @@ export function createJobRunner(pool: pg.Pool, log: Log): JobRunner {
       const db: PgBoss.Db = {
         executeSql: (text, values) => tx.db.executeQuery(CompiledQuery.raw(text, values)),
       };
-      const id = await boss.send(job.name, payload, { ...RETRIES, db });
+      const id = await boss.send(job.name, payload, { ...RETRIES, db, startAfter: job.delaySec });
       if (!id) throw new Error(`No module lists the job ${job.name}`);
-      tx.afterCommit(() => wake(job.name));
+      if (!job.delaySec) tx.afterCommit(() => wake(job.name));
     },
     async start(jobs, context) {
       await boss.start();

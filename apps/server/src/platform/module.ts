@@ -1,3 +1,4 @@
+import type { ClientMessage } from '@fieldday/core';
 import type { Ctx, Tx } from './context';
 import type { DB } from './db/tables.generated';
 import type { Endpoint } from './http/endpoint';
@@ -14,6 +15,8 @@ export interface Module {
   endpoints: Endpoint[];
   jobs?: Job<never>[];
   personalData?: PersonalData;
+  /** Hears every message that a signed-in socket sends. */
+  onSocketMessage?(ctx: Ctx, viewerId: string, message: ClientMessage): Promise<void>;
   /** Runs at each start, after the migrations. */
   prepare?(ctx: Ctx): Promise<void>;
 }

@@ -1,18 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { mkdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
-
-export interface StoredFile {
-  size: number;
-  stream: Readable;
-}
 
 /** Files by key. Keys come from the server, never from a caller. */
 export interface Storage {
   /** Readers see the whole file or none of it, and it is on disk when this returns. */
-  put(key: string, bytes: Uint8Array): Promise<void>;
-  get(key: string): Promise<StoredFile | undefined>;
+  put(key: string, bytes: Uint8Array | Readable): Promise<void>;
+  size(key: string): Promise<number | undefined>;
+  /** `end` is the last byte wanted. */
+  read(key: string, range: { start: number; end: number }): Readable;
   remove(key: string): Promise<void>;
 }
 
@@ -29,12 +27,12 @@ export function diskStorage(root: string): Storage {
         await rm(partial, { force: true });
       }
     },
-    async get(key) {
-      const file = await open(join(root, key)).catch((error: NodeJS.ErrnoException) => {
-        if (error.code !== 'ENOENT') throw error;
-      });
-      return file ? { size: (await file.stat()).size, stream: file.createReadStream() } : undefined;
-    },
+    size: (key) =>
+      stat(join(root, key)).then(
+        ({ size }) => size,
+        (error: NodeJS.ErrnoException) => (error.code === 'ENOENT' ? undefined : Promise.reject(error)),
+      ),
+    read: (key, range) => createReadStream(join(root, key), range),
     remove: (key) => rm(join(root, key), { force: true }),
   };
 }

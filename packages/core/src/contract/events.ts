@@ -121,6 +121,7 @@ export type EventDetail = z.output<typeof event>;
 export type SharedEvent = z.output<typeof sharedEvent>;
 export type Participant = z.output<typeof participant>;
 
+const screened = ['title', 'description', 'placeName', 'priceNote'];
 const byToken = z.object({ token });
 
 export const events = {
@@ -130,6 +131,7 @@ export const events = {
     summary: 'Create an event, or a series of them; the reply is the first date',
     access: 'member',
     body: newEvent,
+    screened,
     reply: event,
   }),
   get: route({
@@ -147,6 +149,7 @@ export const events = {
     access: 'member',
     params: byId,
     body: eventChanges,
+    screened,
     reply: event,
   }),
   cancel: route({

@@ -28,8 +28,8 @@ function visibleText(min: number, max: number, tidy: (text: string) => string): 
 export const line = (min: number, max: number): z.ZodString =>
   visibleText(min, max, (text) => text.replace(/\s+/g, ' ').trim());
 
-export const paragraphs = (max: number): z.ZodString =>
-  visibleText(0, max, (text) => text.replace(/\r\n?/g, '\n').trim());
+export const paragraphs = (max: number, min = 0): z.ZodString =>
+  visibleText(min, max, (text) => text.replace(/\r\n?/g, '\n').trim());
 
 export const id = z.uuid().max(36).toLowerCase();
 export const byId = z.object({ id });

@@ -1,7 +1,11 @@
 import { auth } from './auth';
+import { chat } from './chat';
 import { events } from './events';
+import { feed } from './feed';
+import { follows, search } from './follows';
 import { map } from './map';
 import { media } from './media';
+import { moderation } from './moderation';
 import { notifications } from './notifications';
 import { people } from './people';
 import { places } from './places';
@@ -9,7 +13,22 @@ import { privacy } from './privacy';
 import type { Route } from './route';
 import { system } from './system';
 
-export const contract = { system, auth, people, media, places, events, map, notifications, privacy };
+export const contract = {
+  system,
+  auth,
+  people,
+  follows,
+  search,
+  media,
+  places,
+  events,
+  map,
+  feed,
+  chat,
+  notifications,
+  moderation,
+  privacy,
+};
 
 export interface NamedRoute {
   group: string;

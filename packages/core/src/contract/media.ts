@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { id, token } from './fields';
 import { route } from './route';
 
-export const MAX_IMAGE_BYTES = 30 * 1024 * 1024;
+export const MAX_MEGABYTES = { image: 30, video: 100 };
+export const MAX_VIDEO_SEC = 60;
 export const IMAGE_LONG_EDGE = 2048;
 
 export const mediaKey = z
@@ -10,14 +11,18 @@ export const mediaKey = z
   .max(80)
   .regex(/^media\/[0-9a-f-]{36}\/[0-9a-f-]{36}$/, 'This is not a media key.');
 
-const mediaType = z.enum(['image']);
+const mediaType = z.enum(['image', 'video']);
 
-const mediaRef = z.object({
+export const mediaRef = z.object({
   key: z.string(),
   type: mediaType,
   width: z.int(),
   height: z.int(),
+  durationSec: z.int().nullable(),
   url: z.string(),
+  /** Images only: a small copy, and a BlurHash to show until it loads. */
+  thumbUrl: z.string().nullable(),
+  placeholder: z.string().nullable(),
 });
 
 export type MediaType = z.output<typeof mediaType>;
@@ -50,10 +55,10 @@ export const media = {
   download: route({
     method: 'GET',
     path: '/media/:userId/:fileId',
-    summary: 'Read a file at the signed address that another reply gave',
+    summary: 'Read a file at the signed address that another reply gave; a video is MP4, and ranges work',
     access: 'public',
     params: file,
-    query: z.object({ ...signed, size: z.enum(['full', 'thumb']).default('full') }),
+    query: z.object({ ...signed, for: token, size: z.enum(['full', 'thumb']).default('full') }),
     reply: 'image/jpeg',
   }),
 };

@@ -13,10 +13,24 @@ const notification = z.object({
     'event_place_changed',
     'event_time_and_place_changed',
     'event_cancelled',
+    'event_reminder',
+    'message',
+    'message_request',
+    'followed',
+    'follow_requested',
+    'follow_approved',
+    'post_liked',
+    'post_commented',
+    'mentioned',
+    'post_hidden',
+    'post_restored',
+    'content_removed',
   ]),
   subjectId: z.string(),
   subjectTitle: z.string(),
   subjectTime: time.nullable(),
+  /** The start of the comment, message or note that it is about. */
+  excerpt: z.string(),
   /** How many subjects it stands for, when one change touched several dates. */
   count: z.int(),
   actor: person.nullable(),
@@ -35,6 +49,20 @@ export const notifications = {
     access: 'account',
     query: z.object(paging),
     reply: listOf(notification).extend({ unreadCount: z.int() }),
+  }),
+  registerDevice: route({
+    method: 'PUT',
+    path: '/me/device',
+    summary: 'Send pushes for this sign-in to an Expo push token, until it signs out',
+    access: 'account',
+    body: z.object({
+      pushToken: z
+        .string()
+        .max(200)
+        .regex(/^Expo(nent)?PushToken\[[\w-]+\]$/, 'This is not an Expo push token.'),
+      platform: z.enum(['ios', 'android']),
+    }),
+    reply: done,
   }),
   markRead: route({
     method: 'POST',

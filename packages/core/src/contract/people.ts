@@ -24,7 +24,36 @@ export const person = z.object({ id: z.string(), displayName: z.string(), avatar
 
 export type Person = z.output<typeof person>;
 
-const profile = person.extend({ bio: z.string(), sports: z.array(sport), createdAt: time });
+export const personToFollow = person.extend({ myFollow: z.enum(['following', 'requested']).nullable() });
+
+export type PersonToFollow = z.output<typeof personToFollow>;
+
+/** A private profile's bio and sports are empty for those who do not follow it. */
+export const profile = personToFollow.extend({
+  bio: z.string(),
+  sports: z.array(sport),
+  createdAt: time,
+  isPrivate: z.boolean(),
+  followsMe: z.boolean(),
+  followerCount: z.int(),
+  followingCount: z.int(),
+});
+
+const topic = z.enum(['events', 'reminders', 'messages', 'comments', 'likes', 'follows']);
+
+/** `auto` follows the device. */
+const preferences = z.object({
+  units: z.enum(['auto', 'metric', 'imperial']),
+  weekStart: z.enum(['auto', 'monday', 'saturday', 'sunday']),
+  theme: z.enum(['auto', 'light', 'dark']),
+  mutedTopics: setOf(topic).max(topic.options.length),
+});
+
+const settingChanges = preferences.extend({ isPrivate: z.boolean() }).partial();
+
+export type Topic = z.output<typeof topic>;
+export type Preferences = z.output<typeof preferences>;
+export type SettingChanges = z.output<typeof settingChanges>;
 
 export type Profile = z.output<typeof profile>;
 
@@ -34,6 +63,7 @@ const ownProfile = profile.extend({
   homeLat: z.number(),
   homeLng: z.number(),
   timeZone: z.string(),
+  ...preferences.shape,
 });
 
 export type OwnProfile = z.output<typeof ownProfile>;
@@ -43,6 +73,7 @@ const me = z.object({
   email: z.string().nullable(),
   emailVerified: z.boolean(),
   hasPassword: z.boolean(),
+  isModerator: z.boolean(),
   /** Null until onboarding is done. */
   profile: ownProfile.nullable(),
 });
@@ -71,6 +102,15 @@ export const people = {
     summary: "Create or change one's profile; optional fields that are left out keep their value",
     access: 'account',
     body: profileInput,
+    screened: ['displayName', 'bio'],
+    reply: me,
+  }),
+  saveSettings: route({
+    method: 'PATCH',
+    path: '/me/settings',
+    summary: 'Change privacy, units, week start, theme or muted notifications',
+    access: 'member',
+    body: settingChanges,
     reply: me,
   }),
   get: route({

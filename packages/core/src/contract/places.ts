@@ -60,6 +60,7 @@ export const places = {
     summary: 'Save a named pin as a venue that others can find',
     access: 'member',
     body: z.object({ name: placeName, lat, lng, sports: setOf(sport).max(10).default([]) }),
+    screened: ['name'],
     reply: venue,
   }),
 };

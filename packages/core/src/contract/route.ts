@@ -4,8 +4,9 @@ import type { z } from 'zod';
  * - `public`: no token.
  * - `account`: any signed-in account, even before onboarding.
  * - `member`: a signed-in account that has a profile.
+ * - `moderator`: a member whom the operator made a moderator.
  */
-export type Access = 'public' | 'account' | 'member';
+export type Access = 'public' | 'account' | 'member' | 'moderator';
 
 /** One entry gives validation, handler types, the client and OpenAPI. */
 export interface Route {
@@ -19,6 +20,8 @@ export interface Route {
   body?: z.ZodObject | 'bytes';
   /** A JSON schema, or the media type of a file. */
   reply: z.ZodType | `${string}/${string}`;
+  /** Body fields that other people will read, which the operator's word filter checks. */
+  screened?: readonly string[];
   /** The request or reply holds a secret, so neither is stored for retries. */
   secret?: true;
 }

@@ -1,4 +1,4 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
 const INVISIBLE = /^[\s\p{Cf}\p{M}\u115f\u1160\u2800\u3164]*$/u;
 
@@ -31,4 +31,14 @@ export function searchKey(text: string): string {
     .replace(/[ßæœøłđðþıħς]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(/[^\p{L}\p{N}\p{M}]+/gu, ' ')
     .trim();
+}
+
+/** The start of a text on one line, cut between visible characters, and small enough to travel in a push. */
+export function excerptOf(text: string, length = 100): string {
+  let excerpt = '';
+  for (const character of splitGraphemes(text.replace(/\s+/g, ' ').trim())) {
+    if (excerpt.length + character.length > length) return `${excerpt.trimEnd()}…`;
+    excerpt += character;
+  }
+  return excerpt;
 }

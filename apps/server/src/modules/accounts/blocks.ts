@@ -1,20 +1,18 @@
 import { invalid, notFound, type Page, type Person } from '@fieldday/core';
 import type { Ctx, Tx } from '../../platform/context';
 import { idCursor, type Paging, pageOf, readCursor } from '../../platform/db/paging';
+import type { AccountEffects } from './effects';
+import { endFollow, lockProfiles } from './follows';
 import { people, presentPerson } from './people';
-
-/** What higher modules do about a new block, in its transaction. */
-export interface BlockEffects {
-  onBlock(tx: Tx, blockerId: string, blockedId: string): Promise<void>;
-}
 
 export async function block(
   tx: Tx,
   blockerId: string,
   blockedId: string,
-  effects: BlockEffects,
+  effects: AccountEffects,
 ): Promise<void> {
   if (blockerId === blockedId) throw invalid({ id: "You can't block yourself." });
+  await lockProfiles(tx, [blockerId, blockedId]);
   const exists = await tx.db
     .selectFrom('profiles')
     .select('userId')
@@ -26,6 +24,8 @@ export async function block(
     .values({ blockerId, blockedId, createdAt: tx.now })
     .onConflict((again) => again.doNothing())
     .execute();
+  await endFollow(tx, blockerId, blockedId);
+  await endFollow(tx, blockedId, blockerId);
   await effects.onBlock(tx, blockerId, blockedId);
 }
 

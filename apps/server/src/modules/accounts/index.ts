@@ -1,21 +1,26 @@
 import type { Module } from '../../platform/module';
 import { revokeAppleToken } from './apple';
-import type { BlockEffects } from './blocks';
+import type { AccountEffects } from './effects';
 import { mailResetLink, mailVerificationLink } from './mails';
 import { personalData } from './personal-data';
+import { indexNames } from './profiles';
 import { authEndpoints, peopleEndpoints } from './routes';
 import { sweepCredentials } from './sweep';
 
 export { deleteUser } from './delete-user';
+export { followeesOf } from './follows';
 export { confirmPassword } from './passwords';
-export { people, presentPerson } from './people';
+export { directory, listPeople, loadPeople, myFollow, people, presentPerson, recipients } from './people';
+export { getProfile } from './profiles';
 export { authenticate } from './sessions';
-export { visibleTo } from './visibility';
+export { isSuspended, reportableProfiles, setModerator, setSuspended } from './standing';
+export { hiddenFrom, openTo, visibleTo } from './visibility';
 
-export function accountsModule(effects: BlockEffects): Module {
+export function accountsModule(effects: AccountEffects): Module {
   return {
     endpoints: [...authEndpoints, ...peopleEndpoints(effects)],
     jobs: [mailResetLink, mailVerificationLink, revokeAppleToken, sweepCredentials],
     personalData,
+    prepare: indexNames,
   };
 }

@@ -1,7 +1,10 @@
-import type { Person } from '@fieldday/core';
-import { type AliasedRawBuilder, sql } from 'kysely';
+import type { Page, Person, PersonToFollow, Sport, Topic } from '@fieldday/core';
+import { type AliasedRawBuilder, type Expression, type RawBuilder, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
-import { mediaUrl } from '../media';
+import { anyOf } from '../../platform/db/any';
+import { idCursor, type Paging, pageOf, readCursor } from '../../platform/db/paging';
+import { ANYONE, mediaUrl } from '../media';
+import { visibleTo } from './visibility';
 
 interface PersonRow {
   id: string;
@@ -15,5 +18,65 @@ export function people<Alias extends string>(alias: Alias): AliasedRawBuilder<Pe
 }
 
 export function presentPerson(ctx: Ctx, { id, displayName, avatarKey }: PersonRow): Person {
-  return { id, displayName, avatarUrl: avatarKey && mediaUrl(ctx, avatarKey, 'thumb') };
+  return { id, displayName, avatarUrl: avatarKey && mediaUrl(ctx, avatarKey, 'thumb', ANYONE) };
 }
+
+/** Those of these people whom the viewer may see. */
+export async function loadPeople(ctx: Ctx, viewerId: string, ids: string[]): Promise<Map<string, Person>> {
+  if (ids.length === 0) return new Map();
+  const rows = await ctx.db
+    .selectFrom(people('person'))
+    .selectAll()
+    .where('id', '=', anyOf([...new Set(ids)]))
+    .where(visibleTo(viewerId, 'person.id'))
+    .execute();
+  return new Map(rows.map((row) => [row.id, presentPerson(ctx, row)]));
+}
+
+/** Qualify `column` with its table. */
+export function myFollow(viewerId: string, column: string): RawBuilder<PersonToFollow['myFollow']> {
+  return sql`(select case when f.approved then 'following' else 'requested' end from follows f where f.follower_id = ${viewerId} and f.followee_id = ${sql.ref(column)})`;
+}
+
+/** One page of the people whose ids a subquery gives, each with whether the viewer follows them. */
+export async function listPeople(
+  ctx: Ctx,
+  viewerId: string,
+  ids: Expression<unknown>,
+  paging: Paging,
+): Promise<Page<PersonToFollow>> {
+  const after = readCursor(paging, idCursor);
+  let query = ctx.db
+    .selectFrom(people('person'))
+    .selectAll()
+    .select(myFollow(viewerId, 'person.id').as('myFollow'))
+    .where(sql<boolean>`person.id in ${ids}`)
+    .where(visibleTo(viewerId, 'person.id'));
+  if (after) query = query.where('id', '>', after);
+  const rows = await query
+    .orderBy('id')
+    .limit(paging.limit + 1)
+    .execute();
+  return pageOf(
+    rows,
+    paging,
+    ({ id }) => id,
+    (row) => ({ ...presentPerson(ctx, row), myFollow: row.myFollow }),
+  );
+}
+
+/** What search and suggestions may know of people. A private profile's sports are nobody's business. */
+export const directory = sql<PersonRow & { sports: Sport[] }>`(
+  select user_id as id, display_name, avatar_key, search_key, case when is_private then '{}' else sports end as sports from profiles
+)`.as('person');
+
+/** How to reach people. Only a verified address is mailed anything that they did not ask for. */
+export const recipients = sql<{
+  id: string;
+  mailTo: string | null;
+  timeZone: string | null;
+  mutedTopics: Topic[] | null;
+}>`(
+  select id, case when email_verified_at is not null then email end as mail_to, time_zone, muted_topics
+  from users left join profiles on user_id = id
+)`.as('recipient');

@@ -4,10 +4,15 @@ import { getMe } from './profiles';
 import { endAllSessions } from './sessions';
 
 export const personalData: PersonalData = {
-  tables: ['profiles', 'sessions', 'oneTimeTokens', 'blocks'],
+  tables: ['profiles', 'sessions', 'oneTimeTokens', 'blocks', 'follows'],
 
   export: async (ctx, userId) => ({
     account: await getMe(ctx, userId),
+    following: await ctx.db
+      .selectFrom('follows')
+      .select(['followeeId', 'approved', 'createdAt'])
+      .where('followerId', '=', userId)
+      .execute(),
     devices: await ctx.db
       .selectFrom('sessions')
       .select(['deviceName', 'createdAt', 'lastSeenAt'])
@@ -32,6 +37,10 @@ export const personalData: PersonalData = {
     await tx.db
       .deleteFrom('blocks')
       .where((where) => where('blockerId', '=', userId).or('blockedId', '=', userId))
+      .execute();
+    await tx.db
+      .deleteFrom('follows')
+      .where((where) => where('followerId', '=', userId).or('followeeId', '=', userId))
       .execute();
     await tx.db.deleteFrom('profiles').where('userId', '=', userId).execute();
   },

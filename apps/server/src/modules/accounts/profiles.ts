@@ -1,53 +1,90 @@
-import { type Me, notFound, type Profile, type ProfileInput } from '@fieldday/core';
-import type { Selectable } from 'kysely';
+import {
+  type Me,
+  notFound,
+  type OwnProfile,
+  type Preferences,
+  type Profile,
+  type ProfileInput,
+  type SettingChanges,
+  searchKey,
+} from '@fieldday/core';
+import { type RawBuilder, sql } from 'kysely';
 import type { Ctx, Tx } from '../../platform/context';
-import type { Profiles } from '../../platform/db/tables.generated';
 import { attachMedia, deleteMedia } from '../media';
-import { presentPerson } from './people';
+import type { AccountEffects } from './effects';
+import { approve, followeesOf } from './follows';
+import { myFollow, presentPerson } from './people';
 import { visibleTo } from './visibility';
 
-function presentProfile(ctx: Ctx, row: Selectable<Profiles>): Profile {
-  const { bio, sports, createdAt } = row;
-  return {
-    ...presentPerson(ctx, { ...row, id: row.userId }),
-    bio,
-    sports,
-    createdAt: createdAt.toISOString(),
-  };
-}
+/** A name without letters gets a key that matches nothing, since the empty one means "not indexed yet". */
+const keyOf = (displayName: string): string => searchKey(displayName) || '-';
 
-export async function getProfile(ctx: Ctx, viewerId: string, userId: string): Promise<Profile> {
+/** Everything in a profile, its owner's private parts included. */
+async function findProfile(ctx: Ctx, viewerId: string, userId: string): Promise<OwnProfile | undefined> {
+  const count = (own: string, other: string): RawBuilder<number> =>
+    sql`(select count(*) from follows where ${sql.ref(own)} = ${userId} and approved and ${visibleTo(viewerId, other)})`;
   const row = await ctx.db
     .selectFrom('profiles')
     .selectAll()
+    .select([
+      myFollow(viewerId, 'profiles.userId').as('myFollow'),
+      sql<boolean>`${viewerId} in ${followeesOf(userId)}`.as('followsMe'),
+      count('followeeId', 'followerId').as('followerCount'),
+      count('followerId', 'followeeId').as('followingCount'),
+    ])
+    .$narrowType<Omit<Preferences, 'mutedTopics'>>()
     .where('userId', '=', userId)
     .where(visibleTo(viewerId, 'userId'))
     .executeTakeFirst();
-  if (!row) throw notFound('profile');
-  return presentProfile(ctx, row);
+  if (!row) return undefined;
+  const { avatarKey: _avatar, searchKey: _key, userId: id, ageConfirmedAt: _age, ...fields } = row;
+  return { ...fields, ...presentPerson(ctx, { ...row, id }), createdAt: row.createdAt.toISOString() };
+}
+
+export async function getProfile(ctx: Ctx, viewerId: string, userId: string): Promise<Profile> {
+  const found = await findProfile(ctx, viewerId, userId);
+  if (!found) throw notFound('profile');
+  const {
+    id,
+    displayName,
+    avatarUrl,
+    createdAt,
+    isPrivate,
+    myFollow,
+    followsMe,
+    followerCount,
+    followingCount,
+  } = found;
+  const { bio, sports } =
+    isPrivate && viewerId !== userId && myFollow !== 'following' ? { bio: '', sports: [] } : found;
+  return {
+    id,
+    displayName,
+    avatarUrl,
+    createdAt,
+    isPrivate,
+    myFollow,
+    followsMe,
+    followerCount,
+    followingCount,
+    bio,
+    sports,
+  };
 }
 
 export async function getMe(ctx: Ctx, userId: string): Promise<Me> {
   const user = await ctx.db
     .selectFrom('users')
-    .select(['email', 'emailVerifiedAt', 'passwordHash'])
+    .select(['email', 'emailVerifiedAt', 'passwordHash', 'isModerator'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
-  const row = await ctx.db.selectFrom('profiles').selectAll().where('userId', '=', userId).executeTakeFirst();
   return {
     id: userId,
     email: user.email,
     emailVerified: user.emailVerifiedAt !== null,
     hasPassword: user.passwordHash !== null,
-    profile: row
-      ? {
-          ...presentProfile(ctx, row),
-          homeName: row.homeName,
-          homeLat: row.homeLat,
-          homeLng: row.homeLng,
-          timeZone: row.timeZone,
-        }
-      : null,
+    isModerator: user.isModerator,
+    profile: (await findProfile(ctx, userId, userId)) ?? null,
   };
 }
 
@@ -57,7 +94,7 @@ async function replaceAvatar(
   before: string | null,
   avatarKey: string | null,
 ): Promise<void> {
-  if (avatarKey) await attachMedia(tx, userId, [avatarKey], 'avatarKey');
+  if (avatarKey) await attachMedia(tx, { ownerId: userId, keys: [avatarKey], field: 'avatarKey' });
   await tx.db.updateTable('profiles').set({ avatarKey }).where('userId', '=', userId).execute();
   if (before) await deleteMedia(tx, [before]);
 }
@@ -67,14 +104,46 @@ export async function saveProfile(
   userId: string,
   { ageConfirmed, avatarKey, ...fields }: ProfileInput,
 ): Promise<Me> {
-  const values = { ...fields, ...(ageConfirmed && { ageConfirmedAt: tx.now }) };
+  const values = {
+    ...fields,
+    searchKey: keyOf(fields.displayName),
+    ...(ageConfirmed && { ageConfirmedAt: tx.now }),
+  };
   const saved = await tx.db
     .insertInto('profiles')
-    .values({ ...values, userId, createdAt: tx.now })
+    .values({ ...values, userId, mutedTopics: [], createdAt: tx.now })
     .onConflict((existing) => existing.column('userId').doUpdateSet(values))
     .returning('avatarKey')
     .executeTakeFirstOrThrow();
   if (avatarKey !== undefined && avatarKey !== saved.avatarKey)
     await replaceAvatar(tx, userId, saved.avatarKey, avatarKey);
   return getMe(tx, userId);
+}
+
+export async function saveSettings(
+  tx: Tx,
+  userId: string,
+  changes: SettingChanges,
+  effects: AccountEffects,
+): Promise<Me> {
+  if (Object.keys(changes).length > 0)
+    await tx.db.updateTable('profiles').set(changes).where('userId', '=', userId).execute();
+  if (changes.isPrivate === false) await approve(tx, effects, userId);
+  return getMe(tx, userId);
+}
+
+/** Search keys are made in JavaScript, so a migration that needs new ones empties them for this to fill. */
+export async function indexNames({ db }: Ctx): Promise<void> {
+  for (const { userId, displayName } of await db
+    .selectFrom('profiles')
+    .select(['userId', 'displayName'])
+    .where(sql<boolean>`search_key = ''`)
+    .execute()) {
+    await db
+      .updateTable('profiles')
+      .set({ searchKey: keyOf(displayName) })
+      .where('userId', '=', userId)
+      .where('searchKey', '=', '')
+      .execute();
+  }
 }

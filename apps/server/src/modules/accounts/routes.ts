@@ -1,14 +1,16 @@
 import { contract } from '@fieldday/core';
 import { type Endpoint, OK, read, write, writeDirect } from '../../platform/http/endpoint';
 import { issueAppleNonce, signInWithApple } from './apple';
-import { type BlockEffects, block, listBlocked, unblock } from './blocks';
+import { block, listBlocked, unblock } from './blocks';
+import type { AccountEffects } from './effects';
+import { approve, endFollow, follow, listFollows, listRequests } from './follows';
 import { changePassword, requestPasswordReset, resetPassword } from './password-change';
-import { getMe, getProfile, saveProfile } from './profiles';
+import { getMe, getProfile, saveProfile, saveSettings } from './profiles';
 import { endSession, listSessions } from './sessions';
 import { signIn, signUp } from './sign-in';
 import { resendVerification, verifyEmail } from './verification';
 
-const { auth, people } = contract;
+const { auth, people, follows } = contract;
 const ok = (): typeof OK => OK;
 
 export const authEndpoints = [
@@ -28,11 +30,27 @@ export const authEndpoints = [
   write(auth.endSession, (tx, { viewer, params }) => endSession(tx, viewer.id, params.id).then(ok)),
 ];
 
-export const peopleEndpoints = (effects: BlockEffects): Endpoint[] => [
+export const peopleEndpoints = (effects: AccountEffects): Endpoint[] => [
   read(people.me, (ctx, { viewer }) => getMe(ctx, viewer.id)),
   write(people.saveProfile, (tx, { viewer, body }) => saveProfile(tx, viewer.id, body)),
   read(people.get, (ctx, { viewer, params }) => getProfile(ctx, viewer.id, params.id)),
   write(people.block, (tx, { viewer, params }) => block(tx, viewer.id, params.id, effects).then(ok)),
   write(people.unblock, (tx, { viewer, params }) => unblock(tx, viewer.id, params.id).then(ok)),
+  write(people.saveSettings, (tx, { viewer, body }) => saveSettings(tx, viewer.id, body, effects)),
+  write(follows.follow, (tx, { viewer, params }) =>
+    follow(tx, viewer.id, params.id, effects).then(() => getProfile(tx, viewer.id, params.id)),
+  ),
+  write(follows.unfollow, (tx, { viewer, params }) =>
+    endFollow(tx, viewer.id, params.id).then(() => getProfile(tx, viewer.id, params.id)),
+  ),
+  write(follows.approve, (tx, { viewer, params }) => approve(tx, effects, viewer.id, params.id).then(ok)),
+  write(follows.remove, (tx, { viewer, params }) => endFollow(tx, params.id, viewer.id).then(ok)),
+  read(follows.followers, (ctx, { viewer, params, query }) =>
+    listFollows(ctx, viewer.id, params.id, 'followers', query),
+  ),
+  read(follows.following, (ctx, { viewer, params, query }) =>
+    listFollows(ctx, viewer.id, params.id, 'following', query),
+  ),
+  read(follows.requests, (ctx, { viewer, query }) => listRequests(ctx, viewer.id, query)),
   read(people.blocked, (ctx, { viewer, query }) => listBlocked(ctx, viewer.id, query)),
 ];

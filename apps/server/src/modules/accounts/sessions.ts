@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, notFound, type Page, type Session, type SignedIn } from '@fieldday/core';
+import { ApiError, DAY_MS, HOUR_MS, notFound, type Page, type Session, type SignedIn } from '@fieldday/core';
 import { v7 as uuid } from 'uuid';
 import type { Ctx, Tx } from '../../platform/context';
 import { idCursor, type Paging, pageOf, readCursor } from '../../platform/db/paging';
@@ -12,6 +12,18 @@ export const idleSince = (now: Date): Date => new Date(now.getTime() - IDLE_DAYS
 
 /** The signature turns away made-up tokens without a query; the row is what makes a token revocable. */
 export async function startSession(tx: Tx, userId: string, deviceName = 'Unknown device'): Promise<SignedIn> {
+  const { suspendedAt } = await tx.db
+    .selectFrom('users')
+    .select('suspendedAt')
+    .where('id', '=', userId)
+    .forShare()
+    .executeTakeFirstOrThrow();
+  if (suspendedAt)
+    throw new ApiError(
+      403,
+      'suspended',
+      'A moderator suspended this account. The contact page says how to appeal.',
+    );
   const secret = randomToken();
   await tx.db
     .insertInto('sessions')
@@ -33,14 +45,20 @@ export async function authenticate(ctx: Ctx, token: string): Promise<Viewer | un
   const session = await ctx.db
     .selectFrom('sessions')
     .leftJoin('profiles', 'profiles.userId', 'sessions.userId')
-    .select(['id', 'sessions.userId', 'lastSeenAt', 'profiles.userId as profileId'])
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['sessions.id', 'sessions.userId', 'isModerator', 'lastSeenAt', 'profiles.userId as profileId'])
     .where('tokenDigest', '=', digest(secret))
     .executeTakeFirst();
   if (!session || session.lastSeenAt < idleSince(ctx.now)) return undefined;
   if (ctx.now.getTime() - session.lastSeenAt.getTime() > HOUR_MS) {
     await ctx.db.updateTable('sessions').set({ lastSeenAt: ctx.now }).where('id', '=', session.id).execute();
   }
-  return { id: session.userId, sessionId: session.id, hasProfile: session.profileId !== null };
+  return {
+    id: session.userId,
+    sessionId: session.id,
+    hasProfile: session.profileId !== null,
+    isModerator: session.isModerator,
+  };
 }
 
 export async function listSessions(ctx: Ctx, viewer: Viewer, paging: Paging): Promise<Page<Session>> {

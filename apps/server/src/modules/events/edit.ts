@@ -14,6 +14,7 @@ import { type Limit, throttle } from '../../platform/throttle';
 import { timeZoneAt } from '../places';
 import { type EventRow, requireScheduled } from './access';
 import { announce } from './announce';
+import { syncThread } from './chat';
 import { linkDates, lockDates } from './series';
 import { promoteFromWaitlist } from './waitlist';
 
@@ -80,6 +81,7 @@ export async function editEvent(
   const changes = changesTo(event, asked);
   if (Object.keys(changes).length === 0) return;
   await throttle(tx, EDITS, hostId);
+  if (changes.startsAt) changes.remindedAt = null;
   // While it was public, anyone could take its link.
   if (changes.visibility === 'link') changes.shareToken = null;
   if (scope === 'later' && event.repeatWeekdays) {
@@ -97,6 +99,7 @@ export async function editEvent(
       .where('id', '=', before.id)
       .execute();
     await promoteFromWaitlist(tx, after);
+    await syncThread(tx, after);
     const kind = newsOf(before, after);
     if (kind) news.set(kind, [...(news.get(kind) ?? []), after]);
   }

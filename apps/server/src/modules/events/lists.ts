@@ -1,6 +1,7 @@
 import type { EventSummary, Page } from '@fieldday/core';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
+import { anyOf } from '../../platform/db/any';
 import { type Paging, pageOf, readCursor, timeCursor } from '../../platform/db/paging';
 import { eventVisibleTo, findEvent } from './access';
 import { presentSummary, selectSummaries } from './queries';
@@ -54,4 +55,29 @@ export async function listDates(
     .where(seriesId ? 'seriesId' : 'events.id', '=', seriesId ?? eventId)
     .where(eventVisibleTo(viewerId));
   return inTimeOrder(ctx, dates, 'upcoming', paging);
+}
+
+/** For showing events inside other records: those of these that the viewer may see. */
+export async function loadEvents(
+  ctx: Ctx,
+  viewerId: string,
+  ids: string[],
+): Promise<Map<string, EventSummary>> {
+  if (ids.length === 0) return new Map();
+  const rows = await selectSummaries(ctx, viewerId)
+    .where('events.id', '=', anyOf(ids))
+    .where(eventVisibleTo(viewerId))
+    .execute();
+  return new Map(rows.map((row) => [row.id, presentSummary(ctx, row)]));
+}
+
+/** People who have a seat in one of the viewer's latest events, as `id`, with one such event's `title`. */
+export function playedWith(viewerId: string): RawBuilder<{ id: string; title: string }> {
+  return sql`(
+    select distinct on (other.user_id) other.user_id as id, title
+    from (select event_id from event_participants where user_id = ${viewerId} and status in ('host', 'joined') order by turn desc limit 30) as mine
+    join events on events.id = mine.event_id and ${eventVisibleTo(viewerId)}
+    join event_participants other on other.event_id = mine.event_id and other.status in ('host', 'joined')
+    order by other.user_id, starts_at
+  )`;
 }

@@ -2,8 +2,10 @@ import { contract, type EventDetail } from '@fieldday/core';
 import type { Tx } from '../../platform/context';
 import { OK, read, write } from '../../platform/http/endpoint';
 import { webPage } from '../../platform/http/web-app';
+import { getThread } from '../chat';
 import { calendarFile } from './calendar';
 import { cancelEvent } from './cancel';
+import { openEventThread } from './chat';
 import { createEvent } from './create';
 import { getEvent, listParticipants } from './detail';
 import { editEvent } from './edit';
@@ -35,6 +37,10 @@ export const endpoints = [
   write(events.cancel, thenShow(cancelEvent)),
   write(events.join, thenShow(joinEvent)),
   write(events.leave, thenShow(leaveEvent)),
+
+  write(contract.chat.openForEvent, async (tx, { viewer, params }) =>
+    getThread(tx, viewer.id, await openEventThread(tx, viewer.id, params.id)),
+  ),
 
   read(events.get, (ctx, { viewer, params }) => getEvent(ctx, viewer.id, params.id)),
   read(events.participants, (ctx, { viewer, params, query }) =>

@@ -4,6 +4,7 @@ import type { Tx } from '../../platform/context';
 import { type Limit, throttle } from '../../platform/throttle';
 import { notify } from '../notifications';
 import { type EventRow, lockEvent, requireScheduled } from './access';
+import { syncThread } from './chat';
 import { promoteFromWaitlist } from './waitlist';
 
 const JOINS: Limit = { name: 'joins', max: 500, minutes: 60 };
@@ -53,6 +54,7 @@ export async function joinEvent(tx: Tx, userId: string, eventId: string): Promis
     )
     .execute();
   await adjustCount(tx, eventId, status, 1);
+  if (status === 'joined') await syncThread(tx, event);
   if (status === 'joined')
     await notify(tx, [{ userId: event.hostId, kind: 'event_joined', actorId: userId, subject: event }]);
 }
@@ -67,7 +69,9 @@ export async function giveUpPlace(tx: Tx, eventId: string, userId: string): Prom
     .where('eventId', '=', eventId)
     .where('userId', '=', userId)
     .execute();
-  await promoteFromWaitlist(tx, await adjustCount(tx, eventId, status, -1));
+  const event = await adjustCount(tx, eventId, status, -1);
+  await promoteFromWaitlist(tx, event);
+  await syncThread(tx, event);
   return status === 'joined';
 }
 

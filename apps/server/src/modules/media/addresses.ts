@@ -2,7 +2,10 @@ import { ApiError, DAY_MS, HOUR_MS } from '@fieldday/core';
 import type { Ctx } from '../../platform/context';
 
 export type Size = 'full' | 'thumb';
-type Use = 'upload' | 'download';
+type Use = 'upload' | `download for ${string}`;
+
+/** The reader of a file that needs no further check, such as an avatar. */
+export const ANYONE = 'anyone';
 
 export const mediaKeyOf = ({ userId, fileId }: { userId: string; fileId: string }): string =>
   `media/${userId}/${fileId}`;
@@ -17,12 +20,12 @@ export const uploadUrl = (ctx: Ctx, key: string): string =>
   signedUrl(ctx, 'upload', key, ctx.now.getTime() + HOUR_MS);
 
 /**
- * An image tag cannot send a token, so the address is the permission: give it only to those who may see
- * what the file belongs to. It stays the same all day, which lets caches work, and lasts one day more.
+ * An image tag cannot send a token, so the address names its reader, whose right to the file is checked
+ * at each download. It stays the same all day, which lets caches work, and lasts one day more.
  */
-export function mediaUrl(ctx: Ctx, key: string, size: Size): string {
+export function mediaUrl(ctx: Ctx, key: string, size: Size, reader: string): string {
   const expires = (Math.floor(ctx.now.getTime() / DAY_MS) + 2) * DAY_MS;
-  return `${signedUrl(ctx, 'download', key, expires)}&size=${size}`;
+  return `${signedUrl(ctx, `download for ${reader}`, key, expires)}&for=${reader}&size=${size}`;
 }
 
 export function checkSignature(

@@ -1,11 +1,13 @@
+import type { Readable } from 'node:stream';
 import { ApiError, IMAGE_LONG_EDGE } from '@fieldday/core';
-import sharp from 'sharp';
+import { encode as blurHash } from 'blurhash';
+import sharp, { type Sharp } from 'sharp';
+import { inWorker } from './workers';
 
-export interface PreparedImage {
-  full: Buffer;
-  thumb: Buffer;
-  width: number;
-  height: number;
+export interface Prepared {
+  full(): Buffer | Readable;
+  thumb?: Buffer;
+  facts: { width: number; height: number; durationSec?: number; placeholder?: string };
 }
 
 const THUMB_EDGE = 320;
@@ -25,17 +27,28 @@ function unreadable(): never {
   throw new ApiError(
     400,
     'unreadable_image',
-    "This file isn't a photo that we can read. Use JPEG, PNG, WebP, AVIF or GIF.",
+    "This file isn't a photo that we can read. Use JPEG, HEIC, PNG, WebP, AVIF or GIF.",
   );
 }
 
+/** sharp can measure an iPhone's HEIC, but has no decoder for it. The pixels come out upright. */
+async function openHeic(path: string): Promise<Sharp> {
+  const { data, width, height } = await inWorker('heicPixels', path).catch(unreadable);
+  return sharp(data, { raw: { width, height, channels: 4 } });
+}
+
 /** Upright, at most 2048 px, and re-encoded without any of the original's tags, its location among them. */
-export async function prepareImage(path: string): Promise<PreparedImage> {
-  const { width, height } = await sharp(path, { limitInputPixels: false }).metadata().catch(unreadable);
+export async function prepareImage(path: string): Promise<Prepared> {
+  const { width, height, compression } = await sharp(path, { limitInputPixels: false })
+    .metadata()
+    .catch(unreadable);
   if (width * height > MAX_MEGAPIXELS * 1e6) {
     throw new ApiError(413, 'too_large', `A photo can have at most ${MAX_MEGAPIXELS} megapixels.`);
   }
-  const { data: full, info } = await sharp(path, { failOn: 'error' })
+  const { data: full, info } = await (compression === 'hevc'
+    ? await openHeic(path)
+    : sharp(path, { failOn: 'error' })
+  )
     .autoOrient()
     .resize(IMAGE_LONG_EDGE, IMAGE_LONG_EDGE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: '#fff' })
@@ -46,5 +59,12 @@ export async function prepareImage(path: string): Promise<PreparedImage> {
     .resize(THUMB_EDGE, THUMB_EDGE, { fit: 'outside', withoutEnlargement: true })
     .jpeg({ quality: 78 })
     .toBuffer();
-  return { full, thumb, width: info.width, height: info.height };
+  const tiny = await sharp(thumb)
+    .resize(16, 16, { fit: 'fill' })
+    .toColourspace('srgb')
+    .ensureAlpha()
+    .raw()
+    .toBuffer();
+  const placeholder = blurHash(new Uint8ClampedArray(tiny), 16, 16, 4, 3);
+  return { full: () => full, thumb, facts: { width: info.width, height: info.height, placeholder } };
 }

@@ -1,9 +1,13 @@
 import type { Module } from '../../platform/module';
+import type { MediaGuards } from './download';
 import { removeFiles, sweepUploads } from './lifetime';
 import { personalData } from './personal-data';
 import { endpoints } from './routes';
 
-export { mediaUrl } from './addresses';
-export { attachMedia, deleteMedia } from './lifetime';
+export { ANYONE, mediaUrl } from './addresses';
+export { attachMedia, deleteMedia, deleteMediaOf } from './lifetime';
+export { loadMedia } from './refs';
 
-export const mediaModule: Module = { endpoints, jobs: [removeFiles, sweepUploads], personalData };
+export function mediaModule(guards: MediaGuards): Module {
+  return { endpoints: endpoints(guards), jobs: [removeFiles, sweepUploads], personalData };
+}

@@ -1,24 +1,48 @@
 import { DAY_MS, invalid } from '@fieldday/core';
+import { sql } from 'kysely';
 import { type Tx, transact } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
 import type { Job } from '../../platform/jobs';
 import { fileKey } from './addresses';
+import type { RecordType } from './download';
 
 const KEEP_UNUSED_DAYS = 7;
 
-/** Claims finished uploads of one's own for a record. A file belongs to one record only. */
-export async function attachMedia(tx: Tx, ownerId: string, keys: string[], field: string): Promise<void> {
+interface Claim {
+  ownerId: string;
+  keys: string[];
+  /** The request's field, for the error. */
+  field: string;
+  /** Whose guard decides who may read them. Without one, they are shown through `ANYONE`. */
+  record?: { type: RecordType; id: string };
+  orOneVideo?: boolean;
+}
+
+/** Claims finished uploads of one's own, in the order given. A file belongs to one record only. */
+export async function attachMedia(
+  tx: Tx,
+  { ownerId, keys, field, record, orOneVideo }: Claim,
+): Promise<void> {
+  if (keys.length === 0) return;
   const claimed = await tx.db
     .updateTable('media')
-    .set({ attached: true })
+    .set({
+      attached: true,
+      recordType: record?.type,
+      recordId: record?.id,
+      position: sql`array_position(${keys}::text[], key)`,
+    })
     .where('key', '=', anyOf(keys))
     .where('ownerId', '=', ownerId)
     .where('width', 'is not', null)
     .where('attached', '=', false)
-    .returning('key')
+    .returning('type')
     .execute();
   if (claimed.length !== keys.length)
     throw invalid({ [field]: 'Use a finished upload of your own that is not in use yet.' });
+  if (claimed.some(({ type }) => type === 'video') && !(orOneVideo && keys.length === 1)) {
+    throw invalid({ [field]: orOneVideo ? 'Add photos, or one video by itself.' : 'Use a photo here.' });
+  }
 }
 
 export const removeFiles: Job<{ keys: string[] }> = {
@@ -34,6 +58,18 @@ export async function deleteMedia(tx: Tx, keys: string[]): Promise<void> {
   if (keys.length === 0) return;
   await tx.db.deleteFrom('media').where('key', '=', anyOf(keys)).execute();
   await tx.jobs.enqueue(tx, removeFiles, { keys });
+}
+
+export async function deleteMediaOf(tx: Tx, recordIds: string[]): Promise<void> {
+  const files = await tx.db
+    .selectFrom('media')
+    .select('key')
+    .where('recordId', '=', anyOf(recordIds))
+    .execute();
+  await deleteMedia(
+    tx,
+    files.map(({ key }) => key),
+  );
 }
 
 export const sweepUploads: Job<object> = {

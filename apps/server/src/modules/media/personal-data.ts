@@ -11,7 +11,7 @@ async function keysOf({ db }: Ctx, userId: string): Promise<string[]> {
 export const personalData: PersonalData = {
   tables: ['media'],
   export: async (ctx, userId) => ({
-    media: (await keysOf(ctx, userId)).map((key) => ({ key, url: mediaUrl(ctx, key, 'full') })),
+    media: (await keysOf(ctx, userId)).map((key) => ({ key, url: mediaUrl(ctx, key, 'full', userId) })),
   }),
   erase: async (tx, userId) => deleteMedia(tx, await keysOf(tx, userId)),
 };

@@ -1,9 +1,10 @@
-import { contract, notFound } from '@fieldday/core';
-import { read, write, writeDirect } from '../../platform/http/endpoint';
-import { checkSignature, fileKey, mediaKeyOf } from './addresses';
+import { contract } from '@fieldday/core';
+import { type Endpoint, read, write, writeDirect } from '../../platform/http/endpoint';
+import { checkSignature, mediaKeyOf } from './addresses';
+import { download, type MediaGuards } from './download';
 import { receiveUpload, startUpload } from './upload';
 
-export const endpoints = [
+export const endpoints = (guards: MediaGuards): Endpoint[] => [
   write(contract.media.startUpload, (tx, { viewer, body }) => startUpload(tx, viewer.id, body.type)),
 
   writeDirect(contract.media.upload, (ctx, { params, query, body }) => {
@@ -11,13 +12,8 @@ export const endpoints = [
     return receiveUpload(ctx, mediaKeyOf(params), body);
   }),
 
-  read(contract.media.download, async (ctx, { params, query }) => {
-    checkSignature(ctx, 'download', mediaKeyOf(params), query);
-    const file = await ctx.storage.get(fileKey(mediaKeyOf(params), query.size));
-    if (!file) throw notFound('file');
-    return {
-      content: file.stream,
-      headers: { 'content-length': file.size, 'cache-control': 'private, max-age=86400, immutable' },
-    };
+  read(contract.media.download, (ctx, { params, query, range }) => {
+    checkSignature(ctx, `download for ${query.for}`, mediaKeyOf(params), query);
+    return download(ctx, guards, { key: mediaKeyOf(params), size: query.size, reader: query.for, range });
   }),
 ];

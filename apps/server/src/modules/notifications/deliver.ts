@@ -1,24 +1,66 @@
+import { NOTIFICATION_KINDS, type Notification } from '@fieldday/core';
 import { sql } from 'kysely';
+import { DateTime } from 'luxon';
+import type { Ctx } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
 import type { Job } from '../../platform/jobs';
 import { broadcast } from '../../platform/realtime/bus';
-import { visibleTo } from '../accounts';
+import { recipients, visibleTo } from '../accounts';
 import { presentNotification, selectNotifications } from './queries';
+
+export interface Delivery {
+  userId: string;
+  notification: Notification;
+  muted: boolean;
+  /** Neither muted, nor read, nor shown on any device. */
+  unseen: boolean;
+  pushed: boolean;
+  mailTo: string | null;
+  /** The line under the headline, with any time in the person's zone. */
+  detail: string;
+}
+
+export async function loadDeliveries(ctx: Ctx, ids: string[]): Promise<Delivery[]> {
+  const rows = await selectNotifications(ctx)
+    .innerJoin(recipients, 'recipient.id', 'userId')
+    .clearSelect()
+    .selectAll('notifications')
+    .select([
+      'mailTo',
+      'timeZone',
+      'mutedTopics',
+      sql<string | null>`display_name`.as('displayName'),
+      sql<string | null>`avatar_key`.as('avatarKey'),
+    ])
+    .where('notifications.id', '=', anyOf(ids))
+    .where(visibleTo(sql.ref('userId'), 'actorId'))
+    .orderBy('notifications.id')
+    .execute();
+  return rows.map((row) => {
+    const muted = row.mutedTopics?.some((topic) => topic === NOTIFICATION_KINDS[row.kind].topic) ?? false;
+    const when = row.subjectTime && DateTime.fromJSDate(row.subjectTime, { zone: row.timeZone ?? 'utc' });
+    return {
+      userId: row.userId,
+      notification: presentNotification(ctx, row),
+      muted,
+      unseen: !muted && !row.readAt && !row.shownAt,
+      pushed: row.pushedAt !== null,
+      mailTo: row.mailedAt ? null : row.mailTo,
+      detail: when?.toFormat('ccc d LLL, HH:mm', { locale: 'en-US' }) ?? row.excerpt,
+    };
+  });
+}
 
 export const deliverNotifications: Job<{ ids: string[] }> = {
   name: 'deliver-notifications',
   async run(ctx, { ids }) {
-    const rows = await selectNotifications(ctx)
-      .where('id', '=', anyOf(ids))
-      .where(visibleTo(sql.ref('userId'), 'actorId'))
-      .orderBy('id')
-      .execute();
+    const deliveries = await loadDeliveries(ctx, ids);
     await broadcast(
       ctx,
-      rows.map((row) => ({
+      deliveries.map(({ userId, notification, muted }) => ({
         type: 'deliver',
-        userId: row.userId,
-        message: { type: 'notification', notification: presentNotification(ctx, row) },
+        userIds: [userId],
+        message: { type: 'notification', notification, quiet: muted },
       })),
     );
   },

@@ -43,3 +43,24 @@ export async function markRead(tx: Tx, userId: string, upToId: string): Promise<
     .where('readAt', 'is', null)
     .execute();
 }
+
+/** Reading a thread reads what was said about it. */
+export async function markSubjectRead(tx: Tx, userId: string, subjectId: string): Promise<void> {
+  await tx.db
+    .updateTable('notifications')
+    .set({ readAt: tx.now })
+    .where('subjectId', '=', subjectId)
+    .where('userId', '=', userId)
+    .where('readAt', 'is', null)
+    .execute();
+}
+
+export async function markShown(ctx: Ctx, userId: string, id: string): Promise<void> {
+  await ctx.db
+    .updateTable('notifications')
+    .set({ shownAt: ctx.now })
+    .where('id', '=', id)
+    .where('userId', '=', userId)
+    .where('shownAt', 'is', null)
+    .execute();
+}

@@ -1,37 +1,80 @@
-import type { NotificationKind } from '@fieldday/core';
+import { excerptOf, NOTIFICATION_KINDS, type NotificationKind } from '@fieldday/core';
 import { sql } from 'kysely';
 import { v7 as uuid } from 'uuid';
 import type { Tx } from '../../platform/context';
+import { anyOf } from '../../platform/db/any';
 import { deliverNotifications } from './deliver';
+import { mailUnseen } from './mail';
+import { pushUnseen } from './push';
 
 export interface Notice {
   userId: string;
   kind: NotificationKind;
   /** Who caused it. Nobody is told of their own doing. */
   actorId?: string | undefined;
-  subject: { id: string; title: string; startsAt?: Date };
+  subject: { id: string; title?: string; startsAt?: Date };
   count?: number;
+  /** The comment, message or note that caused it. */
+  source?: { id?: string; text: string };
 }
 
-/** Stores the inbox rows and their delivery job with the change that they tell of, or not at all. */
+/** For these, doing it again after undoing it is no news. */
+const TOLD_ONCE: NotificationKind[] = ['followed', 'follow_requested', 'post_liked', 'message_request'];
+
+/** Stores the inbox rows and their delivery jobs with the change that they tell of, or not at all. */
 export async function notify(tx: Tx, notices: Notice[]): Promise<void> {
   const rows = notices
     .filter(({ userId, actorId }) => userId !== actorId)
-    .map(({ userId, kind, actorId, subject, count = 1 }) => ({
+    .map(({ userId, kind, actorId, subject, source, count = 1 }) => ({
       id: uuid(),
       user_id: userId,
       kind,
       actor_id: actorId,
       subject_id: subject.id,
-      subject_title: subject.title,
+      subject_title: subject.title ?? '',
       subject_time: subject.startsAt,
+      source_id: source?.id,
+      excerpt: excerptOf(source?.text ?? '', 300),
       count,
       created_at: tx.now,
     }));
   if (rows.length === 0) return;
   // One parameter for any number of rows: Postgres takes at most 65,535 in a statement.
-  await sql`insert into notifications select * from json_populate_recordset(null::notifications, ${JSON.stringify(rows)})`.execute(
-    tx.db,
-  );
-  await tx.jobs.enqueue(tx, deliverNotifications, { ids: rows.map(({ id }) => id) });
+  const { rows: stored } = await sql<{ id: string; kind: NotificationKind }>`
+    insert into notifications
+    select * from json_populate_recordset(null::notifications, ${JSON.stringify(rows)}) as fresh
+    where not (kind = any(${TOLD_ONCE}) and exists (
+      select from notifications told
+      where (told.subject_id, told.user_id, told.kind, told.actor_id) = (fresh.subject_id, fresh.user_id, fresh.kind, fresh.actor_id)
+    ))
+    returning id, kind`.execute(tx.db);
+  if (stored.length === 0) return;
+
+  const ids = stored.map(({ id }) => id);
+  const urgent = stored.filter(({ kind }) => NOTIFICATION_KINDS[kind].urgent).map(({ id }) => id);
+  await tx.jobs.enqueue(tx, deliverNotifications, { ids });
+  if (tx.config.expoAccessToken) await tx.jobs.enqueue(tx, pushUnseen, { ids });
+  if (tx.mailer && urgent.length > 0) await tx.jobs.enqueue(tx, mailUnseen, { ids: urgent });
+}
+
+export function notifyOfFollow(
+  tx: Tx,
+  kind: NotificationKind,
+  actorId: string,
+  userId: string,
+): Promise<void> {
+  return notify(tx, [{ userId, kind, actorId, subject: { id: actorId } }]);
+}
+
+/** Takes back notifications about these subjects, so that no inbox quotes what was deleted or is out of date. */
+export async function retract(
+  tx: Tx,
+  subjectIds: string[],
+  only: { sourceId?: string; kind?: NotificationKind; userIds?: string[] } = {},
+): Promise<void> {
+  let query = tx.db.deleteFrom('notifications').where('subjectId', '=', anyOf(subjectIds));
+  if (only.sourceId) query = query.where('sourceId', '=', only.sourceId);
+  if (only.kind) query = query.where('kind', '=', only.kind);
+  if (only.userIds) query = query.where('userId', '=', anyOf(only.userIds));
+  await query.execute();
 }

@@ -1,8 +1,9 @@
 import type { PersonalData } from '../../platform/module';
 
 export const personalData: PersonalData = {
-  tables: ['notifications'],
+  tables: ['notifications', 'devices'],
   export: async ({ db }, userId) => ({
+    pushDevices: await db.selectFrom('devices').select('platform').where('userId', '=', userId).execute(),
     notifications: await db
       .selectFrom('notifications')
       .select(['kind', 'subjectId', 'subjectTitle', 'createdAt', 'readAt'])
@@ -10,6 +11,7 @@ export const personalData: PersonalData = {
       .execute(),
   }),
   async erase({ db }, userId) {
+    await db.deleteFrom('devices').where('userId', '=', userId).execute();
     await db
       .deleteFrom('notifications')
       .where((where) => where('userId', '=', userId).or('actorId', '=', userId))

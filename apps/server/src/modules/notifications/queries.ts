@@ -27,6 +27,7 @@ export function presentNotification(ctx: Ctx, row: NotificationRow): Notificatio
     subjectId,
     subjectTitle,
     subjectTime: row.subjectTime?.toISOString() ?? null,
+    excerpt: row.excerpt,
     count,
     actor: actorId && displayName ? presentPerson(ctx, { id: actorId, displayName, avatarKey }) : null,
     createdAt: row.createdAt.toISOString(),

@@ -2,6 +2,7 @@ import { type LatLng, type Place, searchKey } from '@fieldday/core';
 import { mergePlaces, rankVenue } from '@fieldday/gazetteer';
 import { sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
+import { hasWordsStarting } from '../../platform/db/words';
 import { gazetteer } from './towns';
 import { pointAt, VENUE_POINT } from './venues';
 
@@ -9,16 +10,11 @@ import { pointAt, VENUE_POINT } from './venues';
 const SAVED_CANDIDATES = 50;
 
 async function searchSavedVenues(ctx: Ctx, q: string, near: LatLng | undefined): Promise<Place[]> {
-  // A search key holds only letters, digits and spaces, so nothing in it is query syntax.
-  const prefixes = searchKey(q)
-    .split(' ')
-    .map((word) => `'${word}':*`)
-    .join(' & ');
   const venues = await ctx.db
     .selectFrom('venues')
     .select(['id', 'name', 'city', 'country', 'lat', 'lng'])
     .where('source', '<>', 'starter')
-    .where(sql<boolean>`to_tsvector('simple', search_key) @@ to_tsquery('simple', ${prefixes})`)
+    .where(hasWordsStarting(q))
     .orderBy(near ? sql`${VENUE_POINT} <-> ${pointAt(near)}` : sql`length(search_key)`)
     .limit(SAVED_CANDIDATES)
     .execute();

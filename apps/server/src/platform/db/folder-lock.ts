@@ -3,6 +3,8 @@ import { join } from 'node:path';
 import { tryLock } from 'fs-native-extensions';
 import { SetupError } from '../config';
 
+export class FolderInUseError extends SetupError {}
+
 /**
  * Two processes on one embedded database lose writes without any error. The lock is the operating
  * system's: it ends with its process however that dies, and holds while the process is only suspended.
@@ -12,7 +14,7 @@ export function lockFolder(folder: string): () => void {
   const file = openSync(join(folder, 'lock'), 'a');
   if (!tryLock(file)) {
     closeSync(file);
-    throw new SetupError(
+    throw new FolderInUseError(
       `Another Fieldday is already using ${folder}. Stop it first, or set DATA_DIR to another folder.`,
     );
   }

@@ -8,10 +8,12 @@ export interface Viewer {
   id: string;
   sessionId: string;
   hasProfile: boolean;
+  isModerator: boolean;
 }
 
 export interface FileReply {
   content: string | Buffer | Readable;
+  status?: number;
   headers?: Record<string, string | number>;
 }
 
@@ -26,6 +28,8 @@ interface Call<R extends Route> {
   params: Parsed<R['params']>;
   query: Parsed<R['query']>;
   body: Parsed<R['body']>;
+  /** The Range header, for files. */
+  range: string | undefined;
   /** What per-address limits count against; absent for a sandbox's loopback callers. */
   address: string | undefined;
 }
@@ -41,6 +45,7 @@ export interface UntypedCall {
   query: unknown;
   body: unknown;
   address: string | undefined;
+  range: string | undefined;
   idempotencyKey: string | undefined;
 }
 

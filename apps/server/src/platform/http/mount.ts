@@ -5,6 +5,7 @@ import type { Ctx } from '../context';
 import { callerAddress } from './callers';
 import type { Endpoint, FileReply, Viewer } from './endpoint';
 import { parseInput, queryParser } from './input';
+import { wordFilter } from './word-filter';
 
 export interface Gate {
   context(): Ctx;
@@ -28,6 +29,8 @@ async function admit(
   if (access !== 'account' && !viewer.hasProfile) {
     throw new ApiError(403, 'profile_required', 'Set up your profile first.');
   }
+  if (access === 'moderator' && !viewer.isModerator)
+    throw new ApiError(403, 'forbidden', 'This is for moderators.');
   return viewer;
 }
 
@@ -40,6 +43,7 @@ function idempotencyKeyOf(request: FastifyRequest): string | undefined {
 }
 
 function mountOne(app: FastifyInstance, gate: Gate, { route, handle }: Endpoint): void {
+  const screen = wordFilter(gate.context().config.bannedWords, route.screened);
   const parseQuery = route.query && queryParser(route.query);
   app.route({
     method: route.method,
@@ -52,15 +56,19 @@ function mountOne(app: FastifyInstance, gate: Gate, { route, handle }: Endpoint)
         viewer: await admit(gate, ctx, route, request),
         params: route.params && parseInput(route.params, request.params),
         query: parseQuery?.(request.query),
-        body: route.body === 'bytes' ? request.raw : route.body && parseInput(route.body, request.body ?? {}),
+        body:
+          route.body === 'bytes'
+            ? request.raw
+            : route.body && screen(parseInput(route.body, request.body ?? {})),
+        range: request.headers.range,
         address: callerAddress(ctx.config, request),
         idempotencyKey: idempotencyKeyOf(request),
       });
       reply.header('cache-control', 'no-store');
       if (typeof route.reply !== 'string') return result;
-      const { content, headers = {} } = result as FileReply;
+      const { content, status = 200, headers = {} } = result as FileReply;
       const type = route.reply.startsWith('text/') ? `${route.reply}; charset=utf-8` : route.reply;
-      return reply.type(type).headers(headers).send(content);
+      return reply.status(status).type(type).headers(headers).send(content);
     },
   });
 }

@@ -24,6 +24,7 @@ function securityHeaders(config: Config): FastifyHelmetOptions {
       directives: {
         connectSrc: own,
         imgSrc: own,
+        mediaSrc: own,
         fontSrc: ["'self'"],
         styleSrc: ["'self'", "'unsafe-inline'"],
         workerSrc: ["'self'", 'blob:'],

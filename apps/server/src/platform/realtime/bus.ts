@@ -6,7 +6,7 @@ export const CHANNEL = 'fieldday';
 
 /** What one process tells all of them, itself included. Postgres allows 8,000 bytes each. */
 export type Broadcast =
-  | { type: 'deliver'; userId: string; message: ServerMessage }
+  | { type: 'deliver'; userIds: string[]; message: ServerMessage }
   | { type: 'session-ended'; userId: string; sessionId: string };
 
 /** Inside a transaction, nothing is sent unless it commits. */
@@ -14,4 +14,24 @@ export async function broadcast({ db }: Ctx, messages: Broadcast[]): Promise<voi
   if (messages.length === 0) return;
   const payloads = messages.map((message) => JSON.stringify(message));
   await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(db);
+}
+
+const PEOPLE_PER_PAYLOAD = 50;
+
+/** What is left of a payload for its message. */
+export const MAX_MESSAGE_BYTES = 5800;
+
+/** Sends one message to every open socket of these people. */
+export function deliver(ctx: Ctx, userIds: string[], message: ServerMessage): Promise<void> {
+  const payloads = Array.from(
+    { length: Math.ceil(userIds.length / PEOPLE_PER_PAYLOAD) },
+    (_, n): Broadcast => {
+      return {
+        type: 'deliver',
+        userIds: userIds.slice(n * PEOPLE_PER_PAYLOAD, (n + 1) * PEOPLE_PER_PAYLOAD),
+        message,
+      };
+    },
+  );
+  return broadcast(ctx, payloads);
 }

@@ -1,5 +1,6 @@
 import websocket from '@fastify/websocket';
 import {
+  type ClientMessage,
   clientMessage,
   HEARTBEAT_MS,
   type ServerMessage,
@@ -11,16 +12,23 @@ import type { WebSocket } from 'ws';
 import type { Engine } from '../db/engine';
 import type { Viewer } from '../http/endpoint';
 import type { Gate } from '../http/mount';
+import type { Module } from '../module';
 import { type Broadcast, CHANNEL } from './bus';
 
 const HELLO_WITHIN_MS = 10_000;
 const MAX_MESSAGE_BYTES = 4096;
 const MAX_SOCKETS_PER_ACCOUNT = 50;
+const MAX_UNDER_WAY = 100;
 const CLOSE = { badMessage: 1008, tryAgain: 1013 };
 
 const send = (socket: WebSocket, message: ServerMessage): void => socket.send(JSON.stringify(message));
 
-export async function serveSockets(app: FastifyInstance, gate: Gate, engine: Engine): Promise<void> {
+export async function serveSockets(
+  app: FastifyInstance,
+  gate: Gate,
+  engine: Engine,
+  modules: Module[],
+): Promise<void> {
   /** By account, then by socket, the session that opened it. */
   const open = new Map<string, Map<WebSocket, string>>();
 
@@ -34,34 +42,54 @@ export async function serveSockets(app: FastifyInstance, gate: Gate, engine: Eng
     });
   }
 
-  async function greet(socket: WebSocket, token: string): Promise<void> {
+  async function greet(socket: WebSocket, token: string): Promise<Viewer | undefined> {
     const viewer = await gate.authenticate(gate.context(), token);
     if (viewer && socket.readyState === socket.OPEN) register(socket, viewer);
     // Checked again once registered: a sign-out in between would have found no socket to close.
     if (viewer && (await gate.authenticate(gate.context(), token))) send(socket, { type: 'ready' });
     else socket.close(SOCKET_SIGNED_OUT);
+    return viewer;
+  }
+
+  async function hear(viewer: Viewer | undefined, message: ClientMessage): Promise<void> {
+    for (const module of modules)
+      if (viewer) await module.onSocketMessage?.(gate.context(), viewer.id, message);
   }
 
   function accept(socket: WebSocket): void {
-    let greeted = false;
+    let greeted: Promise<Viewer | undefined> | undefined;
+    let underWay = 0;
     let silence = setTimeout(() => socket.terminate(), HELLO_WITHIN_MS);
+    const giveUp = (): undefined => void socket.close(CLOSE.tryAgain);
     socket.once('close', () => clearTimeout(silence));
     socket.on('message', (data) => {
+      if (socket.readyState !== socket.OPEN) return;
       const message = parseMessage(data.toString());
-      if (!message || (message.type === 'hello') === greeted) return socket.close(CLOSE.badMessage);
-      greeted = true;
+      if (!message || (message.type === 'hello') === Boolean(greeted) || underWay >= MAX_UNDER_WAY)
+        return socket.close(CLOSE.badMessage);
       clearTimeout(silence);
       silence = setTimeout(() => socket.terminate(), 3 * HEARTBEAT_MS);
-      if (message.type === 'ping') send(socket, { type: 'pong' });
-      else greet(socket, message.token).catch(() => socket.close(CLOSE.tryAgain));
+      if (message.type === 'hello') greeted = greet(socket, message.token).catch(giveUp);
+      else if (message.type === 'ping') send(socket, { type: 'pong' });
+      else {
+        underWay++;
+        // One at a time, so that a socket can hold only one database connection.
+        greeted = greeted?.then((viewer) =>
+          hear(viewer, message)
+            .then(() => viewer, giveUp)
+            .finally(() => underWay--),
+        );
+      }
     });
   }
 
   function route(payload: string): void {
     const event = JSON.parse(payload) as Broadcast;
-    for (const [socket, sessionId] of open.get(event.userId) ?? []) {
-      if (event.type === 'deliver') send(socket, event.message);
-      else if (event.sessionId === sessionId) socket.close(SOCKET_SIGNED_OUT);
+    for (const userId of event.type === 'deliver' ? event.userIds : [event.userId]) {
+      for (const [socket, sessionId] of open.get(userId) ?? []) {
+        if (event.type === 'deliver') send(socket, event.message);
+        else if (event.sessionId === sessionId) socket.close(SOCKET_SIGNED_OUT);
+      }
     }
   }
 
@@ -75,7 +103,7 @@ export async function serveSockets(app: FastifyInstance, gate: Gate, engine: Eng
   app.addHook('onClose', await engine.listen(CHANNEL, route, closeAll));
 }
 
-function parseMessage(text: string): ReturnType<typeof clientMessage.parse> | undefined {
+function parseMessage(text: string): ClientMessage | undefined {
   try {
     return clientMessage.parse(JSON.parse(text));
   } catch {

@@ -1,0 +1,67 @@
+import { invalid, notFound } from '@fieldday/core';
+import { sql } from 'kysely';
+import { v7 as uuid } from 'uuid';
+import type { Tx } from '../../platform/context';
+import { type Limit, throttle } from '../../platform/throttle';
+import { followeesOf, loadPeople } from '../accounts';
+import { markSubjectRead } from '../notifications';
+import { requireMembership } from './access';
+
+const NEW_CHATS: Limit = { name: 'new chats', max: 200, minutes: 24 * 60 };
+
+/** Gives the id of the one thread that two people share. Nobody sees it listed until it has a message. */
+export async function openDirect(tx: Tx, viewerId: string, partnerId: string): Promise<string> {
+  if (viewerId === partnerId) throw invalid({ userId: "You can't message yourself." });
+  if (!(await loadPeople(tx, viewerId, [partnerId])).has(partnerId)) throw notFound('profile');
+  const [fresh, pair] = [uuid(), [viewerId, partnerId].sort().join(' ')];
+  const { id } = await tx.db
+    .insertInto('threads')
+    .values({ id: fresh, kind: 'direct', pair, title: '' })
+    .onConflict((existing) => existing.column('pair').doUpdateSet({ pair }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  if (id === fresh) {
+    await throttle(tx, NEW_CHATS, viewerId);
+    await tx.db
+      .insertInto('threadMembers')
+      .values([viewerId, partnerId].map((userId) => ({ threadId: id, userId, state: 'active' })))
+      .execute();
+  }
+  return id;
+}
+
+/** A thread's first message is a request, unless the other person follows its sender. */
+export async function askFirst(
+  tx: Tx,
+  threadId: string,
+  senderId: string,
+  partnerId: string,
+): Promise<boolean> {
+  const asked = await tx.db
+    .updateTable('threadMembers')
+    .set({ state: 'asked' })
+    .where('threadId', '=', threadId)
+    .where('userId', '=', partnerId)
+    .where(sql<boolean>`${senderId} not in ${followeesOf(partnerId)}`)
+    .returning('userId')
+    .executeTakeFirst();
+  return asked !== undefined;
+}
+
+export async function changeThread(
+  tx: Tx,
+  viewerId: string,
+  threadId: string,
+  changes: { muted?: boolean | undefined; accepted?: boolean | undefined },
+): Promise<void> {
+  const { state } = await requireMembership(tx, viewerId, threadId);
+  const answer =
+    state === 'active' || changes.accepted === undefined ? state : changes.accepted ? 'active' : 'declined';
+  await tx.db
+    .updateTable('threadMembers')
+    .set({ muted: changes.muted, state: answer })
+    .where('threadId', '=', threadId)
+    .where('userId', '=', viewerId)
+    .execute();
+  if (answer !== state) await markSubjectRead(tx, viewerId, threadId);
+}

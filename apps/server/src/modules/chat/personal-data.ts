@@ -1,0 +1,25 @@
+import type { PersonalData } from '../../platform/module';
+
+export const personalData: PersonalData = {
+  tables: ['threadMembers', 'messages'],
+  export: async ({ db }, userId) => ({
+    messages: await db
+      .selectFrom('messages')
+      .select(['id', 'threadId', 'text', 'createdAt'])
+      .where('senderId', '=', userId)
+      .orderBy('id')
+      .execute(),
+  }),
+
+  /** Others keep what they wrote. A direct thread stays with them, without a name. */
+  async erase({ db }, userId) {
+    await db.deleteFrom('messages').where('senderId', '=', userId).execute();
+    await db
+      .updateTable('threads')
+      .set({ pair: null, title: 'Deleted account' })
+      .where('kind', '=', 'direct')
+      .where('id', 'in', db.selectFrom('threadMembers').select('threadId').where('userId', '=', userId))
+      .execute();
+    await db.deleteFrom('threadMembers').where('userId', '=', userId).execute();
+  },
+};

@@ -1,0 +1,52 @@
+import { notFound } from '@fieldday/core';
+import { type RawBuilder, type Selectable, sql } from 'kysely';
+import type { Ctx, Tx } from '../../platform/context';
+import type { Posts } from '../../platform/db/tables.generated';
+import { openTo } from '../accounts';
+
+export type PostRow = Selectable<Posts>;
+
+export function postVisibleTo(viewerId: string): RawBuilder<boolean> {
+  return sql`${openTo(viewerId, 'posts.authorId')} and (posts.hidden_at is null or posts.author_id = ${viewerId})`;
+}
+
+export function findPost({ db }: Ctx, viewerId: string, id: string): Promise<PostRow | undefined> {
+  return db
+    .selectFrom('posts')
+    .selectAll()
+    .where('id', '=', id)
+    .where(postVisibleTo(viewerId))
+    .executeTakeFirst();
+}
+
+export async function requirePost(ctx: Ctx, viewerId: string, id: string): Promise<PostRow> {
+  const post = await findPost(ctx, viewerId, id);
+  if (!post) throw notFound('post');
+  return post;
+}
+
+/** Whatever changes a post or its counts locks it first, so that none of it can meet a deletion. */
+export async function lockPost({ db }: Tx, viewerId: string, id: string): Promise<PostRow> {
+  const post = await db
+    .selectFrom('posts')
+    .selectAll()
+    .where('id', '=', id)
+    .where(postVisibleTo(viewerId))
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!post) throw notFound('post');
+  return post;
+}
+
+export async function adjustCount(
+  { db }: Tx,
+  postId: string,
+  column: 'likeCount' | 'commentCount',
+  by: 1 | -1,
+): Promise<void> {
+  await db
+    .updateTable('posts')
+    .set(column, (count) => count(column, '+', by))
+    .where('id', '=', postId)
+    .execute();
+}

@@ -1,0 +1,156 @@
+import { type Comment, type CommentFields, forbidden, notFound, type Page } from '@fieldday/core';
+import type { Selectable } from 'kysely';
+import { NIL as FIRST_UUID, v7 as uuid } from 'uuid';
+import type { Ctx, Tx } from '../../platform/context';
+import { idCursor, type Paging, pageOf, readCursor } from '../../platform/db/paging';
+import type { Comments } from '../../platform/db/tables.generated';
+import type { Reportable } from '../../platform/reportable';
+import { type Limit, throttle } from '../../platform/throttle';
+import { visibleTo } from '../accounts';
+import { notify, retract } from '../notifications';
+import { adjustCount, findPost, lockPost, requirePost } from './access';
+import { mentionNotices, realMentions } from './mentions';
+import { peopleIn, presentWritten } from './present';
+
+type CommentRow = Selectable<Comments>;
+
+const COMMENTS: Limit = { name: 'comments', max: 300, minutes: 10 };
+
+async function presentComments(ctx: Ctx, viewerId: string, rows: CommentRow[]): Promise<Comment[]> {
+  const people = await peopleIn(ctx, viewerId, rows);
+  return rows.flatMap((row) => {
+    const written = presentWritten(people, row);
+    return written ? { ...written, postId: row.postId } : [];
+  });
+}
+
+async function presentOwn(ctx: Ctx, row: CommentRow): Promise<Comment> {
+  const [comment] = await presentComments(ctx, row.authorId, [row]);
+  if (!comment) throw notFound('comment');
+  return comment;
+}
+
+async function findComment(
+  ctx: Ctx,
+  viewerId: string,
+  id: string,
+): Promise<(CommentRow & { postAuthorId: string }) | undefined> {
+  const comment = await ctx.db
+    .selectFrom('comments')
+    .selectAll()
+    .where('id', '=', id)
+    .where(visibleTo(viewerId, 'authorId'))
+    .executeTakeFirst();
+  const post = comment && (await findPost(ctx, viewerId, comment.postId));
+  return comment && post && { ...comment, postAuthorId: post.authorId };
+}
+
+export async function listComments(
+  ctx: Ctx,
+  viewerId: string,
+  postId: string,
+  paging: Paging,
+): Promise<Page<Comment>> {
+  await requirePost(ctx, viewerId, postId);
+  const rows = await ctx.db
+    .selectFrom('comments')
+    .selectAll()
+    .where('postId', '=', postId)
+    .where('id', '>', readCursor(paging, idCursor) ?? FIRST_UUID)
+    .where(visibleTo(viewerId, 'authorId'))
+    .orderBy('id')
+    .limit(paging.limit + 1)
+    .execute();
+  const page = pageOf(
+    rows,
+    paging,
+    ({ id }) => id,
+    (row) => row,
+  );
+  return { ...page, items: await presentComments(ctx, viewerId, page.items) };
+}
+
+export async function addComment(
+  tx: Tx,
+  authorId: string,
+  postId: string,
+  fields: CommentFields,
+): Promise<Comment> {
+  const post = await lockPost(tx, authorId, postId);
+  await throttle(tx, COMMENTS, authorId);
+  const comment = {
+    id: uuid(),
+    postId,
+    authorId,
+    text: fields.text,
+    mentionIds: await realMentions(tx, authorId, fields),
+    createdAt: tx.now,
+    editedAt: null,
+  };
+  await tx.db.insertInto('comments').values(comment).execute();
+  await adjustCount(tx, postId, 'commentCount', 1);
+  await notify(tx, [
+    {
+      userId: post.authorId,
+      kind: 'post_commented',
+      actorId: authorId,
+      subject: { id: postId },
+      source: comment,
+    },
+    ...(await mentionNotices(
+      tx,
+      postId,
+      comment,
+      comment.mentionIds.filter((userId) => userId !== post.authorId),
+    )),
+  ]);
+  return presentOwn(tx, comment);
+}
+
+export async function editComment(
+  tx: Tx,
+  viewerId: string,
+  id: string,
+  { text, mentionIds: asked }: CommentFields,
+): Promise<Comment> {
+  const before = await findComment(tx, viewerId, id);
+  if (!before) throw notFound('comment');
+  if (before.authorId !== viewerId) throw forbidden();
+  await throttle(tx, COMMENTS, viewerId);
+  const changes = {
+    text,
+    mentionIds: await realMentions(tx, viewerId, { text, mentionIds: [...before.mentionIds, ...asked] }),
+    editedAt: tx.now,
+  };
+  await tx.db.updateTable('comments').set(changes).where('id', '=', id).execute();
+  const added = changes.mentionIds.filter((userId) => !before.mentionIds.includes(userId));
+  await notify(tx, await mentionNotices(tx, before.postId, { ...before, text }, added));
+  return presentOwn(tx, { ...before, ...changes });
+}
+
+export const reportableComments: Reportable = {
+  inspect: findComment,
+  async remove(tx, id) {
+    await tx.db
+      .selectFrom('posts')
+      .select('id')
+      .where('id', '=', tx.db.selectFrom('comments').select('postId').where('id', '=', id))
+      .forNoKeyUpdate()
+      .execute();
+    const comment = await tx.db
+      .deleteFrom('comments')
+      .where('id', '=', id)
+      .returning('postId')
+      .executeTakeFirst();
+    if (!comment) return;
+    await adjustCount(tx, comment.postId, 'commentCount', -1);
+    await retract(tx, [comment.postId], { sourceId: id });
+  },
+};
+
+export async function deleteComment(tx: Tx, viewerId: string, id: string): Promise<void> {
+  const comment = await findComment(tx, viewerId, id);
+  if (!comment) throw notFound('comment');
+  if (viewerId !== comment.authorId && viewerId !== comment.postAuthorId) throw forbidden();
+  await reportableComments.remove(tx, id);
+}

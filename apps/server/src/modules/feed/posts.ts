@@ -1,0 +1,107 @@
+import { forbidden, invalid, type NewPost, type Post, type PostChanges } from '@fieldday/core';
+import { v7 as uuid } from 'uuid';
+import type { Ctx, Tx } from '../../platform/context';
+import type { Reportable } from '../../platform/reportable';
+import { type Limit, throttle } from '../../platform/throttle';
+import { loadEvents } from '../events';
+import { attachMedia, deleteMediaOf } from '../media';
+import { notify, retract } from '../notifications';
+import { findPost, lockPost } from './access';
+import { mentionNotices, realMentions } from './mentions';
+import { getPost } from './present';
+
+const POSTS: Limit = { name: 'posts', max: 500, minutes: 60 };
+
+function refuseEmpty(post: Post): Post {
+  if (!post.text && !post.mood && !post.event && post.media.length === 0)
+    throw invalid({ text: 'Write something, or add a photo.' });
+  return post;
+}
+
+export async function createPost(
+  tx: Tx,
+  authorId: string,
+  { mediaKeys, eventId, ...fields }: NewPost,
+): Promise<Post> {
+  await throttle(tx, POSTS, authorId);
+  if (eventId && (await loadEvents(tx, authorId, [eventId])).size === 0)
+    throw invalid({ eventId: "This event isn't available." });
+  const post = {
+    id: uuid(),
+    authorId,
+    text: fields.text,
+    mood: fields.mood || null,
+    mentionIds: await realMentions(tx, authorId, fields),
+    eventId,
+    createdAt: tx.now,
+  };
+  await tx.db.insertInto('posts').values(post).execute();
+  await attachMedia(tx, {
+    ownerId: authorId,
+    keys: mediaKeys,
+    field: 'mediaKeys',
+    record: { type: 'post', id: post.id },
+    orOneVideo: true,
+  });
+  await notify(tx, await mentionNotices(tx, post.id, post, post.mentionIds));
+  return refuseEmpty(await getPost(tx, authorId, post.id));
+}
+
+export async function editPost(
+  tx: Tx,
+  viewerId: string,
+  id: string,
+  { text, mood, mentionIds: asked }: PostChanges,
+): Promise<Post> {
+  const before = await lockPost(tx, viewerId, id);
+  if (before.authorId !== viewerId) throw forbidden();
+  await throttle(tx, POSTS, viewerId);
+  const mentionIds = await realMentions(tx, viewerId, { text, mentionIds: [...before.mentionIds, ...asked] });
+  await tx.db
+    .updateTable('posts')
+    .set({ text, mood: mood === '' ? null : mood, mentionIds, editedAt: tx.now })
+    .where('id', '=', id)
+    .execute();
+  await notify(
+    tx,
+    await mentionNotices(
+      tx,
+      id,
+      { ...before, text },
+      mentionIds.filter((userId) => !before.mentionIds.includes(userId)),
+    ),
+  );
+  return refuseEmpty(await getPost(tx, viewerId, id));
+}
+
+export const reportablePosts: Required<Reportable> = {
+  async inspect(ctx, reporterId, id) {
+    const post = await findPost(ctx, reporterId, id);
+    return post && { authorId: post.authorId, text: [post.mood, post.text].filter(Boolean).join('\n') };
+  },
+  async remove(tx, id) {
+    await tx.db.deleteFrom('posts').where('id', '=', id).execute();
+    await deleteMediaOf(tx, [id]);
+    await retract(tx, [id]);
+  },
+  async setHidden(tx, id, hidden) {
+    const changed = await tx.db
+      .updateTable('posts')
+      .set({ hiddenAt: hidden ? tx.now : null })
+      .where('id', '=', id)
+      .where('hiddenAt', hidden ? 'is' : 'is not', null)
+      .returning('id')
+      .execute();
+    if (hidden) await retract(tx, [id], { sourceId: id });
+    return changed.length > 0;
+  },
+};
+
+export async function deletePost(tx: Tx, viewerId: string, id: string): Promise<void> {
+  if ((await lockPost(tx, viewerId, id)).authorId !== viewerId) throw forbidden();
+  await reportablePosts.remove(tx, id);
+}
+
+export async function maySeePost(ctx: Ctx, viewerId: string, id: string): Promise<boolean> {
+  return (await findPost(ctx, viewerId, id)) !== undefined;
+}

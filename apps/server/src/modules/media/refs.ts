@@ -1,0 +1,40 @@
+import type { MediaRef } from '@fieldday/core';
+import type { Selectable } from 'kysely';
+import type { Ctx } from '../../platform/context';
+import { anyOf } from '../../platform/db/any';
+import type { Media } from '../../platform/db/tables.generated';
+import { mediaUrl } from './addresses';
+
+export function presentMedia(
+  ctx: Ctx,
+  readerId: string,
+  { key, type, width, height, durationSec, placeholder }: Selectable<Media>,
+): MediaRef {
+  const thumbUrl = type === 'image' ? mediaUrl(ctx, key, 'thumb', readerId) : null;
+  return {
+    key,
+    type,
+    width: width ?? 0,
+    height: height ?? 0,
+    durationSec,
+    placeholder,
+    thumbUrl,
+    url: mediaUrl(ctx, key, 'full', readerId),
+  };
+}
+
+/** The files of these records in their order, at addresses that work for this reader only. */
+export async function loadMedia(
+  ctx: Ctx,
+  readerId: string,
+  recordIds: string[],
+): Promise<(recordId: string) => MediaRef[]> {
+  const rows = await ctx.db
+    .selectFrom('media')
+    .selectAll()
+    .where('recordId', '=', anyOf(recordIds))
+    .orderBy('position')
+    .execute();
+  return (recordId) =>
+    rows.filter((row) => row.recordId === recordId).map((row) => presentMedia(ctx, readerId, row));
+}

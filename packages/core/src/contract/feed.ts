@@ -1,0 +1,171 @@
+import { z } from 'zod';
+import { eventSummary } from './events';
+import { byId, done, id, line, listOf, paging, paragraphs, setOf, time } from './fields';
+import { mediaKey, mediaRef } from './media';
+import { person, personToFollow } from './people';
+import { route } from './route';
+
+export const MAX_POST_PHOTOS = 10;
+
+const mentionIds = setOf(id).max(20).default([]).describe('People whose "@name" is in the text');
+const mentions = z.array(person.pick({ id: true, displayName: true }));
+
+const postFields = z.object({ text: paragraphs(2000).default(''), mood: line(0, 24).nullish(), mentionIds });
+const newPost = postFields.extend({
+  mediaKeys: setOf(mediaKey).max(MAX_POST_PHOTOS, `Add at most ${MAX_POST_PHOTOS} photos.`).default([]),
+  eventId: id.optional(),
+});
+const postChanges = postFields.extend({ text: paragraphs(2000) });
+const commentFields = z.object({ text: paragraphs(500, 1), mentionIds });
+
+const written = {
+  id: z.string(),
+  authorId: z.string(),
+  author: person,
+  text: z.string(),
+  mentions,
+  createdAt: time,
+  edited: z.boolean(),
+};
+
+const post = z.object({
+  ...written,
+  mood: z.string().nullable(),
+  media: z.array(mediaRef),
+  /** Null also when the viewer may not see it. */
+  event: eventSummary.nullable(),
+  likeCount: z.int(),
+  commentCount: z.int(),
+  liked: z.boolean(),
+  /** Waiting for a moderator. Only its author still sees it. */
+  hidden: z.boolean(),
+});
+
+const comment = z.object({ ...written, postId: z.string() });
+
+export type NewPost = z.output<typeof newPost>;
+export type PostChanges = z.output<typeof postChanges>;
+export type CommentFields = z.output<typeof commentFields>;
+export type Mention = z.output<typeof mentions>[number];
+export type Post = z.output<typeof post>;
+export type Comment = z.output<typeof comment>;
+
+const query = z.object(paging);
+const screened = ['text', 'mood'];
+
+export const feed = {
+  home: route({
+    method: 'GET',
+    path: '/feed',
+    summary: "One's own posts and those of people one follows, newest first",
+    access: 'account',
+    query,
+    reply: listOf(post),
+  }),
+  byAuthor: route({
+    method: 'GET',
+    path: '/users/:id/posts',
+    summary: "Someone's posts, newest first",
+    access: 'account',
+    params: byId,
+    query,
+    reply: listOf(post),
+  }),
+  create: route({
+    method: 'POST',
+    path: '/posts',
+    summary: 'Post text, up to ten photos or one video, a mood and an event',
+    access: 'member',
+    body: newPost,
+    screened,
+    reply: post,
+  }),
+  get: route({
+    method: 'GET',
+    path: '/posts/:id',
+    summary: 'One post',
+    access: 'account',
+    params: byId,
+    reply: post,
+  }),
+  edit: route({
+    method: 'PATCH',
+    path: '/posts/:id',
+    summary: "Change a post's text or mood",
+    access: 'member',
+    params: byId,
+    body: postChanges,
+    screened,
+    reply: post,
+  }),
+  delete: route({
+    method: 'DELETE',
+    path: '/posts/:id',
+    summary: 'Delete a post with its media and comments',
+    access: 'member',
+    params: byId,
+    reply: done,
+  }),
+  like: route({
+    method: 'PUT',
+    path: '/posts/:id/like',
+    summary: 'Like a post',
+    access: 'member',
+    params: byId,
+    reply: post,
+  }),
+  unlike: route({
+    method: 'DELETE',
+    path: '/posts/:id/like',
+    summary: 'Take a like back',
+    access: 'member',
+    params: byId,
+    reply: post,
+  }),
+  likers: route({
+    method: 'GET',
+    path: '/posts/:id/likes',
+    summary: 'Who likes a post',
+    access: 'account',
+    params: byId,
+    query,
+    reply: listOf(personToFollow),
+  }),
+  comments: route({
+    method: 'GET',
+    path: '/posts/:id/comments',
+    summary: "A post's comments, oldest first",
+    access: 'account',
+    params: byId,
+    query,
+    reply: listOf(comment),
+  }),
+  comment: route({
+    method: 'POST',
+    path: '/posts/:id/comments',
+    summary: 'Comment on a post',
+    access: 'member',
+    params: byId,
+    body: commentFields,
+    screened,
+    reply: comment,
+  }),
+  editComment: route({
+    method: 'PATCH',
+    path: '/comments/:id',
+    summary: "Change one's comment",
+    access: 'member',
+    params: byId,
+    body: commentFields,
+    screened,
+    reply: comment,
+  }),
+  deleteComment: route({
+    method: 'DELETE',
+    path: '/comments/:id',
+    summary: "Delete one's comment, or one under one's post",
+    access: 'member',
+    params: byId,
+    reply: done,
+  }),
+};
