@@ -37,7 +37,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   experiments: { baseUrl: '/app' },
-  extra: { serverUrl: process.env.SERVER_URL },
+  extra: { serverUrl: process.env.SERVER_URL, eas: { projectId: process.env.EAS_PROJECT_ID } },
   plugins: [
     'expo-apple-authentication',
     'expo-notifications',
@@ -57,7 +57,7 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Fieldday uses the photos that you choose to share.',
+        photosPermission: 'Fieldday uses the photos and videos that you choose to share.',
         cameraPermission: false,
         microphonePermission: false,
       },

@@ -9,7 +9,7 @@ const ICONS =
   close cloud-off-outline cog content-copy crosshairs-gps directions download email-outline eye eye-off
   heart-pulse information-outline link-off lock logout magnify map map-marker map-marker-plus minus
   newspaper-variant pencil plus repeat share-variant shield-account signal-cellular-2 city-variant stadium storefront
-  chart-timeline-variant swap-vertical
+  chart-timeline-variant swap-vertical account-plus account-search bell-off chevron-left comment-outline delete-outline dots-horizontal emoticon-outline file-document-outline flag-outline forum forum-outline gavel heart heart-outline image-outline send tray-arrow-up tune-variant video-outline
   soccer soccer-field run run-fast bike bike-fast tennis tennis-ball racquetball basketball volleyball beach swim hiking walk
   carabiner badminton yoga meditation weight-lifter dumbbell table-tennis handball rugby cricket hockey-sticks hockey-puck
   basketball-hoop baseball football disc golf timer-outline medal rowing kayaking sail-boat surfing ski ski-cross-country

@@ -1,12 +1,13 @@
-import { contract, type ServerMessage } from '@fieldday/core';
+import { type ClientMessage, contract, type ServerMessage } from '@fieldday/core';
 import { focusManager } from '@tanstack/react-query';
 import { addNetworkStateListener } from 'expo-network';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { SERVER_URL } from '@/platform/server-url';
 import { api } from './api';
 import { useConnection } from './connection';
-import { refreshEverything } from './reads';
+import { flushOutbox, useOutbox } from './outbox';
+import { refresh, refreshEverything } from './reads';
 import { forgetSession, useSession } from './session';
 import { type LiveSocket, openSocket } from './socket';
 
@@ -27,6 +28,13 @@ const probe = (): void => void api(contract.system.health).catch(() => undefined
 
 let socket: LiveSocket | undefined;
 
+export const sendOverSocket = (message: ClientMessage): void => socket?.send(message);
+
+export const useInForeground = (): boolean =>
+  useSyncExternalStore(watchFocus, () => focusManager.isFocused());
+
+const watchFocus = (onChange: () => void): (() => void) => focusManager.subscribe(onChange);
+
 /** Keeps the socket open, watches the connection, and catches up after each gap. Mounted once. */
 export function useLiveConnection(): void {
   const token = useSession(({ session }) => session?.token);
@@ -38,6 +46,9 @@ export function useLiveConnection(): void {
     socket = openSocket(SERVER_URL, token, {
       onMessage(message) {
         if (message.type === 'ready' && missedSomething) refreshEverything();
+        // A message may have come between the first fetch and the first connection.
+        else if (message.type === 'ready')
+          refresh(contract.chat.messages, contract.chat.unread, contract.notifications.list);
         for (const listener of listeners) listener(message);
       },
       onLost() {
@@ -61,6 +72,15 @@ export function useLiveConnection(): void {
       refreshEverything();
     };
   }, [reachable]);
+
+  const waiting = useOutbox(({ items }) => items.some(({ refusal }) => !refusal));
+  useEffect(() => {
+    if (!token) return;
+    void flushOutbox();
+    // A server that answers may still be too busy to take a write.
+    const timer = waiting && reachable ? setInterval(flushOutbox, 4 * PROBE_MS) : undefined;
+    return () => clearInterval(timer);
+  }, [token, waiting, reachable]);
 
   useEffect(() => {
     const network = addNetworkStateListener(probe);

@@ -26,8 +26,11 @@ export const persistence: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister: createAsyncStoragePersister({ storage: deviceStore, key: 'replies', throttleTime: 200 }),
   maxAge: 365 * DAY_MS,
   // Only copies of the server's data are here. Raise this when a kept reply changes its shape.
-  buster: '1',
+  buster: '2',
   dehydrateOptions: {
+    // Of a long list, only the start is kept.
+    serializeData: (data) =>
+      data?.pages ? { pages: data.pages.slice(0, 2), pageParams: data.pageParams.slice(0, 2) } : data,
     shouldDehydrateQuery: ({ meta, state }) => meta?.kept === true && state.data !== undefined,
   },
   hydrateOptions: { defaultOptions: { queries: { gcTime: KEPT.gcTime } } },

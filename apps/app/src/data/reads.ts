@@ -81,3 +81,30 @@ export function refresh(...routes: Route[]): void {
 }
 
 export const refreshEverything = (): void => void queryClient.invalidateQueries();
+
+/** For coming back to a screen that stayed mounted. */
+export const refreshStale = ({ path }: Route): void =>
+  void queryClient.refetchQueries(
+    { queryKey: [path], type: 'active', stale: true },
+    { cancelRefetch: false },
+  );
+
+/** Drops what no screen is showing, the copies for reading offline included. */
+export const forgetUnwatched = (): void => queryClient.removeQueries({ type: 'inactive' });
+
+interface Reply {
+  id?: string;
+  items?: Reply[];
+  pages?: Reply[];
+}
+
+/** Changes one record, by its id, in every reply of these routes: alone, in a list, or in a page of one. */
+export function updateItem<Changes extends { id: string }>(routes: Route[], changes: Changes): void {
+  function update(reply: Reply): Reply {
+    if (reply.pages) return { ...reply, pages: reply.pages.map(update) };
+    if (reply.items) return { ...reply, items: reply.items.map(update) };
+    return reply.id === changes.id ? { ...reply, ...changes } : reply;
+  }
+  for (const { path } of routes)
+    queryClient.setQueriesData<Reply>({ queryKey: [path] }, (reply) => reply && update(reply));
+}

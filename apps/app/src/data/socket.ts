@@ -16,6 +16,8 @@ export interface SocketEvents {
 export interface LiveSocket {
   /** Tries at once instead of waiting out the backoff, for when the network or the app comes back. */
   wake(): void;
+  /** For what may be lost, such as typing. Does nothing while there is no connection. */
+  send(message: ClientMessage): void;
   close(): void;
 }
 
@@ -76,6 +78,9 @@ export function openSocket(serverUrl: string, token: string, events: SocketEvent
     wake() {
       if (!socket) connect();
       else if (socket.readyState === WebSocket.OPEN) ping();
+    },
+    send(message) {
+      if (socket?.readyState === WebSocket.OPEN) send(message);
     },
     close,
   };

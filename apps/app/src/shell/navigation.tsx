@@ -9,11 +9,12 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactNode, useEffect, useRef, useState } from 'react';
 import { takeDestination } from '@/data/destination';
-import { NotificationBanners } from '@/features/notifications';
 import { SERVER_URL } from '@/platform/server-url';
 import { Column, Row } from '@/ui/layout';
+import { OpenAddress } from '@/ui/open-address';
 import { useColors, useScheme, useWide } from '@/ui/theme';
 import { stateFor } from './links';
+import { MemberServices } from './member-services';
 import { Rail } from './rail';
 import { ADDRESSES, type RootParams } from './routes';
 import { SCREENS, type Stage, screensFor } from './screens';
@@ -66,19 +67,21 @@ export function Navigation({ stage }: { stage: Stage }): ReactNode {
       <Row fill style={{ gap: 0, alignItems: 'stretch' }}>
         {stage === 'member' && wide && <Rail screen={screen} />}
         <Column fill>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            {screensFor(stage).map((name) => (
-              <Stack.Screen
-                key={name}
-                name={name}
-                component={SCREENS[name].component as ComponentType}
-                options={{ title: SCREENS[name].title }}
-              />
-            ))}
-          </Stack.Navigator>
+          <OpenAddress value={open}>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              {screensFor(stage).map((name) => (
+                <Stack.Screen
+                  key={name}
+                  name={name}
+                  component={SCREENS[name].component as ComponentType}
+                  options={{ title: SCREENS[name].title }}
+                />
+              ))}
+            </Stack.Navigator>
+          </OpenAddress>
         </Column>
       </Row>
-      {stage === 'member' && ready && <NotificationBanners open={open} />}
+      {stage === 'member' && ready && <MemberServices open={open} />}
     </NavigationContainer>
   );
 }

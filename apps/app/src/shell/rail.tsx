@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUnreadChats } from '@/features/chat';
 import { useUnreadCount } from '@/features/notifications';
 import { Column } from '@/ui/layout';
 import { Mark } from '@/ui/pictures';
@@ -13,6 +14,7 @@ import { NavItem, TAB_ICONS, TAB_NAMES } from './nav-item';
 export function Rail({ screen }: { screen: string | undefined }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
+  const { chats, requests } = useUnreadChats();
   const unread = useUnreadCount();
   const { top } = useSafeAreaInsets();
   return (
@@ -36,6 +38,13 @@ export function Rail({ screen }: { screen: string | undefined }): ReactNode {
           icon="calendar-check"
           current={screen === 'MyEvents'}
           onPress={() => navigation.navigate('MyEvents', undefined, { pop: true })}
+        />
+        <NavItem
+          label="Chats"
+          icon="forum"
+          badge={chats + requests}
+          current={screen === 'Chats' || screen === 'Thread'}
+          onPress={() => navigation.navigate('Chats', undefined, { pop: true })}
         />
         <NavItem
           label="Inbox"

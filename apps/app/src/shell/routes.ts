@@ -20,6 +20,21 @@ export type RootParams = {
   MyEvents: { event?: string } | undefined;
   Inbox: { event?: string } | undefined;
   Person: { id: string };
+  FindPeople: undefined;
+  Followers: { id: string };
+  Following: { id: string };
+  FollowRequests: undefined;
+  NewPost: { event?: string } | undefined;
+  Post: { id: string };
+  EditPost: { id: string };
+  Likers: { id: string };
+  Chats: undefined;
+  Thread: { id: string };
+  Moderation: undefined;
+  Preferences: undefined;
+  NotificationSettings: undefined;
+  Outbox: undefined;
+  Legal: { page: 'terms' | 'privacy' | 'contact' };
   Settings: undefined;
   EditProfile: undefined;
   ChangePassword: undefined;
@@ -57,6 +72,21 @@ export const ADDRESSES: NonNullable<LinkingOptions<RootParams>['config']> = {
     MyEvents: 'my-events',
     Inbox: 'inbox',
     Person: 'people/:id',
+    FindPeople: 'people',
+    Followers: 'people/:id/followers',
+    Following: 'people/:id/following',
+    FollowRequests: 'follow-requests',
+    NewPost: 'posts/new',
+    Post: 'posts/:id',
+    EditPost: 'posts/:id/edit',
+    Likers: 'posts/:id/likes',
+    Chats: 'chats',
+    Thread: 'chats/:id',
+    Moderation: 'moderation',
+    Preferences: 'settings/preferences',
+    NotificationSettings: 'settings/notifications',
+    Outbox: 'settings/outbox',
+    Legal: 'legal/:page',
     Settings: 'settings',
     EditProfile: 'settings/profile',
     ChangePassword: 'settings/password',

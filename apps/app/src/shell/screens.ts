@@ -6,6 +6,7 @@ import {
   SignUpScreen,
   VerifyEmailScreen,
 } from '@/features/auth';
+import { ChatsScreen, ThreadScreen } from '@/features/chat';
 import {
   EditEventScreen,
   EventDatesScreen,
@@ -15,8 +16,17 @@ import {
   NewEventScreen,
   SharedEventScreen,
 } from '@/features/events';
+import { EditPostScreen, NewPostScreen, PostScreen } from '@/features/feed';
+import { LegalScreen, ModerationScreen } from '@/features/moderation';
 import { InboxScreen } from '@/features/notifications';
 import { OnboardingScreen } from '@/features/onboarding';
+import {
+  FindPeopleScreen,
+  FollowersScreen,
+  FollowingScreen,
+  FollowRequestsScreen,
+  LikersScreen,
+} from '@/features/people';
 import { PersonScreen } from '@/features/profile';
 import {
   AboutScreen,
@@ -24,6 +34,9 @@ import {
   ChangePasswordScreen,
   DevicesScreen,
   EditProfileScreen,
+  NotificationSettingsScreen,
+  OutboxScreen,
+  PreferencesScreen,
   SettingsScreen,
   YourDataScreen,
 } from '@/features/settings';
@@ -63,6 +76,21 @@ export const SCREENS: { [Name in keyof RootParams]: Entry<Name> } = {
   Blocked: { for: 'member', title: 'Blocked people', component: BlockedScreen },
   YourData: { for: 'member', title: 'Your data', component: YourDataScreen },
   About: { for: 'member', title: 'About', component: AboutScreen },
+  FindPeople: { for: 'member', title: 'Find people', component: FindPeopleScreen },
+  Followers: { for: 'member', title: 'Followers', component: FollowersScreen },
+  Following: { for: 'member', title: 'Following', component: FollowingScreen },
+  FollowRequests: { for: 'member', title: 'Follow requests', component: FollowRequestsScreen },
+  NewPost: { for: 'member', title: 'New post', component: NewPostScreen },
+  Post: { for: 'member', title: 'Post', component: PostScreen },
+  EditPost: { for: 'member', title: 'Edit post', component: EditPostScreen },
+  Likers: { for: 'member', title: 'Likes', component: LikersScreen },
+  Chats: { for: 'member', title: 'Chats', component: ChatsScreen },
+  Thread: { for: 'member', title: 'Chat', component: ThreadScreen },
+  Moderation: { for: 'member', title: 'Moderation', component: ModerationScreen },
+  Preferences: { for: 'member', title: 'Privacy and display', component: PreferencesScreen },
+  NotificationSettings: { for: 'member', title: 'Notifications', component: NotificationSettingsScreen },
+  Outbox: { for: 'member', title: 'Waiting to send', component: OutboxScreen },
+  Legal: { for: 'anyone', title: 'Legal', component: LegalScreen },
   ResetPassword: { for: 'anyone', title: 'New password', component: ResetPasswordScreen },
   VerifyEmail: { for: 'anyone', title: 'Verify address', component: VerifyEmailScreen },
   SharedEvent: { for: 'anyone', title: 'Invitation', component: SharedEventScreen },

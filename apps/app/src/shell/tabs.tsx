@@ -1,6 +1,8 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactNode } from 'react';
-import { ActivityScreen, FeedScreen, MarketScreen } from '@/features/empty-tabs';
+import { useUnreadChats } from '@/features/chat';
+import { ActivityScreen, MarketScreen } from '@/features/empty-tabs';
+import { FeedScreen } from '@/features/feed';
 import { MapScreen } from '@/features/map';
 import { ProfileScreen } from '@/features/profile';
 import { Column, Row } from '@/ui/layout';
@@ -20,6 +22,7 @@ const TAB_SCREENS: Record<keyof TabParams, ComponentType> = {
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { board } = useColors();
+  const { chats, requests } = useUnreadChats();
   if (useWide()) return null;
   return (
     <Row
@@ -32,6 +35,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
           <NavItem
             label={name}
             icon={TAB_ICONS[name]}
+            badge={name === 'Feed' ? chats + requests : 0}
             current={state.index === index}
             onPress={() => navigation.navigate(name)}
           />

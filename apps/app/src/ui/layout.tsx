@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Text } from './text';
+import { useColors } from './theme';
 import { SPACE } from './tokens';
 
 interface Props extends ViewProps {
@@ -33,5 +34,12 @@ export function Section({ title, children }: { title: string; children: ReactNod
       </Text>
       {children}
     </Column>
+  );
+}
+
+/** One item of a list that holds more than a row. */
+export function Card({ style, ...props }: Props): ReactNode {
+  return (
+    <Column {...props} style={[{ marginBottom: SPACE.s, backgroundColor: useColors().surface }, style]} />
   );
 }

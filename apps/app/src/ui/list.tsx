@@ -7,7 +7,7 @@ import { Failed, Skeleton } from './states';
 import { Tap } from './tap';
 import { Text } from './text';
 import { themed, useColors } from './theme';
-import { SPACE } from './tokens';
+import { READING, SPACE } from './tokens';
 
 export interface ListSource<Item> {
   /** Undefined until the first reply. */
@@ -21,7 +21,10 @@ interface ListProps<Item> {
   source: ListSource<Item>;
   row(item: Item): ReactElement;
   empty: ReactElement;
+  header?: ReactElement;
   footer?: ReactElement | undefined;
+  /** Keeps to a width that reads well, on a wide screen. */
+  reading?: boolean;
 }
 
 /** Every list's skeleton, empty state, error with Retry, paging and pull to refresh. */
@@ -29,7 +32,9 @@ export function List<Item extends { id: string }>({
   source: { items, error, reload, loadMore },
   row,
   empty,
+  header,
   footer,
+  reading,
 }: ListProps<Item>): ReactNode {
   const colors = useColors();
   const [refreshing, setRefreshing] = useState(false);
@@ -48,6 +53,8 @@ export function List<Item extends { id: string }>({
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => row(item)}
       ListEmptyComponent={items ? empty : error ? <Failed error={error} onRetry={reload} /> : <Skeleton />}
+      contentContainerStyle={reading && READING}
+      ListHeaderComponent={header}
       ListFooterComponent={loadMore ? more : footer}
       onEndReached={() => error || loadMore?.()}
       refreshing={refreshing}

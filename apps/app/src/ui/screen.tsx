@@ -6,10 +6,9 @@ import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { themed, useWide } from './theme';
-import { SPACE } from './tokens';
+import { READING, SPACE } from './tokens';
 
 const PANE_WIDTH = 440;
-const READING_WIDTH = 640;
 
 interface ScreenProps {
   title: string;
@@ -61,6 +60,32 @@ export function Screen({ title, tab, actions, beside, children }: ScreenProps): 
   );
 }
 
+/** What stands beside a screen, when it has a title of its own. */
+export function Pane({
+  title,
+  actions,
+  children,
+}: Pick<ScreenProps, 'title' | 'actions' | 'children'>): ReactNode {
+  const styles = useStyles();
+  return (
+    <>
+      <Row style={[styles.header, styles.paneHeader]}>
+        <Column fill>
+          <Text variant="heading" color="onBoard" numberOfLines={1} role="heading" aria-level={2}>
+            {title}
+          </Text>
+        </Column>
+        {actions}
+      </Row>
+      {children}
+    </>
+  );
+}
+
+export const Reading = ({ children }: { children: ReactNode }): ReactNode => (
+  <View style={READING}>{children}</View>
+);
+
 /** Scrolling content at a width that reads well. `flush` is for rows that bring their own padding. */
 export function Body({ flush, children }: { flush?: boolean; children: ReactNode }): ReactNode {
   const styles = useStyles();
@@ -75,11 +100,11 @@ export function Body({ flush, children }: { flush?: boolean; children: ReactNode
 }
 
 /** The screen's main action, within reach of the thumb. */
-export function Footer({ children }: { children: ReactNode }): ReactNode {
+export function Footer({ full, children }: { full?: boolean; children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.footer}>
-      <View style={[styles.reading, styles.actions]}>{children}</View>
+      <View style={[!full && styles.reading, styles.actions]}>{children}</View>
     </View>
   );
 }
@@ -90,7 +115,8 @@ const useStyles = themed((colors) => ({
   pane: { width: PANE_WIDTH, borderRightWidth: 1, borderColor: colors.rule },
   header: { paddingHorizontal: 6, backgroundColor: colors.board },
   tabHeader: { paddingLeft: SPACE.l },
-  reading: { width: '100%', maxWidth: READING_WIDTH, alignSelf: 'center' },
+  reading: READING,
+  paneHeader: { height: 56, paddingLeft: SPACE.l },
   padded: { padding: SPACE.l, paddingVertical: SPACE.xl, gap: SPACE.xl },
   footer: { borderTopWidth: 1, borderColor: colors.rule, backgroundColor: colors.surface },
   actions: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m, gap: SPACE.s },

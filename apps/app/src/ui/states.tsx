@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from './button';
 import { messageOf } from './error-message';
-import { Icon, type IconName } from './icon';
+import { type IconName, IconTile } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { themed } from './theme';
@@ -21,11 +21,7 @@ export function Empty({ icon, title, text, children }: EmptyProps): ReactNode {
   const styles = useStyles();
   return (
     <Column gap="l" style={[styles.empty, icon && styles.roomy]}>
-      {icon && (
-        <View style={styles.lamp}>
-          <Icon name={icon} size={32} color="amber" />
-        </View>
-      )}
+      {icon && <IconTile name={icon} size={64} />}
       <Column gap="xs">
         <Text variant="heading" center role="heading" aria-level={2}>
           {title}
@@ -86,13 +82,6 @@ export function Loaded<Data>({ query: { data, error, refetch }, children }: Load
 const useStyles = themed((colors) => ({
   empty: { alignItems: 'center', alignSelf: 'center', maxWidth: 400, padding: SPACE.l },
   roomy: { paddingVertical: 48, paddingHorizontal: SPACE.xl },
-  lamp: {
-    padding: SPACE.l,
-    borderRadius: RADIUS,
-    backgroundColor: colors.board,
-    borderWidth: 1,
-    borderColor: colors.boardRule,
-  },
   row: { padding: SPACE.l },
   bone: { borderRadius: RADIUS, backgroundColor: colors.sunken },
 }));

@@ -6,9 +6,13 @@ import {
   useWindowDimensions,
   type ViewStyle,
 } from 'react-native';
+import { usePreferences } from './preferences';
 import { COLORS, type Colors, type Scheme, WIDE } from './tokens';
 
-export const useScheme = (): Scheme => (useColorScheme() === 'dark' ? 'dark' : 'light');
+export function useScheme(): Scheme {
+  const [chosen, device] = [usePreferences(({ theme }) => theme), useColorScheme()];
+  return (chosen === 'auto' ? device : chosen) === 'dark' ? 'dark' : 'light';
+}
 
 export const useColors = (): Colors => COLORS[useScheme()];
 

@@ -55,6 +55,9 @@ export const FLOATING = { boxShadow: '0 2px 10px rgba(6, 9, 15, 0.28)' } as cons
 /** From this width the app shows a side rail and two panes. */
 export const WIDE = 1024;
 
+/** The widest that a column of text or posts gets. */
+export const READING = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
+
 export const FONTS = { regular: 'Saira-Regular', semibold: 'Saira-SemiBold', bold: 'Saira-Bold' } as const;
 
 export const TYPE = {

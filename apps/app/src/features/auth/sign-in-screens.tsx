@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { beginSession, useServerSettings } from '@/data/account';
 import { api } from '@/data/api';
 import { useSession } from '@/data/session';
+import { LegalLinks } from '@/features/moderation';
 import { deviceName } from '@/platform/device-name';
 import { Button } from '@/ui/button';
 import { FormError, submitter, TextField } from '@/ui/form';
@@ -80,6 +81,7 @@ export function SignInScreen(): ReactNode {
         <Button kind="plain" label="Create an account" onPress={() => navigation.navigate('SignUp')} />
         <Button kind="plain" label="Forgot password?" onPress={() => navigation.navigate('ForgotPassword')} />
       </Row>
+      <LegalLinks />
     </AuthFrame>
   );
 }
@@ -87,13 +89,14 @@ export function SignInScreen(): ReactNode {
 export function SignUpScreen(): ReactNode {
   const navigation = useNavigation();
   return (
-    <AuthFrame title="Create your account" text="It's free, and takes a minute.">
+    <AuthFrame title="Create your account" text="It's free. By creating one you accept the terms.">
       <CredentialsForm route={signUp} action="Create account" />
       <Button
         kind="plain"
         label="I already have an account"
         onPress={() => navigation.navigate('SignIn', undefined, { pop: true })}
       />
+      <LegalLinks />
     </AuthFrame>
   );
 }

@@ -29,15 +29,6 @@ function EmptyTab({
   );
 }
 
-export const FeedScreen = (): ReactNode => (
-  <EmptyTab
-    name="Feed"
-    icon="newspaper-variant"
-    title="No posts here"
-    text="This version of Fieldday has no posting or following. You meet people by playing with them."
-  />
-);
-
 export const ActivityScreen = (): ReactNode => (
   <EmptyTab
     name="Activity"

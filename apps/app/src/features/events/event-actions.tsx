@@ -2,8 +2,9 @@ import { contract, type EventDetail } from '@fieldday/core';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { api } from '@/data/api';
+import { allowNotifications } from '@/data/push';
+import { reportItem } from '@/features/moderation';
 import { addToCalendar } from '@/platform/calendar';
-import { notifier } from '@/platform/notifier';
 import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
@@ -51,7 +52,7 @@ export function MainAction({ event }: Props): ReactNode {
   const join = useAction(async () => {
     await apply(api(events.join, { params }));
     // Now there is something to be told about.
-    void notifier.requestPermission().catch(() => false);
+    void allowNotifications();
   });
   const leave = useAction(async () => {
     const loses =
@@ -149,6 +150,14 @@ export function EventMenu({ event }: Props): ReactNode {
           onPress={() => navigation.navigate('NewEvent', { copyOf: event.id })}
         />
       )}
+      {scheduled && event.visibility === 'public' && (
+        <MenuRow
+          icon="newspaper-variant"
+          title="Post it to your feed"
+          onPress={() => navigation.navigate('NewPost', { event: event.id })}
+        />
+      )}
+      {!hosting && <MenuRow {...reportItem('event', event.id)} />}
       {hosting && scheduled && (
         <MenuRow danger icon="calendar-remove" title="Cancel event" onPress={cancel.run} />
       )}

@@ -5,7 +5,7 @@ import { DateTime } from 'luxon';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useMe } from '@/data/account';
 import { api } from '@/data/api';
-import { notifier } from '@/platform/notifier';
+import { allowNotifications } from '@/data/push';
 import { ask } from '@/ui/ask';
 import { Screen } from '@/ui/screen';
 import { Empty, Loaded } from '@/ui/states';
@@ -24,7 +24,7 @@ function CreateForm({ start }: { start: Draft }): ReactNode {
   useEffect(() => () => useHandOver.setState({ venue: undefined }), []);
   function onSaved({ id }: EventDetail): void {
     navigation.dispatch(StackActions.replace('Event', { id }));
-    void notifier.requestPermission().catch(() => false);
+    void allowNotifications();
   }
   return <EventForm start={start} save={(body) => api(create, { body, idempotencyKey })} onSaved={onSaved} />;
 }

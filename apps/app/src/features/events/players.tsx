@@ -1,7 +1,9 @@
-import type { EventDetail } from '@fieldday/core';
+import { contract, type EventDetail } from '@fieldday/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { api } from '@/data/api';
 import { Avatar } from '@/ui/avatar';
+import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Column, Row, Section } from '@/ui/layout';
 import { RowText } from '@/ui/list';
@@ -9,6 +11,7 @@ import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
 import { themed } from '@/ui/theme';
 import { SPACE, TARGET } from '@/ui/tokens';
+import { useAction } from '@/ui/use-action';
 
 const FACES = 6;
 
@@ -19,6 +22,10 @@ export function Players({ event }: { event: EventDetail }): ReactNode {
   const summary = [`${joinedCount - 1} joined`, waitlistCount > 0 && `${waitlistCount} waiting`]
     .filter(Boolean)
     .join(', ');
+  const seated = event.myStatus === 'host' || event.myStatus === 'joined';
+  const chat = useAction(async () => {
+    navigation.navigate('Thread', { id: (await api(contract.chat.openForEvent, { params: { id } })).id });
+  });
   return (
     <Section title="Who">
       <Tap onPress={() => navigation.navigate('Person', { id: host.id })} style={styles.row}>
@@ -45,6 +52,7 @@ export function Players({ event }: { event: EventDetail }): ReactNode {
           <Icon name="chevron-right" color="quiet" />
         </Tap>
       )}
+      {seated && <Button icon="forum-outline" label="Event chat" busy={chat.busy} onPress={chat.run} />}
     </Section>
   );
 }

@@ -1,35 +1,60 @@
-import { contract, notificationHeadline } from '@fieldday/core';
+import {
+  contract,
+  NOTIFICATION_KINDS,
+  type Notification,
+  notificationHeadline,
+  notificationPath,
+} from '@fieldday/core';
 import { type ReactNode, useEffect } from 'react';
-import { useServerMessage } from '@/data/live';
+import { AppState } from 'react-native';
+import { sendOverSocket, useServerMessage } from '@/data/live';
+import { registerForPush } from '@/data/push';
 import { refresh } from '@/data/reads';
+import { useOpenThread } from '@/features/chat';
 import { refreshEvents } from '@/features/events';
 import { notifier } from '@/platform/notifier';
 import { toast } from '@/ui/toast';
 import { useFormat } from '@/ui/use-format';
 
+const { notifications, feed, people, follows } = contract;
+
 /** A delivery job may run twice; nothing is announced twice. */
 const announced = new Set<string>();
+
+function refreshSubject({ kind }: Notification): void {
+  const { topic } = NOTIFICATION_KINDS[kind];
+  refresh(notifications.list);
+  if (topic === 'events' || !topic) refreshEvents();
+  if (topic === 'follows') refresh(people.me, people.get, follows.requests, feed.byAuthor);
+  if (topic === 'likes' || topic === 'comments' || !topic)
+    refresh(feed.get, feed.comments, feed.home, feed.byAuthor);
+}
 
 /** Shows what arrives over the socket: as the system's banner where that is allowed, else in the app. */
 export function NotificationBanners({ open }: { open(path: string): void }): ReactNode {
   const format = useFormat();
   useEffect(() => notifier.onOpen(open), [open]);
+  useEffect(() => void registerForPush(), []);
 
   useServerMessage(async (message) => {
     if (message.type !== 'notification' || announced.has(message.notification.id)) return;
-    const { id, subjectId, subjectTime } = message.notification;
+    const { notification } = message;
+    const { id, subjectId, subjectTime, excerpt } = notification;
     announced.add(id);
-    refresh(contract.notifications.list);
-    refreshEvents();
+    refreshSubject(notification);
+    if (message.quiet) return;
 
     const banner = {
       id,
-      title: notificationHeadline(message.notification),
-      body: subjectTime ? format.moment(subjectTime) : '',
-      path: `/app/events/${subjectId}`,
+      title: notificationHeadline(notification),
+      body: subjectTime ? format.moment(subjectTime) : excerpt,
+      path: notificationPath(notification),
     };
-    if (!(await notifier.show(banner).catch(() => false)))
-      toast(banner.title, { label: 'View', onPress: () => open(banner.path) });
+    const onScreen = useOpenThread.getState().id === subjectId;
+    const shown = onScreen || (await notifier.show(banner).catch(() => false));
+    if (!shown) toast(banner.title, { label: 'View', onPress: () => open(banner.path) });
+    // A toast in a hidden tab was seen by nobody, so the push or mail should still go.
+    if (shown || AppState.currentState === 'active') sendOverSocket({ type: 'shown', id });
   });
   return null;
 }

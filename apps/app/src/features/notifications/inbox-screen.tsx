@@ -1,18 +1,24 @@
-import { type Notification, type NotificationKind, notificationHeadline } from '@fieldday/core';
+import {
+  type Notification,
+  type NotificationKind,
+  notificationHeadline,
+  notificationPath,
+} from '@fieldday/core';
 import { type StaticScreenProps, useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 import { useEventBeside } from '@/features/events';
 import { Avatar } from '@/ui/avatar';
 import { Button, IconButton } from '@/ui/button';
-import { Icon, type IconName } from '@/ui/icon';
+import { type IconName, IconTile } from '@/ui/icon';
 import { Column } from '@/ui/layout';
 import { List, ListRow } from '@/ui/list';
+import { OpenAddress } from '@/ui/open-address';
 import { Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { themed } from '@/ui/theme';
-import { type Colors, RADIUS } from '@/ui/tokens';
+import type { Colors } from '@/ui/tokens';
 import { useFormat } from '@/ui/use-format';
 import { useInbox, useUnreadCount } from './queries';
 
@@ -23,6 +29,10 @@ const ICONS: Partial<Record<NotificationKind, IconName>> = {
   event_place_changed: 'map-marker',
   event_time_and_place_changed: 'clock-outline',
   event_cancelled: 'calendar-remove',
+  event_reminder: 'clock-outline',
+  post_hidden: 'flag-outline',
+  post_restored: 'gavel',
+  content_removed: 'gavel',
 };
 
 function NotificationRow({
@@ -36,21 +46,19 @@ function NotificationRow({
   const format = useFormat();
   const { kind, actor, read, subjectTime, createdAt } = notification;
   const icon = ICONS[kind];
+  const detail = subjectTime ? format.moment(subjectTime) : notification.excerpt;
   return (
     <ListRow onPress={onPress}>
-      {actor && !icon ? (
-        <Avatar person={actor} />
-      ) : (
-        <View style={styles.tile}>
-          <Icon name={icon ?? 'bell'} color="amber" />
-        </View>
-      )}
+      {actor && !icon ? <Avatar person={actor} /> : <IconTile name={icon ?? 'bell'} />}
       <Column fill>
         <Text variant={read ? 'body' : 'strong'}>{notificationHeadline(notification)}</Text>
+        {detail ? (
+          <Text variant="small" numberOfLines={3}>
+            {detail}
+          </Text>
+        ) : null}
         <Text variant="small" color="quiet">
-          {[subjectTime && `For ${format.moment(subjectTime)}`, format.ago(createdAt)]
-            .filter(Boolean)
-            .join(' · ')}
+          {format.ago(createdAt)}
         </Text>
       </Column>
       {!read && <View role="img" aria-label="Unread" style={styles.unread} />}
@@ -58,22 +66,28 @@ function NotificationRow({
   );
 }
 
+const isAboutEvent = (notification: Notification): boolean =>
+  notificationPath(notification).startsWith('/app/events/');
+
 export function InboxScreen({ route }: StaticScreenProps<{ event?: string } | undefined>): ReactNode {
   const navigation = useNavigation();
   const inbox = useInbox(useIsFocused());
-  const { beside, open } = useEventBeside(route.params?.event ?? inbox.items?.[0]?.subjectId);
+  const { beside, open } = useEventBeside(route.params?.event ?? inbox.items?.find(isAboutEvent)?.subjectId);
+  const linkTo = useContext(OpenAddress);
+  const show = (notification: Notification): void =>
+    isAboutEvent(notification) ? open(notification.subjectId) : linkTo(notificationPath(notification));
   return (
-    <Screen title="Inbox" beside={beside}>
+    <Screen title="Inbox" beside={beside ?? null}>
       <List
         source={inbox}
         row={(notification) => (
-          <NotificationRow notification={notification} onPress={() => open(notification.subjectId)} />
+          <NotificationRow notification={notification} onPress={() => show(notification)} />
         )}
         empty={
           <Empty
             icon="bell-outline"
             title="Nothing new"
-            text="You'll hear here when someone joins your event, a spot opens, or plans change."
+            text="You'll hear here about your events, posts, followers and messages."
           >
             <Button
               label="Find a game"
@@ -100,13 +114,5 @@ export function InboxButton(look: { color?: keyof Colors; floating?: boolean }):
 }
 
 const useStyles = themed((colors) => ({
-  tile: {
-    width: 40,
-    height: 40,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS,
-    backgroundColor: colors.board,
-  },
   unread: { width: 10, height: 10, borderRadius: 2, backgroundColor: colors.amber },
 }));

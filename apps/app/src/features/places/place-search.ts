@@ -2,9 +2,9 @@ import { contract, type LatLng, type Place, searchKey } from '@fieldday/core';
 import { mergePlaces } from '@fieldday/gazetteer';
 import { loadBundledGazetteer } from '@fieldday/gazetteer/bundled';
 import { keepPreviousData, type UseQueryResult, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { api } from '@/data/api';
 import type { ListSource } from '@/ui/list';
+import { useDebounced } from '@/ui/use-debounced';
 
 interface PlaceSearch {
   name: string;
@@ -29,7 +29,6 @@ const server: PlaceSearch = {
     (await api(contract.places.search, { query: { q, lat, lon, limit } })).items,
 };
 
-const DEBOUNCE_MS = 300;
 const LIMIT = 12;
 
 /** Ranking needs no more than about a kilometre, so the server is told no more. */
@@ -48,12 +47,7 @@ function useSource(source: PlaceSearch, q: string, near: LatLng | undefined): Us
 
 /** Both sources as one list. Whichever answers first is shown, and either may fail. */
 export function usePlaceSearch(typed: string, near: LatLng | undefined): ListSource<Place> {
-  const [q, setQ] = useState(typed);
-  useEffect(() => {
-    const timer = setTimeout(() => setQ(typed), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
-
+  const q = useDebounced(typed);
   const sources = [useSource(bundled, q, near), useSource(server, q, near)];
   const current = sources.filter(({ isPlaceholderData, data }) => data && !isPlaceholderData);
   const found = mergePlaces(

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { type UseFormReturn, useController, useWatch } from 'react-hook-form';
 import { PlaceSearchSheet, placeLabel } from '@/features/places';
-import { pickPhoto } from '@/platform/photos';
+import { pickPhotos } from '@/platform/photos';
 import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { Field, PickerField } from '@/ui/field';
@@ -19,7 +19,10 @@ export function NameFields({ form }: Props): ReactNode {
   const { field: photo } = useController({ control: form.control, name: 'photo' });
   const displayName = useWatch({ control: form.control, name: 'displayName' });
   const choose = (): void =>
-    void pickPhoto().then((uri) => uri && photo.onChange({ uri, isNew: true }), toastError);
+    void pickPhotos(1, { square: true }).then(
+      ([picked]) => picked && photo.onChange({ uri: picked.uri, isNew: true }),
+      toastError,
+    );
   return (
     <>
       <Row gap="l" wrap>

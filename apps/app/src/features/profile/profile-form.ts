@@ -4,7 +4,7 @@ import { type UseFormReturn, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { api } from '@/data/api';
 import { refreshEverything, remember } from '@/data/reads';
-import { uploadPhoto } from '@/data/upload';
+import { upload } from '@/data/upload';
 import { deviceRegion } from '@/platform/region';
 
 const { saveProfile: route, me } = contract.people;
@@ -45,7 +45,8 @@ export async function saveProfile(
   { home, photo, oldEnough: _asked, ...fields }: ProfileDraft,
   { first }: { first: boolean },
 ): Promise<void> {
-  const avatarKey = photo && (photo.isNew ? await uploadPhoto(photo.uri) : undefined);
+  const avatarKey =
+    photo && (photo.isNew ? (await upload({ type: 'image', uri: photo.uri })).key : undefined);
   const body = {
     ...fields,
     avatarKey,

@@ -1,19 +1,32 @@
+import { contract } from '@fieldday/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useMe } from '@/data/account';
+import { useRead } from '@/data/reads';
 import { VerifyEmailNotice } from '@/features/auth';
+import { ChatsButton } from '@/features/chat';
 import { NextEvents } from '@/features/events';
 import { InboxButton } from '@/features/notifications';
 import { Button, IconButton } from '@/ui/button';
-import { Body, Screen } from '@/ui/screen';
-import { ProfileHeader } from './profile-header';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { Empty } from '@/ui/states';
+import { useWide } from '@/ui/theme';
+import { ProfileView } from './profile-view';
 
 export function ProfileScreen(): ReactNode {
   const navigation = useNavigation();
+  const wide = useWide();
   const profile = useMe().data?.profile;
+  const asked = useRead(
+    contract.follows.requests,
+    { query: { limit: 1 } },
+    { enabled: profile?.isPrivate === true },
+  ).data?.items[0];
   const actions = (
     <>
-      <InboxButton color="onBoard" />
+      {!wide && <ChatsButton />}
+      {!wide && <InboxButton color="onBoard" />}
       <IconButton
         icon="cog"
         label="Settings"
@@ -22,14 +35,25 @@ export function ProfileScreen(): ReactNode {
       />
     </>
   );
+  const noPosts = (
+    <Empty title="No posts yet" text="What you post appears here.">
+      <Button label="Write your first post" onPress={() => navigation.navigate('NewPost')} />
+    </Empty>
+  );
   return (
     <Screen tab title="Profile" actions={actions}>
-      <Body>
-        {profile && <ProfileHeader profile={profile} />}
-        <Button icon="pencil" label="Edit profile" onPress={() => navigation.navigate('EditProfile')} />
-        <VerifyEmailNotice />
-        <NextEvents />
-      </Body>
+      {profile && (
+        <ProfileView profile={profile} noPosts={noPosts}>
+          <Button icon="pencil" label="Edit profile" onPress={() => navigation.navigate('EditProfile')} />
+          {profile.isPrivate && asked && (
+            <Notice icon="account-plus" text="People are asking to follow you.">
+              <Button kind="plain" label="Review" onPress={() => navigation.navigate('FollowRequests')} />
+            </Notice>
+          )}
+          <VerifyEmailNotice />
+          <NextEvents />
+        </ProfileView>
+      )}
     </Screen>
   );
 }

@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useMe } from '@/data/account';
 import { api } from '@/data/api';
+import { clearOutbox } from '@/data/outbox';
 import { forgetSession, useSession } from '@/data/session';
 import { CURRENT_PASSWORD } from '@/features/auth';
+import { forgetPostDraft } from '@/features/feed';
 import { saveFile } from '@/platform/files';
 import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
@@ -19,7 +21,7 @@ import { SettingsPage } from './settings-frame';
 const { privacy } = contract;
 
 export function YourDataScreen(): ReactNode {
-  const hasPassword = useMe().data?.hasPassword;
+  const { id = '', hasPassword } = useMe().data ?? {};
   const download = useAction(async () => saveFile('fieldday.json', await api(privacy.export)));
   const form = useForm({ defaultValues: { password: '' } });
   const erase = submitter(form, async (body) => {
@@ -33,6 +35,7 @@ export function YourDataScreen(): ReactNode {
     )
       return;
     await api(privacy.deleteAccount, { body });
+    await Promise.all([clearOutbox(id), forgetPostDraft(id)]);
     await forgetSession({ revoked: false });
     // The socket may have told of the end first, as if someone else had caused it.
     useSession.setState({ revoked: false });
@@ -47,8 +50,8 @@ export function YourDataScreen(): ReactNode {
         </Section>
         <Section title="Delete account">
           <Text>
-            Your profile, photos and events are erased. Players of your coming events are told that they're
-            cancelled, and your spots go to the waitlist.
+            Your profile, posts, messages and events are erased. Players of your coming events are told that
+            they're cancelled, and your spots go to the waitlist.
           </Text>
           {hasPassword && (
             <TextField form={form} name="password" label="Your password" {...CURRENT_PASSWORD} />

@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import type { PutFile } from './types';
 
 /** Hands a file to the person: the share sheet on a phone, a download in a browser. */
 export async function saveFile(name: string, content: Blob): Promise<void> {
@@ -9,11 +10,8 @@ export async function saveFile(name: string, content: Blob): Promise<void> {
   await shareAsync(file.uri, { mimeType: content.type });
 }
 
-/** Sends a file on this device to an upload address. */
-export async function putFile(url: string, uri: string): Promise<Response> {
-  return fetch(url, {
-    method: 'PUT',
-    headers: { 'content-type': 'application/octet-stream' },
-    body: await new File(uri).bytes(),
+export const putFile: PutFile = (url, uri, onProgress) =>
+  new File(uri).upload(url, {
+    httpMethod: 'PUT',
+    onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
   });
-}

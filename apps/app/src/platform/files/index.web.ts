@@ -1,3 +1,5 @@
+import type { PutFile } from './types';
+
 export async function saveFile(name: string, content: Blob): Promise<void> {
   const link = Object.assign(document.createElement('a'), {
     href: URL.createObjectURL(content),
@@ -7,6 +9,15 @@ export async function saveFile(name: string, content: Blob): Promise<void> {
   setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
 }
 
-export async function putFile(url: string, uri: string): Promise<Response> {
-  return fetch(url, { method: 'PUT', body: await (await fetch(uri)).blob() });
-}
+/** `fetch` cannot report how much of a body it has sent. */
+export const putFile: PutFile = async (url, uri, onProgress) => {
+  const file = await (await fetch(uri)).blob();
+  return new Promise((resolve, reject) => {
+    const request = new XMLHttpRequest();
+    request.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total);
+    request.onload = () => resolve({ status: request.status, body: request.responseText });
+    request.onerror = reject;
+    request.open('PUT', url);
+    request.send(file);
+  });
+};

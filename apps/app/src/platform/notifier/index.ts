@@ -1,16 +1,20 @@
+import Constants from 'expo-constants';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Notifier } from './types';
 
 const CHANNEL = 'updates';
 
+/** Ids already shown while the app was open. A slow connection can bring one by push as well as by socket. */
+const presented = new Set<unknown>();
+
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: false,
-    shouldSetBadge: false,
-  }),
+  async handleNotification({ request }) {
+    const id = request.content.data?.id ?? request.identifier;
+    const isNew = !presented.has(id);
+    presented.add(id);
+    return { shouldShowBanner: isNew, shouldShowList: isNew, shouldPlaySound: false, shouldSetBadge: false };
+  },
 });
 
 /** Android 13 does not offer the permission until there is a channel. */
@@ -40,6 +44,15 @@ export const notifier: Notifier = {
       trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
     });
     return true;
+  },
+
+  async pushAddress() {
+    const projectId: unknown = Constants.expoConfig?.extra?.eas?.projectId;
+    if (typeof projectId !== 'string' || !(await Notifications.getPermissionsAsync()).granted)
+      return undefined;
+    await ensureChannel();
+    const { data } = await Notifications.getExpoPushTokenAsync({ projectId });
+    return { pushToken: data, platform: Platform.OS === 'ios' ? 'ios' : 'android' };
   },
 
   onOpen(listener) {

@@ -19,6 +19,8 @@ export const notifier: Notifier = {
     return true;
   },
 
+  pushAddress: async () => undefined,
+
   onOpen(listener) {
     listeners.add(listener);
     return () => listeners.delete(listener);

@@ -11,6 +11,8 @@ export interface Notifier {
   requestPermission(): Promise<boolean>;
   /** False when the system did not show it, and the app should. */
   show(banner: Banner): Promise<boolean>;
+  /** Where pushes reach this installation, if they can and may. */
+  pushAddress(): Promise<{ pushToken: string; platform: 'ios' | 'android' } | undefined>;
   /** Gives a function that stops listening. */
   onOpen(listener: (path: string) => void): () => void;
 }

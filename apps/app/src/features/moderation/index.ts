@@ -1,0 +1,3 @@
+export { LegalLinks, LegalScreen } from './legal';
+export { ModerationScreen } from './moderation-screen';
+export { ReportHost, reportItem } from './report';

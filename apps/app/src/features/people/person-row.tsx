@@ -1,0 +1,66 @@
+import { contract, type Person, SPORT_NAMES, type Suggestion } from '@fieldday/core';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useRead } from '@/data/reads';
+import { Avatar } from '@/ui/avatar';
+import { Column } from '@/ui/layout';
+import { ListRow, RowText } from '@/ui/list';
+import { Tap } from '@/ui/tap';
+import { Text } from '@/ui/text';
+import { SPACE } from '@/ui/tokens';
+import { FollowButton } from './follow-button';
+
+/** The name opens the profile; `children` are the row's own buttons. */
+export function PersonRow({
+  person,
+  text,
+  children,
+}: {
+  person: Person;
+  text?: string;
+  children?: ReactNode;
+}): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <ListRow>
+      <Tap
+        onPress={() => navigation.dispatch(StackActions.push('Person', { id: person.id }))}
+        style={{ flex: 1, minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: SPACE.m }}
+      >
+        <Avatar person={person} />
+        <RowText title={person.displayName} text={text} />
+      </Tap>
+      {children}
+    </ListRow>
+  );
+}
+
+const reasonFor = ({ sharedEvent, sharedSport }: Suggestion): string =>
+  sharedEvent
+    ? `Also in ${sharedEvent}`
+    : sharedSport
+      ? `Also into ${SPORT_NAMES[sharedSport].toLowerCase()}`
+      : '';
+
+export function Suggestions({ most = 20 }: { most?: number }): ReactNode {
+  const people = useRead(contract.search.suggestions, {}).data?.items.slice(0, most);
+  if (!people?.length) return null;
+  return (
+    <Column>
+      <Text
+        variant="label"
+        color="quiet"
+        role="heading"
+        aria-level={2}
+        style={{ padding: SPACE.l, paddingBottom: SPACE.s }}
+      >
+        People to follow
+      </Text>
+      {people.map((person) => (
+        <PersonRow key={person.id} person={person} text={reasonFor(person)}>
+          <FollowButton person={person} />
+        </PersonRow>
+      ))}
+    </Column>
+  );
+}

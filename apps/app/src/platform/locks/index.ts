@@ -1,0 +1,1 @@
+export { inTurn as exclusively } from './queue';

@@ -1,0 +1,65 @@
+import { type ReactNode, useState } from 'react';
+import { IconButton } from './button';
+import type { IconName } from './icon';
+import { Column } from './layout';
+import { MenuRow } from './list';
+import { Sheet } from './sheet';
+import { type Colors, SPACE } from './tokens';
+
+export interface MenuItem {
+  icon: IconName;
+  title: string;
+  danger?: boolean;
+  onPress(): void;
+}
+
+/** False entries are left out. */
+export type MenuItems = (MenuItem | false | undefined)[];
+
+export function MenuSheet({
+  title,
+  items,
+  onClose,
+}: {
+  title: string;
+  items: MenuItems;
+  onClose(): void;
+}): ReactNode {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Column style={{ marginHorizontal: -SPACE.l }}>
+        {items.map(
+          (item) =>
+            item && (
+              <MenuRow
+                key={item.title}
+                {...item}
+                onPress={() => {
+                  onClose();
+                  item.onPress();
+                }}
+              />
+            ),
+        )}
+      </Column>
+    </Sheet>
+  );
+}
+
+export function MenuButton({
+  title,
+  items,
+  color = 'quiet',
+}: {
+  title: string;
+  items: MenuItems;
+  color?: keyof Colors;
+}): ReactNode {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton icon="dots-horizontal" label={title} color={color} onPress={() => setOpen(true)} />
+      {open && <MenuSheet title={title} items={items} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
