@@ -18,12 +18,12 @@ export interface Palette {
 
 export const PALETTES: Record<Scheme, Palette> = {
   light: {
-    land: '#E4E8EE',
-    sea: '#BFCEE0',
+    land: '#DFE4EB',
+    sea: '#B9CADF',
     coast: '#A6B8CF',
     border: '#A9B1C0',
     grid: '#535C6E',
-    glow: ['#EAEDF2', '#F0F2F5', '#F5F6F8', '#FAFAF9', '#FEFCF6', '#FFF9E9', '#FFF4D8'],
+    glow: ['#E5E9EF', '#ECEFF3', '#F3F4F6', '#FAFAF8', '#FFFCF2', '#FFF7E3', '#FFF1CF'],
     spark: '#D99A1C',
     city: COLORS.light.text,
     town: COLORS.light.quiet,
@@ -36,11 +36,11 @@ export const PALETTES: Record<Scheme, Palette> = {
     coast: '#2A3345',
     border: '#3C475E',
     grid: '#A3ADC0',
-    glow: ['#131A29', '#172031', '#1C2639', '#222D41', '#293448', '#323B4D', '#3D4350'],
+    glow: ['#141C2C', '#192336', '#1E2A41', '#24324C', '#2A3A57', '#314261', '#394A6A'],
     spark: '#FFC94D',
     city: COLORS.dark.text,
-    town: COLORS.dark.quiet,
-    venue: '#7CC79B',
+    town: '#B8C2D4',
+    venue: '#8AD6A9',
     halo: 'rgba(11, 15, 23, 0.4)',
   },
 };
