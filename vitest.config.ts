@@ -1,12 +1,16 @@
 import { fileURLToPath } from 'node:url';
+import getPort from 'get-port';
 import { defineConfig } from 'vitest/config';
+
+const pushPort = await getPort();
 
 const api = (database: string) => ({
   test: {
     name: database,
     include: ['apps/server/**/*.test.ts'],
     exclude: database === 'postgres' ? [] : ['**/*.postgres.test.ts'],
-    env: { TEST_DATABASE: database },
+    // Expo's SDK reads its address once, as it loads. A test puts a stand-in there.
+    env: { TEST_DATABASE: database, EXPO_BASE_URL: `http://127.0.0.1:${pushPort}` },
     globalSetup: [`apps/server/test/setup-${database}.ts`],
     // Each worker opens one database and keeps it for all its files.
     isolate: false,

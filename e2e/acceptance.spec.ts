@@ -1,5 +1,6 @@
 import { contract } from '@fieldday/core';
 import { expect, hostEvent, member, test } from './people';
+import { photos } from './photos';
 
 const near = (lat, lng) => [expect.closeTo(lat, 1), expect.closeTo(lng, 1)];
 
@@ -65,4 +66,41 @@ test('Acceptance check 3, waitlist: when a player leaves, whoever waited is in a
   await ben.sees("You're in: a spot opened in Five-a-side");
   await ben.press('Back');
   await expect(ben.control('Inbox')).toBeVisible();
+});
+
+test('Acceptance check 10, feed post: followers see three photos and a mood at the top, until three people report it', async ({
+  browse,
+}) => {
+  const [author, follower, ...others] = await Promise.all(
+    ['Ada Author', 'Ben Follower', 'Cy Example', 'Di Example'].map((name) => member(name)),
+  );
+  await follower.call(contract.follows.follow, { params: { id: author.id } });
+  await follower.call(contract.feed.create, { body: { text: 'An earlier post' } });
+
+  const ada = await browse(author, 'feed');
+  await ada.press('Write a post');
+  await ada.fill({ 'Your post': 'Match day' });
+  await ada.choose('Add photos', await photos());
+  await ada.press('Proud', 'checkbox');
+  await expect(ada.page.locator('img[src*="size=thumb"]')).toHaveCount(3);
+  await ada.press('Post');
+  await ada.sees('1/3');
+
+  const ben = await browse(follower, 'feed');
+  const top = ben.page.getByRole('article').first();
+  await expect(top).toContainText(/Ada Author.*Proud.*Match day.*1\/3/);
+  await expect(top.locator('img[src*="size=full"]').first()).toHaveJSProperty('naturalWidth', 2048);
+  await ben.press('Next photo');
+  await ben.press('Photo 2 of 3');
+  await expect(ben.page.getByRole('dialog')).toContainText('2/3');
+  await ben.press('Close');
+
+  const [{ id: targetId }] = (await author.call(contract.feed.home)).items;
+  for (const other of others)
+    await other.call(contract.moderation.report, { body: { targetType: 'post', targetId, reason: 'Spam' } });
+  await top.getByRole('button', { name: 'Post options' }).click();
+  await ben.press('Report post');
+  await ben.press('Send report');
+  await expect(ben.page.getByRole('article')).toHaveText([/An earlier post/]);
+  await ada.sees(/Only you can see it until a moderator decides/);
 });

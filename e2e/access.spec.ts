@@ -13,6 +13,11 @@ for (const [name, options] of [
     const [host, player] = [await member('Hal Host'), await member('Ada Example')];
     const { id } = await hostEvent(host);
     await player.call(contract.events.join, { params: { id } });
+    const post = await host.call(contract.feed.create, {
+      body: { text: 'Good game', eventId: id, mood: 'Happy' },
+    });
+    const thread = await host.call(contract.chat.openForEvent, { params: { id } });
+    await player.call(contract.chat.send, { params: { id: thread.id }, body: { text: 'Hello' } });
     const person = await browse(null, '', options);
     const faults = [];
     async function check(path, text) {
@@ -31,6 +36,11 @@ for (const [name, options] of [
     await person.sees('Five-a-side');
     const screens = {
       map: 'Five-a-side',
+      feed: 'Good game',
+      'posts/new': 'Add photos',
+      [`posts/${post.id}`]: 'No comments yet',
+      [`chats/${thread.id}`]: 'Hello',
+      'settings/preferences': 'Theme',
       profile: 'Five-a-side',
       market: 'Nothing for sale here',
       'events/new': 'Who can find it',

@@ -19,12 +19,10 @@ test('onboarding insists on a name, a home and the age, uploads a photo, and can
   ])
     await ada.sees(error);
 
-  const chooser = ada.page.waitForEvent('filechooser');
-  await ada.press('Add a photo');
   const buffer = await sharp({ create: { width: 3000, height: 2000, channels: 3, background: '#c33' } })
     .jpeg()
     .toBuffer();
-  await (await chooser).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer });
+  await ada.choose('Add a photo', { name: 'me.jpg', mimeType: 'image/jpeg', buffer });
   await ada.introduce('Ada Example', 'oslo', /^Oslo, /);
   await ada.press('Allow');
   await ada.sees('Allowed.');
@@ -100,17 +98,9 @@ test('with the server out of reach the app keeps its sign-in, says so, and recov
   await hostEvent(account);
   const ada = await browse(account, 'my-events');
   await ada.sees('Five-a-side');
-  const kept = () =>
-    new Promise((resolve) => {
-      indexedDB.open('keyval-store').onsuccess = ({ target }) => {
-        target.result.transaction('keyval').objectStore('keyval').get('replies').onsuccess = (read) =>
-          resolve(read.target.result);
-      };
-    });
-  await expect.poll(() => ada.page.evaluate(kept)).toContain('Five-a-side');
+  await ada.kept('Five-a-side');
 
-  const api = (url) => !url.pathname.startsWith('/app/');
-  await ada.page.route(api, (route) => route.abort());
+  await ada.loseServer();
   await ada.page.reload();
   await ada.press('Back');
   await ada.sees("Can't reach Fieldday. You're still signed in.");
@@ -119,7 +109,7 @@ test('with the server out of reach the app keeps its sign-in, says so, and recov
   await ada.sees('Five-a-side');
   await ada.press('Back');
 
-  await ada.page.unroute(api);
+  await ada.regainServer();
   await expect(ada.pin('Five-a-side')).toBeVisible();
   await expect(ada.text(/Can't reach Fieldday/)).toHaveCount(0);
 });

@@ -144,6 +144,7 @@ test('blocking a host takes their events off the map, until the block is lifted'
   const ada = await browse(await member('Ada Example', host.home));
   await ada.pin('Five-a-side').click();
   await ada.press(/Hal Host/);
+  await ada.press('Profile options');
   await ada.press('Block this person');
   await ada.press('Block');
   await ada.sees('No games here yet');

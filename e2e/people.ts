@@ -58,6 +58,8 @@ export async function mailedLink(email, screen) {
   return find();
 }
 
+const isApi = ({ protocol, pathname }) => protocol === 'http:' && !pathname.startsWith('/app/');
+
 /** One person's browser, with words for what they do. Screens beneath the top one are hidden, and ignored. */
 function actor(page) {
   const visible = (locator) => locator.filter({ visible: true });
@@ -76,6 +78,26 @@ function actor(page) {
     async fill(values) {
       for (const [label, value] of Object.entries(values)) await person.field(label).fill(value);
     },
+    async choose(button, files) {
+      const chooser = page.waitForEvent('filechooser');
+      await person.press(button);
+      await (await chooser).setFiles(files);
+    },
+    /** Waits until the copy for reading offline holds this text, and gives that copy. */
+    async kept(text = '') {
+      const read = () =>
+        new Promise((resolve) => {
+          indexedDB.open('keyval-store').onsuccess = ({ target }) => {
+            target.result.transaction('keyval').objectStore('keyval').get('replies').onsuccess = (got) =>
+              resolve(got.target.result ?? '');
+          };
+        });
+      await expect.poll(() => page.evaluate(read)).toContain(text);
+      return page.evaluate(read);
+    },
+    /** The app's own files still load, as they do on a phone; the API doesn't answer. */
+    loseServer: () => page.route(isApi, (route) => route.abort()),
+    regainServer: () => page.unroute(isApi),
     async mapCenter() {
       return (await person.map().getAttribute('data-center'))?.split(',').map(Number);
     },

@@ -17,6 +17,7 @@ jest.mock(
 jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+jest.mock('expo-video', () => ({ useVideoPlayer: (source) => ({ source }), VideoView: 'VideoView' }));
 jest.mock('expo-image', () => ({ Image: 'Image' }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ regionCode: 'DE', measurementSystem: 'metric' }],

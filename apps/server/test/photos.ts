@@ -3,8 +3,8 @@ import sharp from 'sharp';
 
 export const blank = (width, height) => sharp({ create: { width, height, channels: 3, background: '#2a6' } });
 
-export async function upload(person, bytes, headers = {}) {
-  const { key, uploadUrl } = await person.call(contract.media.startUpload, { body: { type: 'image' } });
+export async function upload(person, bytes, headers = {}, type = 'image') {
+  const { key, uploadUrl } = await person.call(contract.media.startUpload, { body: { type } });
   const response = await fetch(uploadUrl, { method: 'PUT', body: bytes, headers });
   return { key, uploadUrl, status: response.status, reply: await response.json() };
 }

@@ -74,6 +74,29 @@ test('with the server out of reach, a restart keeps the sign-in and says so', as
   await sees("Can't reach Fieldday. You're still signed in.");
 });
 
+test('messages written offline survive a restart, and arrive once, in order', async () => {
+  const [ada, ben] = [await member('Ada Example'), await member('Ben Example')];
+  const params = { id: (await ada.call(contract.chat.openDirect, { body: { userId: ben.id } })).id };
+  launch(ada, `chats/${params.id}`);
+  await sees('Say hello');
+  globalThis.fetch = () => Promise.reject(new TypeError('Network request failed'));
+  for (const text of ['one', 'two']) {
+    await type('Message', text);
+    await press('Send');
+  }
+  await waitFor(() => expect(screen.getAllByText('Waiting to send')).toHaveLength(2));
+
+  screen.unmount();
+  globalThis.fetch = globalThis.network.fetch;
+  relaunch(`chats/${params.id}`);
+  await sees(/Sent$/);
+  await waitFor(() => expect(Storage.items.get(`outbox:${ada.id}`)).toBe('[]'));
+  expect((await ben.call(contract.chat.messages, { params })).items.map(({ text }) => text)).toEqual([
+    'two',
+    'one',
+  ]);
+});
+
 test("a pin on the phone's map opens its event, which goes to the system's calendar", async () => {
   const host = await member('Hal Host');
   const { startsAt } = await hostEvent(host);

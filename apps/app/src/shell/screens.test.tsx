@@ -14,7 +14,22 @@ const CONTENT = {
   NotFound: 'Nothing is at this address',
   Onboarding: 'Who are you?',
   Map: '1 event within 25 km',
-  Feed: 'No posts here',
+  Feed: 'Good game',
+  FindPeople: 'People to follow',
+  Followers: 'Hal Host',
+  Following: 'Hal Host',
+  FollowRequests: 'No requests are waiting.',
+  NewPost: 'Add photos',
+  Post: 'Well played',
+  EditPost: 'Save changes',
+  Likers: 'Ada Example',
+  Chats: 'Hello Hal',
+  Thread: 'Hello Hal',
+  Moderation: 'This is for moderators.',
+  Preferences: 'Followers only',
+  NotificationSettings: 'Comments and mentions',
+  Outbox: 'Everything is sent',
+  Legal: 'How to behave',
   Activity: 'No training here',
   Market: 'Nothing for sale here',
   Profile: 'Five-a-side',
@@ -25,7 +40,7 @@ const CONTENT = {
   EventDates: 'Hosting',
   MyEvents: 'Hosting',
   Inbox: 'Ada Example joined Five-a-side',
-  Person: 'Block this person',
+  Person: 'Following',
   Settings: 'Signed-in devices',
   EditProfile: 'Your sports',
   ChangePassword: 'Current password',
@@ -43,16 +58,30 @@ beforeAll(async () => {
   const { id } = await hostEvent(host);
   await player.call(contract.events.join, { params: { id } });
   const { url } = await host.call(contract.events.shareLink, { params: { id } });
+  await member('Ben Suggested');
+  for (const [one, other] of [
+    [host, player],
+    [player, host],
+  ])
+    await one.call(contract.follows.follow, { params: { id: other.id } });
+  const post = await host.call(contract.feed.create, { body: { text: 'Good game', eventId: id } });
+  await player.call(contract.feed.like, { params: { id: post.id } });
+  await player.call(contract.feed.comment, { params: { id: post.id }, body: { text: 'Well played' } });
+  const thread = await player.call(contract.chat.openDirect, { body: { userId: host.id } });
+  await player.call(contract.chat.send, { params: { id: thread.id }, body: { text: 'Hello Hal' } });
   Object.assign(world, {
     member: host,
     newcomer: await account(),
     token: url.split('/').at(-1),
-    ids: { events: id, people: player.id },
+    ids: { events: id, people: player.id, posts: post.id, chats: thread.id },
   });
 });
 
 test.each(Object.entries({ ...Tabs.screens, ...pushed }))('%s opens from its link', async (name, address) => {
-  const path = address.replace(':token', world.token).replace(':id', world.ids[address.split('/')[0]]);
+  const path = address
+    .replace(':page', 'terms')
+    .replace(':token', world.token)
+    .replace(':id', world.ids[address.split('/')[0]]);
   launch(world[SCREENS[name]?.for ?? 'member'], path);
   await sees(CONTENT[name] ?? `an entry for ${name} in this test`);
 });

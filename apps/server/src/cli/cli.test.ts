@@ -1,5 +1,6 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { contract, createClient } from '@fieldday/core';
@@ -56,6 +57,33 @@ test('what was acknowledged survives kill -9, and the next start needs no clean-
   expect((await next.exited).code).toBe(0);
 }, 240_000);
 
+test('a moderator is added by verified address, while the server runs and while it does not', async () => {
+  const env = { DATA_DIR: scratchFolder(), ...(onPostgres && { DATABASE_URL: await newPostgresDatabase() }) };
+  const operator = (...words) =>
+    new Promise((resolve) =>
+      execFile(process.execPath, [COMMAND, 'moderator', ...words], { env }, (error, out, err) =>
+        resolve(`${error?.code ?? 0} ${out}${err}`),
+      ),
+    );
+  const server = await fieldday('local', env);
+  const { token } = await server.call(contract.auth.signUp, {
+    body: { email: 'ada@example.org', password: PASSWORD },
+  });
+  expect(await operator('add', 'nobody@example.org')).toMatch(/^1 No account/);
+  expect(await operator('add', 'ada@example.org')).toMatch(/^1 .*not verified/);
+
+  const folder = join(env.DATA_DIR, 'mail');
+  await expect.poll(() => readdirSync(folder)[0]).toMatch(/txt$/);
+  const link = readFileSync(join(folder, readdirSync(folder)[0]), 'utf8').match(/verify-email\/(\S+)/);
+  await server.call(contract.auth.verifyEmail, { body: { token: link[1] } });
+  expect(await operator('add', 'ADA@example.org')).toBe('0 ada@example.org is now a moderator.\n');
+  expect((await server.call(contract.people.me, {}, token)).isModerator).toBe(true);
+
+  server.child.kill('SIGTERM');
+  await server.exited;
+  expect(await operator('remove', 'ada@example.org')).toMatch(/^0 .*no longer/);
+}, 240_000);
+
 if (onPostgres) {
   test('a database that cannot be reached is reported without a stack trace', async () => {
     const server = await fieldday('serve', {
@@ -81,6 +109,8 @@ if (onPostgres) {
         token,
       );
       expect(items.length).toBeGreaterThan(30);
+      expect((await demo.call(contract.feed.home, {}, token)).items.length).toBeGreaterThan(10);
+      expect((await demo.call(contract.chat.threads, {}, token)).items.length).toBeGreaterThan(1);
       expect((await demo.call(contract.events.mine, {}, token)).items.length).toBeGreaterThan(0);
     }
     demo.child.kill('SIGINT');

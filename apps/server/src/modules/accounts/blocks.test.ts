@@ -1,20 +1,22 @@
-import { contract } from '@fieldday/core';
+import { allRoutes, contract } from '@fieldday/core';
 import { expect, test } from 'vitest';
-import { create, inbox, join, near, shareToken, show } from '../../../test/events';
+import { create, inbox, join, shareToken, show } from '../../../test/events';
+import { uploadPhoto } from '../../../test/photos';
+import { block, comment, direct, eventThread, follow, like, post, report, say } from '../../../test/social';
+import { connect } from '../../../test/socket';
 import { refusal, setUpWorld } from '../../../test/world';
 
 const world = setUpWorld();
 const { people, events } = contract;
-const block = (blocker, { id }) => blocker.call(people.block, { params: { id } });
 
-test.each(['the blocker', 'the blocked'])('%s sees nothing of the other, on any surface', async (side) => {
-  const [viewer, other, host] = await world.members('Viewer', 'Other', 'Host');
+/** Two people tangled up in every way there is, in front of a third. */
+async function tangle() {
+  const [viewer, other, host] = await world.members('Viewer', 'Zebedee', 'Host');
   const [theirs, mine, neutral] = [
     await create(world, other),
     await create(world, viewer),
     await create(world, host),
   ];
-  const token = await shareToken(other, theirs);
   for (const [person, event] of [
     [viewer, theirs],
     [other, mine],
@@ -22,28 +24,113 @@ test.each(['the blocker', 'the blocked'])('%s sees nothing of the other, on any 
     [other, neutral],
   ])
     await join(person, event);
+  for (const [one, two] of [
+    [viewer, other],
+    [other, viewer],
+    [viewer, host],
+    [other, host],
+    [host, other],
+  ])
+    await follow(one, two);
+
+  const theirPost = await post(other, { mediaKeys: [(await uploadPhoto(other)).key] });
+  const posts = [await post(viewer), await post(host, { text: 'With a friend', eventId: theirs.id })];
+  const theirComments = [];
+  for (const target of posts) {
+    await like(other, target);
+    theirComments.push(await comment(other, target, { text: '@Viewer hello', mentionIds: [viewer.id] }));
+  }
+  const [pair, group] = [await direct(other, viewer), await eventThread(host, neutral)];
+  await say(host, group, 'Welcome');
+  const theirMessages = [await say(other, pair, 'Hello'), await say(other, group, 'Hello all')];
+  const photoUrl = (await viewer.call(contract.feed.get, { params: { id: theirPost.id } })).media[0].url;
+  return {
+    viewer,
+    other,
+    host,
+    theirs,
+    mine,
+    neutral,
+    theirPost,
+    posts,
+    theirComments,
+    pair,
+    group,
+    theirMessages,
+    photoUrl,
+    token: await shareToken(other, theirs),
+  };
+}
+
+/** Every signed-in read in the contract, with each id that fits it. A new kind of route has to be added here. */
+async function readEverything({ viewer, host, other, ...all }) {
+  const ids = {
+    users: [viewer, host, other],
+    events: [all.theirs, all.mine, all.neutral],
+    posts: [all.theirPost, ...all.posts],
+    threads: [all.pair, all.group],
+  };
+  const replies = [];
+  for (const { route } of allRoutes()) {
+    if (
+      route.method !== 'GET' ||
+      !['account', 'member'].includes(route.access) ||
+      [people.blocked, contract.privacy.export].includes(route)
+    )
+      continue;
+    for (const { id } of route.params ? ids[route.path.split('/')[1]] : [{}]) {
+      const reply = await viewer
+        .call(route, { params: { id }, query: { lat: 52.52, lng: 13.405, q: 'zeb' } })
+        .catch(({ status }) => void expect(status).toBe(404));
+      replies.push(`${route.path} ${JSON.stringify(reply)}`);
+    }
+  }
+  return replies.filter((reply) => !reply.startsWith('/places'));
+}
+
+test.each(['the blocker', 'the blocked'])('%s sees nothing of the other, on any surface', async (side) => {
+  const all = await tangle();
+  const { viewer, other, host, group } = all;
+  const traces = async () =>
+    (await readEverything(all)).filter((reply) => reply.includes(other.id) || reply.includes('Zebedee'));
+  expect((await traces()).length).toBeGreaterThan(15);
 
   await (side === 'the blocker' ? block(viewer, other) : block(other, viewer));
+  expect(await traces()).toEqual([]);
 
-  const hidden = [
-    () => viewer.call(people.get, { params: { id: other.id } }),
-    () => show(viewer, theirs),
-    () => join(viewer, theirs),
-    () => viewer.call(events.participants, { params: { id: theirs.id } }),
-    () => viewer.call(events.calendar, { params: { id: theirs.id } }),
-    () => viewer.call(events.openShared, { params: { token } }),
+  const attempts = [
+    () => join(viewer, all.theirs),
+    () => viewer.call(events.openShared, { params: { token: all.token } }),
+    () => follow(viewer, other),
+    () => like(viewer, all.theirPost),
+    () => comment(viewer, all.theirPost),
+    () => direct(viewer, other),
+    () => say(viewer, all.pair, 'Hello?'),
+    () => report(viewer, 'comment', all.theirComments[1]),
+    () => report(viewer, 'message', all.theirMessages[1]),
   ];
-  for (const attempt of hidden) expect((await refusal(attempt())).status).toBe(404);
-  const seen = JSON.stringify([
-    await near(viewer),
-    await show(viewer, neutral),
-    await show(viewer, mine),
-    await inbox(viewer),
-    await viewer.call(events.mine),
-    await viewer.call(events.participants, { params: { id: neutral.id } }),
-  ]);
-  expect(seen).toContain(neutral.id);
-  expect(seen).not.toContain(other.id);
+  for (const attempt of attempts) expect((await refusal(attempt())).status).toBe(404);
+  expect((await fetch(all.photoUrl)).status).toBe(404);
+  expect(await viewer.call(people.get, { params: { id: host.id } })).toMatchObject({
+    followerCount: 1,
+    followingCount: 0,
+  });
+  expect(await viewer.call(contract.feed.get, { params: { id: all.posts[1].id } })).toMatchObject({
+    likeCount: 0,
+    commentCount: 0,
+    event: null,
+  });
+  expect((await viewer.call(contract.chat.get, { params: { id: group.id } })).unreadCount).toBe(1);
+
+  // Nor live: only the third person's message, sent last, comes through.
+  await world.jobsDone();
+  const [socket, theirSocket] = [await connect(world.url, viewer), await connect(world.url, other)];
+  theirSocket.send({ type: 'typing', threadId: group.id });
+  await say(other, group, 'Anyone?');
+  await comment(other, all.posts[1], { text: '@Viewer again', mentionIds: [viewer.id] });
+  await say(host, group, 'Last word');
+  await expect.poll(() => socket.messages.length).toBeGreaterThan(1);
+  expect(JSON.stringify([socket.messages, await inbox(viewer)])).not.toContain('Zebedee');
 });
 
 test("a block frees the seat that one held at the other's event, for the waitlist", async () => {

@@ -1,4 +1,5 @@
-import { contract, DAY_MS, HOUR_MS, MAX_IMAGE_BYTES } from '@fieldday/core';
+import { readFileSync } from 'node:fs';
+import { contract, DAY_MS, HOUR_MS, MAX_MEGABYTES } from '@fieldday/core';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { blank, upload, uploadPhoto } from '../../../test/photos';
@@ -48,7 +49,7 @@ test.each([
 
 test('too many bytes or pixels are refused', async () => {
   const ada = await world.account('Ada');
-  expect((await upload(ada, Buffer.alloc(MAX_IMAGE_BYTES + 1))).status).toBe(413);
+  expect((await upload(ada, Buffer.alloc(MAX_MEGABYTES.image * 1024 * 1024 + 1))).status).toBe(413);
   const vast = await blank(11_000, 11_000).png({ compressionLevel: 1 }).toBuffer();
   expect((await upload(ada, vast)).reply.error.message).toContain('megapixels');
 });
@@ -65,7 +66,7 @@ test('an address works only as it was signed, for its own purpose, until it expi
   const other = await uploadPhoto(await world.account('Ben'));
   const put = (url) => fetch(url, { method: 'PUT', body: 'x' });
 
-  expect((await fetch(uploadUrl)).status).toBe(403);
+  expect((await fetch(`${uploadUrl}&for=anyone`)).status).toBe(403);
   expect((await put(reply.url)).status).toBe(403);
   expect((await fetch(reply.url.replace(reply.key, other.key))).status).toBe(403);
   world.advance(HOUR_MS + 1);
@@ -86,4 +87,48 @@ test('an upload that nothing uses is swept after a week', async () => {
   };
   expect(await left(6)).toEqual([200, 200]);
   expect(await left(8)).toEqual([200, 404]);
+});
+
+const sample = (name) => readFileSync(new URL(`../../../test/files/${name}`, import.meta.url));
+
+test("an iPhone's HEIC becomes a JPEG with a thumbnail and a placeholder", async () => {
+  const { reply } = await upload(await world.account('Ada'), sample('halves.heic'));
+  expect(reply).toMatchObject({ width: 96, height: 64, placeholder: expect.stringMatching(/^.{28}$/) });
+  const [red, , blue] = await sharp(await download(reply.thumbUrl))
+    .raw()
+    .toBuffer();
+  expect([red > 200, blue < 60]).toEqual([true, true]);
+});
+
+test('a video keeps its rotation, loses its location, and is served in ranges', async () => {
+  expect(sample('located.mov').includes('+52.5200')).toBe(true);
+  const { reply } = await upload(await world.account('Ada'), sample('located.mov'), {}, 'video');
+  expect(reply).toMatchObject({ type: 'video', width: 64, height: 96, durationSec: 2, thumbUrl: null });
+  const whole = await download(reply.url);
+  expect([whole.includes('52.52'), whole.includes('avc1'), whole.includes('mp4a')]).toEqual([
+    false,
+    true,
+    true,
+  ]);
+
+  const part = (range) => fetch(reply.url, { headers: { range } });
+  const start = await part('bytes=0-1');
+  expect([start.status, start.headers.get('content-range'), start.headers.get('content-type')]).toEqual([
+    206,
+    `bytes 0-1/${whole.length}`,
+    'video/mp4',
+  ]);
+  expect(Buffer.from(await (await part('bytes=-10')).arrayBuffer())).toEqual(whole.subarray(-10));
+  expect((await part(`bytes=${whole.length}-`)).status).toBe(416);
+});
+
+test('a video that is too long, too large, cut short or no video is refused by its reason', async () => {
+  const ada = await world.account('Ada');
+  const reason = async (bytes, type = 'video') => (await upload(ada, bytes, {}, type)).reply.error.code;
+  expect(await reason(sample('too-long.mp4'))).toBe('video_too_long');
+  expect(await reason(Buffer.alloc(MAX_MEGABYTES.video * 1024 * 1024 + 1))).toBe('too_large');
+  expect(await reason(sample('located.mov').subarray(0, 2000))).toBe('unreadable_video');
+  expect(await reason(await blank(9, 9).png().toBuffer())).toBe('unreadable_video');
+  expect(await reason(sample('clip.webm'), 'image')).toBe('unreadable_image');
+  expect(await reason(sample('halves.heic').subarray(0, -40), 'image')).toBe('unreadable_image');
 });

@@ -12,6 +12,9 @@ import {
 
 // Work that would hold up other requests, because it runs in JavaScript or WebAssembly.
 
+// The HEIC decoder prints what it also throws, which would break up the server's JSON log.
+console.log = () => {};
+
 export interface Pixels {
   width: number;
   height: number;

@@ -22,7 +22,7 @@ test('a notification reaches every open socket of its owner, as the inbox has it
   await cancel(host, event);
   const [notification] = await inbox(ada);
   for (const socket of [phone, laptop])
-    await expect.poll(() => socket.messages).toEqual([{ type: 'notification', notification }]);
+    await expect.poll(() => socket.messages).toEqual([{ type: 'notification', notification, quiet: false }]);
   expect(bens.messages).toEqual([]);
 });
 

@@ -5,6 +5,18 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { create, eventBody, inbox, join, shareToken, show } from '../../../test/events';
 import { uploadPhoto } from '../../../test/photos';
+import {
+  comment,
+  direct,
+  eventThread,
+  follow,
+  history,
+  like,
+  post,
+  report,
+  say,
+  showPost,
+} from '../../../test/social';
 import { BERLIN, PASSWORD, profileOf, refusal, setUpWorld } from '../../../test/world';
 
 const world = setUpWorld();
@@ -37,8 +49,23 @@ async function busyPerson() {
     await person.call(events.openShared, { params: { token: await shareToken(ben, joined) } });
     await join(person, joined);
   }
+  const [hers, his] = [await post(ada, { mediaKeys: [(await uploadPhoto(ada)).key] }), await post(ben)];
+  for (const [person, other, theirs] of [
+    [ada, ben, his],
+    [ben, ada, hers],
+  ]) {
+    await follow(person, other);
+    await like(person, theirs);
+    await comment(person, theirs);
+    await report(person, 'post', theirs);
+    await say(person, await direct(person, other), `From ${person.email}`);
+    await say(person, await eventThread(person, hosted), 'See you there');
+  }
+  await ada.call(contract.notifications.registerDevice, {
+    body: { pushToken: 'ExpoPushToken[a]', platform: 'ios' },
+  });
   await world.jobsDone();
-  return { ada, ben, cy, hosted, joined };
+  return { ada, ben, cy, hosted, joined, his };
 }
 
 test('every table that refers to a person is claimed by exactly one module', async () => {
@@ -54,7 +81,9 @@ test('an export holds what one stored, and no secret', async () => {
   expect(JSON.parse(text)).toMatchObject({
     account: { email: ada.email, profile: { homeLat: BERLIN.lat } },
     savedVenues: [{ name: 'The Cage' }],
-    media: [{ url: expect.any(String) }],
+    media: [{ url: expect.any(String) }, { url: expect.any(String) }],
+    posts: [{ text: 'Good game' }],
+    messages: [{ text: `From ${ada.email}` }, { text: 'See you there' }],
     events: expect.arrayContaining([
       expect.objectContaining({ title: 'Hers' }),
       expect.objectContaining({ id: joined.id, myStatus: 'joined' }),
@@ -64,7 +93,7 @@ test('an export holds what one stored, and no secret', async () => {
 });
 
 test('deleting needs the password, erases every row and file, cancels events and frees seats', async () => {
-  const { ada, ben, cy, hosted, joined } = await busyPerson();
+  const { ada, ben, cy, hosted, joined, his } = await busyPerson();
   expect((await refusal(ada.call(privacy.deleteAccount))).fields).toHaveProperty('password');
   await ada.call(privacy.deleteAccount, { body: { password: PASSWORD } });
   await world.jobsDone();
@@ -76,5 +105,12 @@ test('deleting needs the password, erases every row and file, cancels events and
     expect.objectContaining({ kind: 'event_cancelled', subjectId: hosted.id, actor: null }),
   );
   expect(await show(cy, joined)).toMatchObject({ myStatus: 'joined', joinedCount: 2 });
+  expect(await showPost(ben, his)).toMatchObject({ likeCount: 0, commentCount: 0 });
+  const [thread, ...others] = (await ben.call(contract.chat.threads)).items;
+  expect([thread.title, others, (await history(ben, thread)).map(({ text }) => text)]).toEqual([
+    'Deleted account',
+    [],
+    [`From ${ben.email}`],
+  ]);
   expect((await world.account('Ada')).id).not.toBe(ada.id);
 });
