@@ -18,7 +18,7 @@ jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
 jest.mock('expo-video', () => ({ useVideoPlayer: (source) => ({ source }), VideoView: 'VideoView' }));
-jest.mock('expo-image', () => ({ Image: 'Image' }));
+jest.mock('expo-image', () => ({ Image: Object.assign(() => null, { clearDiskCache: jest.fn() }) }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ regionCode: 'DE', measurementSystem: 'metric' }],
   getCalendars: () => [{ uses24hourClock: true, firstWeekday: 2 }],

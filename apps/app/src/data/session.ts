@@ -1,4 +1,6 @@
 import type { SignedIn } from '@fieldday/core';
+import { Image } from 'expo-image';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { tokenStore } from '@/platform/token-store';
 import { persistence, queryClient } from './query-client';
@@ -27,6 +29,7 @@ export async function restoreSession(): Promise<void> {
 async function clearReplies(): Promise<void> {
   queryClient.clear();
   await persistence.persister.removeClient();
+  if (Platform.OS !== 'web') await Image.clearDiskCache();
 }
 
 /** `fill` runs on the emptied cache before any screen changes. */

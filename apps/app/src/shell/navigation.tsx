@@ -9,6 +9,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactNode, useEffect, useRef, useState } from 'react';
 import { takeDestination } from '@/data/destination';
+import { useSession } from '@/data/session';
 import { SERVER_URL } from '@/platform/server-url';
 import { Column, Row } from '@/ui/layout';
 import { OpenAddress } from '@/ui/open-address';
@@ -42,15 +43,16 @@ export function Navigation({ stage }: { stage: Stage }): ReactNode {
     getStateFromPath: (path) => stateFor(path, stage),
   };
 
-  // Signing in, finishing onboarding and signing out each start afresh, at the place that was kept.
-  const shownStage = useRef(stage);
+  // Each change of stage or of account starts afresh, at the place that was kept.
+  const visit = `${stage} ${useSession(({ session }) => session?.userId)}`;
+  const shown = useRef(visit);
   useEffect(() => {
-    if (shownStage.current === stage) return;
-    shownStage.current = stage;
+    if (shown.current === visit) return;
+    shown.current = visit;
     navigation.resetRoot(stateFor('', stage));
     if (stage === 'member')
       void takeDestination().then((path) => path && navigation.resetRoot(stateFor(path, stage)));
-  }, [stage]);
+  }, [stage, visit]);
 
   return (
     <NavigationContainer

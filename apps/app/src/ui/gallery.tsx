@@ -51,15 +51,12 @@ interface CarouselProps {
 function Carousel({ photos, start = 0, onOpen }: CarouselProps): ReactNode {
   const styles = useStyles();
   const pages = useRef<ScrollView>(null);
-  const [width, setWidth] = useState(0);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [index, setIndex] = useState(start);
   const show = (page: number, animated = true): void =>
     pages.current?.scrollTo({ x: page * width, animated });
   return (
-    <View
-      style={styles.fill}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-    >
+    <View style={styles.fill} onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}>
       <ScrollView
         ref={pages}
         horizontal
@@ -75,7 +72,7 @@ function Carousel({ photos, start = 0, onOpen }: CarouselProps): ReactNode {
             role={onOpen ? 'button' : 'img'}
             aria-label={`Photo ${page + 1} of ${photos.length}`}
             onPress={() => onOpen?.(page)}
-            style={{ width }}
+            style={{ width, height }}
           >
             {Math.abs(page - index) <= 1 && <Photo photo={photo} fit={onOpen ? 'cover' : 'contain'} />}
           </Pressable>

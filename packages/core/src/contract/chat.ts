@@ -12,6 +12,7 @@ const message = z.object({
   /** Rises by one for each message of the thread, in the order of their commits. */
   seq: z.int(),
   clientId: z.string().nullable(),
+  senderId: z.string(),
   sender: person,
   text: z.string(),
   image: mediaRef.nullable(),

@@ -2,10 +2,11 @@ import { invalid, notFound } from '@fieldday/core';
 import { sql } from 'kysely';
 import { v7 as uuid } from 'uuid';
 import type { Tx } from '../../platform/context';
+import { deliver } from '../../platform/realtime/bus';
 import { type Limit, throttle } from '../../platform/throttle';
 import { followeesOf, loadPeople } from '../accounts';
 import { markSubjectRead } from '../notifications';
-import { requireMembership } from './access';
+import { audienceOf, requireMembership } from './access';
 
 const NEW_CHATS: Limit = { name: 'new chats', max: 200, minutes: 24 * 60 };
 
@@ -63,5 +64,13 @@ export async function changeThread(
     .where('threadId', '=', threadId)
     .where('userId', '=', viewerId)
     .execute();
-  if (answer !== state) await markSubjectRead(tx, viewerId, threadId);
+  if (answer === state) return;
+  await markSubjectRead(tx, viewerId, threadId);
+  // Accepting shows the sender what was read meanwhile. Declining shows them nothing.
+  const audience = answer === 'active' ? await audienceOf(tx, threadId, viewerId) : [];
+  await deliver(
+    tx,
+    audience.map(({ userId }) => userId),
+    { type: 'thread', threadId },
+  );
 }

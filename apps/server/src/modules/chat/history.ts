@@ -23,8 +23,8 @@ export async function presentMessages(
     viewerId,
     rows.map(({ id }) => id),
   );
-  return rows.flatMap(({ senderId, createdAt, ...message }) => {
-    const sender = senders.get(senderId);
+  return rows.flatMap(({ createdAt, ...message }) => {
+    const sender = senders.get(message.senderId);
     return sender
       ? { ...message, sender, image: mediaOf(message.id)[0] ?? null, createdAt: createdAt.toISOString() }
       : [];

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { PersonalData } from '../../platform/module';
 
 export const personalData: PersonalData = {
@@ -11,7 +12,7 @@ export const personalData: PersonalData = {
       .execute(),
   }),
 
-  /** Others keep what they wrote. A direct thread stays with them, without a name. */
+  /** Others keep what they wrote. A direct thread in which they wrote stays with them, without a name. */
   async erase({ db }, userId) {
     await db.deleteFrom('messages').where('senderId', '=', userId).execute();
     await db
@@ -19,6 +20,14 @@ export const personalData: PersonalData = {
       .set({ pair: null, title: 'Deleted account' })
       .where('kind', '=', 'direct')
       .where('id', 'in', db.selectFrom('threadMembers').select('threadId').where('userId', '=', userId))
+      .execute();
+    await db
+      .deleteFrom('threads')
+      .where('kind', '=', 'direct')
+      .where('id', 'in', db.selectFrom('threadMembers').select('threadId').where('userId', '=', userId))
+      .where(({ not, exists }) =>
+        not(exists(db.selectFrom('messages').select('seq').where(sql<boolean>`thread_id = threads.id`))),
+      )
       .execute();
     await db.deleteFrom('threadMembers').where('userId', '=', userId).execute();
   },

@@ -7,7 +7,7 @@ import type { Comments } from '../../platform/db/tables.generated';
 import type { Reportable } from '../../platform/reportable';
 import { type Limit, throttle } from '../../platform/throttle';
 import { visibleTo } from '../accounts';
-import { notify, retract } from '../notifications';
+import { notify, requote, retract } from '../notifications';
 import { adjustCount, findPost, lockPost, requirePost } from './access';
 import { mentionNotices, realMentions } from './mentions';
 import { peopleIn, presentWritten } from './present';
@@ -123,6 +123,7 @@ export async function editComment(
     editedAt: tx.now,
   };
   await tx.db.updateTable('comments').set(changes).where('id', '=', id).execute();
+  await requote(tx, before.postId, { id, text });
   const added = changes.mentionIds.filter((userId) => !before.mentionIds.includes(userId));
   await notify(tx, await mentionNotices(tx, before.postId, { ...before, text }, added));
   return presentOwn(tx, { ...before, ...changes });

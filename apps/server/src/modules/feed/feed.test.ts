@@ -138,7 +138,9 @@ test("a comment is edited by its author, deleted by them or the post's, and then
     { text: 'Very well played', edited: true },
   ]);
   expect((await showPost(cy, made)).commentCount).toBe(1);
-  expect(await inbox(ada)).toMatchObject([{ kind: 'post_commented', actor: { id: ben.id } }]);
+  expect(await inbox(ada)).toMatchObject([
+    { kind: 'post_commented', actor: { id: ben.id }, excerpt: 'Very well played' },
+  ]);
 });
 
 test('a mention tells only someone who is named and can see the post, and an edit only the newly named', async () => {

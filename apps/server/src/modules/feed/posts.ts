@@ -5,7 +5,7 @@ import type { Reportable } from '../../platform/reportable';
 import { type Limit, throttle } from '../../platform/throttle';
 import { loadEvents } from '../events';
 import { attachMedia, deleteMediaOf } from '../media';
-import { notify, retract } from '../notifications';
+import { notify, requote, retract } from '../notifications';
 import { findPost, lockPost } from './access';
 import { mentionNotices, realMentions } from './mentions';
 import { getPost } from './present';
@@ -56,6 +56,7 @@ export async function editPost(
   const before = await lockPost(tx, viewerId, id);
   if (before.authorId !== viewerId) throw forbidden();
   await throttle(tx, POSTS, viewerId);
+  await requote(tx, id, { id, text });
   const mentionIds = await realMentions(tx, viewerId, { text, mentionIds: [...before.mentionIds, ...asked] });
   await tx.db
     .updateTable('posts')

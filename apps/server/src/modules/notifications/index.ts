@@ -7,7 +7,7 @@ import { checkReceipts, pushUnseen } from './push';
 import { endpoints } from './routes';
 
 export { markSubjectRead } from './inbox';
-export { type Notice, notify, notifyOfFollow, retract } from './notify';
+export { type Notice, notify, notifyOfFollow, requote, retract } from './notify';
 
 export const notificationsModule: Module = {
   endpoints,

@@ -18,6 +18,8 @@ export interface Notice {
   source?: { id?: string; text: string };
 }
 
+const EXCERPT_LENGTH = 300;
+
 /** For these, doing it again after undoing it is no news. */
 const TOLD_ONCE: NotificationKind[] = ['followed', 'follow_requested', 'post_liked', 'message_request'];
 
@@ -34,7 +36,7 @@ export async function notify(tx: Tx, notices: Notice[]): Promise<void> {
       subject_title: subject.title ?? '',
       subject_time: subject.startsAt,
       source_id: source?.id,
-      excerpt: excerptOf(source?.text ?? '', 300),
+      excerpt: excerptOf(source?.text ?? '', EXCERPT_LENGTH),
       count,
       created_at: tx.now,
     }));
@@ -77,4 +79,18 @@ export async function retract(
   if (only.kind) query = query.where('kind', '=', only.kind);
   if (only.userIds) query = query.where('userId', '=', anyOf(only.userIds));
   await query.execute();
+}
+
+/** After an edit, so that no inbox goes on quoting what was taken out. */
+export async function requote(
+  tx: Tx,
+  subjectId: string,
+  source: { id: string; text: string },
+): Promise<void> {
+  await tx.db
+    .updateTable('notifications')
+    .set({ excerpt: excerptOf(source.text, EXCERPT_LENGTH) })
+    .where('subjectId', '=', subjectId)
+    .where('sourceId', '=', source.id)
+    .execute();
 }
