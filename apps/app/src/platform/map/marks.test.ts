@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { groupingFor, placeMarks, pressOutcome } from './marks';
+import { groupingFor, placeMarks, pressOutcome, shortCount } from './marks';
 
 const pin = (id, lat, lng) => ({ id, label: id, lat, lng });
 const marksAt = (results, zoom, center = { lat: 0, lng: 0 }) =>
@@ -40,4 +40,24 @@ test('pressing a cluster zooms in until it parts, or opens pins that share a spo
     'a',
     'b',
   ]);
+});
+
+test('the selected pin joins no cluster, and the cluster that it would hide steps aside', () => {
+  const pins = ['a', 'b', 'c'].map((id) => pin(id, 0, 0));
+  const [cluster, selected] = marksAt({ pins, selectedId: 'b' }, 8);
+  expect(selected).toMatchObject({ ids: ['b'], selected: true, offset: { x: 0 } });
+  expect(cluster.count).toBe(2);
+  expect(Math.abs(cluster.offset.x)).toBeGreaterThanOrEqual(44);
+});
+
+test("a cluster with results that are not loaded zooms in, and opens its pins only when it can't", () => {
+  const results = { pins: [pin('a', 0, 0)], clusters: [{ lat: 0, lng: 0, count: 30 }] };
+  expect(pressOutcome(marksAt(results, 8)[0], 8)).toEqual({ zoomTo: 10 });
+  expect(pressOutcome(marksAt(results, 17)[0], 17)).toEqual({ open: ['a'] });
+});
+
+test('a count fits its tile and never overstates', () => {
+  expect([999, 1000, 1299, 99_999, 999_999, 2_500_000].map(shortCount).join(' ')).toBe(
+    '999 1k 1.2k 99k 999k 2.5M',
+  );
 });

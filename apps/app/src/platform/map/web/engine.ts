@@ -56,15 +56,21 @@ export function startEngine(options: EngineOptions): Engine {
   let padding = options.inset;
   /** Where the move under way will end, so that a second change joins it and does not cut it short. */
   let destination: Partial<Camera> = {};
+  let isRedirecting = false;
 
   // MapLibre itself jumps where the system asks for reduced motion.
   function ease(change: Partial<Camera>): void {
     const { center, zoom = map.getZoom() } = { ...destination, ...change };
+    // Stopping counts as the end of a move, but the place where it stops is not worth a search.
+    isRedirecting = true;
+    map.stop();
+    isRedirecting = false;
     map.easeTo({ center: center ?? map.getCenter(), zoom, padding, duration: MOVE_MS });
     destination = map.isMoving() ? { center, zoom } : {};
   }
 
   map.on('moveend', () => {
+    if (isRedirecting) return;
     destination = {};
     const { lat, lng } = map.getCenter();
     options.onSettle({ center: { lat, lng }, zoom: map.getZoom() });
