@@ -68,7 +68,7 @@ function actor(page) {
     page,
     control,
     text: (text) => visible(page.getByText(text, { exact: true })),
-    field: (label) => visible(page.getByLabel(label, { exact: true })),
+    field: (label) => visible(page.getByLabel(label, { exact: true })).and(page.locator('input, textarea')),
     pin: (name) => visible(page.getByTestId('pin')).and(page.getByLabel(name, { exact: true })),
     map: () => visible(page.getByTestId('map')),
     toast: () => page.getByTestId('toast'),

@@ -89,10 +89,13 @@ test('a video is posted and plays, and the feed can be read offline', async ({ b
   await expect(video).toHaveJSProperty('ended', true);
 
   await ada.kept('Watch this');
-  await ada.loseServer();
+  await ada.page.evaluate(() => navigator.serviceWorker.ready);
+  await ada.page.context().setOffline(true);
   await ada.page.reload();
   await ada.sees("Can't reach Fieldday. You're still signed in.");
   await ada.sees('Watch this');
+  await ada.press('Map', 'tab');
+  await ada.sees("You're offline");
 });
 
 test('a moderator named by the operator removes a reported post, and its author is told', async ({

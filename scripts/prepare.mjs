@@ -37,7 +37,9 @@ const STEPS = {
     inputs: [
       ...SHARED,
       'packages/gazetteer/scripts',
-      ...['src', 'assets', 'scripts', 'app.config.ts', 'public/index.html'].map((path) => `apps/app/${path}`),
+      ...['src', 'assets', 'scripts', 'index.ts', 'app.config.ts', 'public/index.html'].map(
+        (path) => `apps/app/${path}`,
+      ),
     ],
     output: 'apps/app/dist/index.html',
   },

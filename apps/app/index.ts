@@ -1,4 +1,9 @@
 import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
 import { App } from './src/shell/app';
 
 registerRootComponent(App);
+
+// Browsers allow this on HTTPS and on loopback. Elsewhere the page needs a connection to open.
+if (Platform.OS === 'web' && !__DEV__)
+  navigator.serviceWorker?.register('/app/service-worker.js').catch(() => undefined);

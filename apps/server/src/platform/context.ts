@@ -28,11 +28,25 @@ export interface Tx extends Ctx {
   afterCommit(effect: () => void): void;
 }
 
-export async function transact<Result>(ctx: Ctx, work: (tx: Tx) => Promise<Result>): Promise<Result> {
+const DEADLOCK = '40P01';
+
+/** Postgres ends one side of a deadlock, which is then run again. Keep outside effects in `afterCommit` or a job. */
+export async function transact<Result>(
+  ctx: Ctx,
+  work: (tx: Tx) => Promise<Result>,
+  attempts = 3,
+): Promise<Result> {
   const effects: (() => void)[] = [];
-  const result = await ctx.db
-    .transaction()
-    .execute((db) => work({ ...ctx, db, afterCommit: (effect) => effects.push(effect) }));
+  let result: Result;
+  try {
+    result = await ctx.db
+      .transaction()
+      .execute((db) => work({ ...ctx, db, afterCommit: (effect) => effects.push(effect) }));
+  } catch (error) {
+    if (attempts > 1 && (error as { code?: unknown }).code === DEADLOCK)
+      return transact(ctx, work, attempts - 1);
+    throw error;
+  }
   for (const effect of effects) effect();
   return result;
 }

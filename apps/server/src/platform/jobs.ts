@@ -11,6 +11,8 @@ export interface Job<Payload extends object> {
   schedule?: string;
   /** How long it waits after being enqueued. */
   delaySec?: number;
+  /** Makes one payload of many, so that a backlog is worked off in few runs. */
+  merge?(payloads: Payload[]): Payload;
   run(ctx: Ctx, payload: Payload): Promise<void>;
 }
 
@@ -57,16 +59,22 @@ export function createJobRunner(pool: pg.Pool, log: Log): JobRunner {
   async function work(job: Job<never>, context: () => Ctx): Promise<void> {
     await boss.createQueue(job.name);
     if (job.schedule) await boss.schedule(job.name, job.schedule);
-    const worker = await boss.work<never>(job.name, { pollingIntervalSeconds: 5 }, async (batch) => {
-      // More may be waiting: look again at once instead of after the polling interval.
-      wake(job.name);
-      try {
-        for (const { data } of batch) await job.run(context(), data);
-      } catch (err) {
-        log.error({ err, job: job.name }, 'job failed');
-        throw err;
-      }
-    });
+    const worker = await boss.work<never>(
+      job.name,
+      { pollingIntervalSeconds: 5, batchSize: job.merge ? 100 : 1 },
+      async (batch) => {
+        // More may be waiting: look again at once instead of after the polling interval.
+        wake(job.name);
+        try {
+          const payloads = batch.map(({ data }) => data);
+          for (const payload of job.merge ? [job.merge(payloads)] : payloads)
+            await job.run(context(), payload);
+        } catch (err) {
+          log.error({ err, job: job.name }, 'job failed');
+          throw err;
+        }
+      },
+    );
     workers.set(job.name, worker);
   }
 

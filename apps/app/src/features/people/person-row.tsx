@@ -40,7 +40,7 @@ const reasonFor = ({ sharedEvent, sharedSport }: Suggestion): string =>
     ? `Also in ${sharedEvent}`
     : sharedSport
       ? `Also into ${SPORT_NAMES[sharedSport].toLowerCase()}`
-      : '';
+      : 'New on Fieldday';
 
 export function Suggestions({ most = 20 }: { most?: number }): ReactNode {
   const people = useRead(contract.search.suggestions, {}).data?.items.slice(0, most);

@@ -95,5 +95,7 @@ test('suggestions give people from shared events, then from shared sports, each 
   expect((await viewer.call(search.suggestions)).items).toMatchObject([
     { displayName: 'Host', sharedEvent: 'Five-a-side', sharedSport: null },
     { displayName: 'Footballer', sharedEvent: null, sharedSport: 'football' },
+    { displayName: 'Golfer', sharedEvent: null, sharedSport: null },
+    { displayName: 'Private', sharedEvent: null, sharedSport: null },
   ]);
 });

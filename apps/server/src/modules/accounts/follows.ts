@@ -12,6 +12,10 @@ const FOLLOWS: Limit = { name: 'follows', max: 1000, minutes: 60 };
 export const followeesOf = (userId: string): RawBuilder<string> =>
   sql`(select followee_id from follows where follower_id = ${userId} and approved)`;
 
+/** For asking of a few rows. `offset 0` keeps Postgres from loading every followee to answer it. */
+export const follows = (userId: string, column: string): RawBuilder<boolean> =>
+  sql`exists (select from follows f where f.follower_id = ${userId} and f.followee_id = ${sql.ref(column)} and f.approved offset 0)`;
+
 const followersOf = (userId: string, approved = true): RawBuilder<string> =>
   sql`(select follower_id from follows where followee_id = ${userId} and approved = ${approved})`;
 

@@ -8,7 +8,7 @@ import { authEndpoints, peopleEndpoints } from './routes';
 import { sweepCredentials } from './sweep';
 
 export { deleteUser } from './delete-user';
-export { followeesOf } from './follows';
+export { followeesOf, follows } from './follows';
 export { confirmPassword } from './passwords';
 export { directory, listPeople, loadPeople, myFollow, people, presentPerson, recipients } from './people';
 export { getProfile } from './profiles';

@@ -28,7 +28,9 @@ async function findProfile(ctx: Ctx, viewerId: string, userId: string): Promise<
     .selectAll()
     .select([
       myFollow(viewerId, 'profiles.userId').as('myFollow'),
-      sql<boolean>`${viewerId} in ${followeesOf(userId)}`.as('followsMe'),
+      sql<boolean>`exists (select from ${followeesOf(userId)} as f where followee_id = ${viewerId})`.as(
+        'followsMe',
+      ),
       count('followeeId', 'followerId').as('followerCount'),
       count('followerId', 'followeeId').as('followingCount'),
     ])

@@ -57,7 +57,7 @@ export async function loadPosts(ctx: Ctx, viewerId: string, ids: string[]): Prom
   ): RawBuilder<number> => sql`case when ${sql.ref(count)} = 0 then 0 else ${sql.ref(count)} - (
     select count(*) from ${sql.table(table)} x where x.post_id = posts.id and ${sql.ref(`x.${person}`)} = any(array${hiddenFrom(viewerId)})
   ) end`;
-  const rows = await ctx.db
+  const posts = ctx.db
     .selectFrom('posts')
     .select(['id', 'authorId', 'text', 'mood', 'mentionIds', 'eventId', 'createdAt', 'editedAt', 'hiddenAt'])
     .select([
@@ -68,11 +68,10 @@ export async function loadPosts(ctx: Ctx, viewerId: string, ids: string[]): Prom
       ),
     ])
     .where('id', '=', anyOf(ids))
-    .orderBy('id', 'desc')
-    .execute();
-  const [people, mediaOf, events] = await Promise.all([
+    .orderBy('id', 'desc');
+  const [rows, mediaOf] = await Promise.all([posts.execute(), loadMedia(ctx, viewerId, ids)]);
+  const [people, events] = await Promise.all([
     peopleIn(ctx, viewerId, rows),
-    loadMedia(ctx, viewerId, ids),
     loadEvents(
       ctx,
       viewerId,

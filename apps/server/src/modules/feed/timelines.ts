@@ -3,7 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import { MAX as LAST_UUID } from 'uuid';
 import type { Ctx } from '../../platform/context';
 import { idCursor, type Paging, pageOf, readCursor } from '../../platform/db/paging';
-import { followeesOf, getProfile, visibleTo } from '../accounts';
+import { followeesOf, follows, getProfile, visibleTo } from '../accounts';
 import { postVisibleTo } from './access';
 import { loadPosts } from './present';
 
@@ -37,7 +37,7 @@ export async function homeFeed(ctx: Ctx, viewerId: string, paging: Paging): Prom
     sql`
       select id from (select id, author_id, hidden_at from posts where id < ${before} order by id desc limit ${sql.lit(NEWEST)}) as newest
       where exists (select from ${followeesOf(viewerId)} as followees offset ${sql.lit(MANY_FOLLOWEES)})
-        and (author_id = ${viewerId} or author_id in ${followeesOf(viewerId)}) and ${shown} and ${visibleTo(viewerId, 'authorId')}
+        and (author_id = ${viewerId} or ${follows(viewerId, 'newest.authorId')}) and ${shown} and ${visibleTo(viewerId, 'authorId')}
       order by id desc limit ${wanted}`,
   );
   if (amongNewest.length === wanted) return pageOfPosts(ctx, viewerId, amongNewest, paging);

@@ -51,8 +51,13 @@ export async function loadDeliveries(ctx: Ctx, ids: string[]): Promise<Delivery[
   });
 }
 
+export const mergeIds = (payloads: { ids: string[] }[]): { ids: string[] } => ({
+  ids: payloads.flatMap(({ ids }) => ids),
+});
+
 export const deliverNotifications: Job<{ ids: string[] }> = {
   name: 'deliver-notifications',
+  merge: mergeIds,
   async run(ctx, { ids }) {
     const deliveries = await loadDeliveries(ctx, ids);
     await broadcast(

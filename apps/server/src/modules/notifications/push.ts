@@ -4,7 +4,7 @@ import { type Ctx, type Tx, transact } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
 import type { Viewer } from '../../platform/http/endpoint';
 import type { Job } from '../../platform/jobs';
-import { type Delivery, loadDeliveries } from './deliver';
+import { type Delivery, loadDeliveries, mergeIds } from './deliver';
 
 /** A token names one installation, so it follows whoever signed in there last. */
 export async function registerDevice(
@@ -96,6 +96,7 @@ async function pushBatch(ctx: Ctx, deliveries: Delivery[]): Promise<void> {
 export const pushUnseen: Job<{ ids: string[] }> = {
   name: 'push-unseen-notifications',
   delaySec: 3,
+  merge: mergeIds,
   async run(ctx, { ids }) {
     await pushBatch(
       ctx,

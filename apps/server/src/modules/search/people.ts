@@ -6,6 +6,7 @@ import { directory, followeesOf, getProfile, myFollow, presentPerson, visibleTo 
 import { playedWith } from '../events';
 
 const RESULTS = 20;
+const NEWEST = sql.lit(1000);
 
 /** With nothing typed, it gives people whom the viewer follows. */
 export async function searchPeople(ctx: Ctx, viewerId: string, q: string): Promise<PersonToFollow[]> {
@@ -24,7 +25,7 @@ export async function searchPeople(ctx: Ctx, viewerId: string, q: string): Promi
   return rows.map((row) => ({ ...presentPerson(ctx, row), myFollow: row.myFollow }));
 }
 
-/** People from one's events first, then the newest members who play one's sports. Nobody's home plays a part. */
+/** People from one's events first, then new members. Nobody's home plays a part. */
 export async function suggestPeople(ctx: Ctx, viewerId: string): Promise<Suggestion[]> {
   const { sports } = await getProfile(ctx, viewerId, viewerId);
   const strangers = ctx.db
@@ -39,7 +40,14 @@ export async function suggestPeople(ctx: Ctx, viewerId: string): Promise<Suggest
     .innerJoin(playedWith(viewerId).as('met'), 'met.id', 'person.id')
     .select('title')
     .execute();
-  const alike = await strangers.where(sql<boolean>`sports && ${sports}`).execute();
+  // Only the newest members are looked through, and those who share a sport come first.
+  const newest = ctx.db.selectFrom(directory).select('id').orderBy('id', 'desc').limit(NEWEST);
+  const alike = await strangers
+    .innerJoin(newest.as('newest'), 'newest.id', 'person.id')
+    .clearOrderBy()
+    .orderBy(sql`sports && ${sports}`, 'desc')
+    .orderBy('person.id', 'desc')
+    .execute();
   return [
     ...met,
     ...alike
