@@ -22,7 +22,7 @@ export interface JobQueue {
 }
 
 export interface JobRunner extends JobQueue {
-  start(jobs: Job<never>[], context: () => Ctx): Promise<void>;
+  start(jobs: Job<object>[], context: () => Ctx): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -56,10 +56,10 @@ export function createJobRunner(pool: pg.Pool, log: Log): JobRunner {
     if (worker) boss.notifyWorker(worker);
   }
 
-  async function work(job: Job<never>, context: () => Ctx): Promise<void> {
+  async function work(job: Job<object>, context: () => Ctx): Promise<void> {
     await boss.createQueue(job.name);
     if (job.schedule) await boss.schedule(job.name, job.schedule);
-    const worker = await boss.work<never>(
+    const worker = await boss.work<object>(
       job.name,
       { pollingIntervalSeconds: 5, batchSize: job.merge ? 100 : 1 },
       async (batch) => {

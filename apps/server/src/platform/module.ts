@@ -13,7 +13,7 @@ export interface PersonalData {
 
 export interface Module {
   endpoints: Endpoint[];
-  jobs?: Job<never>[];
+  jobs?: Job<object>[];
   personalData?: PersonalData;
   /** Hears every message that a signed-in socket sends. */
   onSocketMessage?(ctx: Ctx, viewerId: string, message: ClientMessage): Promise<void>;
