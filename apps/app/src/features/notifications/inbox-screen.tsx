@@ -72,12 +72,17 @@ const isAboutEvent = (notification: Notification): boolean =>
 export function InboxScreen({ route }: StaticScreenProps<{ event?: string } | undefined>): ReactNode {
   const navigation = useNavigation();
   const inbox = useInbox(useIsFocused());
-  const { beside, open } = useEventBeside(route.params?.event ?? inbox.items?.find(isAboutEvent)?.subjectId);
+  const { beside, open } = useEventBeside(route.params?.event);
   const linkTo = useContext(OpenAddress);
   const show = (notification: Notification): void =>
     isAboutEvent(notification) ? open(notification.subjectId) : linkTo(notificationPath(notification));
   return (
-    <Screen title="Inbox" beside={beside ?? null}>
+    <Screen
+      title="Inbox"
+      beside={
+        beside ?? <Empty icon="bell-outline" title="Your inbox" text="Choose one from the list to open it." />
+      }
+    >
       <List
         source={inbox}
         row={(notification) => (
