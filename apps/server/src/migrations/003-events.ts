@@ -69,7 +69,8 @@ create table event_participants (
   primary key (event_id, user_id)
 );
 create index event_participants_in_turn on event_participants (event_id, status, turn);
-create index event_participants_by_user on event_participants (user_id);
+-- One viewer's places lie together, so a list of 200 events finds them in a page or two.
+create index event_participants_by_user on event_participants (user_id, event_id) include (status);
 
 -- Who may see a link-only event because they opened a link, and which date's link that was.
 create table event_link_holders (

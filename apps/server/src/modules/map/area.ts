@@ -1,4 +1,4 @@
-import { type Box, boxAround, invalid, type LatLng, splitBox } from '@fieldday/core';
+import { type Box, boxAround, boxWidth, invalid, type LatLng, splitBox } from '@fieldday/core';
 
 export interface Area {
   center: LatLng;
@@ -26,24 +26,28 @@ export function areaOf({
   return { center, box: { west, south, east, north } };
 }
 
+const INNER_RADII_M = [50_000, 200_000, 800_000, 3_200_000];
+const squareDegrees = (box: Box): number => boxWidth(box) * (box.north - box.south);
+
+/** Ever wider circles around the centre, while they take at most a sixteenth of the area's reading. */
+export function innerCircles({ center, box }: Area): Area[] {
+  return INNER_RADII_M.map((radiusM) => ({ center, radiusM, box: boxAround(center, radiusM) })).filter(
+    (circle) => squareDegrees(circle.box) <= squareDegrees(box) / 16,
+  );
+}
+
 // The same grid as the database's `map_cell`.
 const COLUMNS = 3601;
 const rowOf = (lat: number): number => Math.floor((lat + 90) * 10);
 const columnOf = (lng: number): number => Math.floor((lng + 180) * 10);
 
-/** The runs of grid cells that cover a box, as two lists of first and last cell. No cell is in two runs. */
-export function cellRuns(box: Box): { firsts: number[]; lasts: number[] } {
-  const parts = splitBox(box).toReversed();
-  const firsts: number[] = [];
-  const lasts: number[] = [];
+/** The grid cells that cover a box, as a Postgres multirange, which merges runs that touch or overlap. */
+export function cellRuns(box: Box): string {
+  const parts = splitBox(box);
+  const runs: string[] = [];
   for (let row = rowOf(box.south); row <= rowOf(box.north); row++) {
-    for (const { west, east } of parts) {
-      const first = row * COLUMNS + columnOf(west);
-      const continues = first <= (lasts.at(-1) ?? -2) + 1;
-      if (continues) lasts.pop();
-      else firsts.push(first);
-      lasts.push(row * COLUMNS + columnOf(east));
-    }
+    for (const { west, east } of parts)
+      runs.push(`[${row * COLUMNS + columnOf(west)},${row * COLUMNS + columnOf(east)}]`);
   }
-  return { firsts, lasts };
+  return `{${runs.join()}}`;
 }

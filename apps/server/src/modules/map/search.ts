@@ -7,12 +7,12 @@ import {
   type MapPins,
   type PinKind,
 } from '@fieldday/core';
-import { type RawBuilder, sql } from 'kysely';
+import { type Expression, type RawBuilder, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
-import type { MapLayer } from '../../platform/map-layer';
+import type { MapLayer, PinCandidate } from '../../platform/map-layer';
 import { eventLayer } from '../events';
 import { venueLayer } from '../places';
-import { type Area, cellRuns } from './area';
+import { type Area, cellRuns, innerCircles } from './area';
 
 /** A new kind of pin is one entry here and one list in the contract. */
 const LAYERS: { [Kind in PinKind]: MapLayer<MapPins[Kind][number]> } = {
@@ -39,43 +39,66 @@ function within({ box, radiusM }: Area): RawBuilder<boolean> {
   return sql`lat between ${box.south} and ${box.north} and (lng >= ${box.west} ${both} lng <= ${box.east})`;
 }
 
+function hitsIn(area: Area, candidates: Expression<PinCandidate>): RawBuilder<unknown> {
+  // Not an array: seeing how short one is, Postgres would plan every call anew.
+  // `offset 0` keeps the subquery whole: one index scan for each run, and the trigonometry done at most once.
+  return sql`(
+    select hit.* from unnest(${cellRuns(area.box)}::int4multirange) as run,
+    lateral (
+      select id, lat, lng, starts_at, ${remoteness(area)} as remoteness
+      from ${candidates} as candidate
+      where cell >= lower(run) and cell < upper(run) offset 0
+    ) as hit
+    where ${within(area)}
+  ) as hits`;
+}
+
+interface Layer {
+  kind: PinKind;
+  candidates: Expression<PinCandidate>;
+}
+
 interface Found {
   pins: [kind: PinKind, id: string][] | null;
   clusters: Cluster[] | null;
 }
 
-async function findPins(
-  ctx: Ctx,
-  viewerId: string,
-  area: Area,
-  kinds: PinKind[],
-  filter: MapFilter,
-): Promise<Found | undefined> {
-  const { firsts, lasts } = cellRuns(area.box);
-  // `offset 0` keeps each subquery whole: one index scan for each run, and the trigonometry done once.
-  const layers = kinds.map(
-    (kind) => sql`
-      select ${sql.lit(kind)} as kind, id::text collate "C", lat, lng, starts_at, remoteness
-      from unnest(${firsts}::integer[], ${lasts}::integer[]) as run (first, last),
-      lateral (
-        select id, lat, lng, starts_at, ${remoteness(area)} as remoteness
-        from ${LAYERS[kind].candidates(ctx, viewerId, filter)} as candidate
-        where cell between run.first and run.last offset 0
-      ) as hit
-      where ${within(area)}`,
+/** Takes pins only from the part of the area that is in `reach`, and clusters only when the pins are full. */
+async function findInReach(ctx: Ctx, layers: Layer[], area: Area, reach: Area): Promise<Found | undefined> {
+  const limit = sql.lit(MAX_PINS);
+  const nearest = layers.map(
+    ({ kind, candidates }) => sql`
+      select ${sql.lit(kind)} as kind, id::text collate "C", lat, lng, starts_at, remoteness from (
+        select * from ${hitsIn(reach, candidates)} where ${reach === area ? sql`true` : within(area)}
+        order by remoteness, starts_at, id limit ${limit}
+      ) as nearest`,
   );
+  const everything = layers.map(
+    ({ candidates }) => sql`select lat, lng, 1 as weight from ${hitsIn(area, candidates)}`,
+  );
+  // Counting every hit and then each pin as minus one spares comparing each hit with the pins.
+  // An `xid` cannot be sorted, so it forces hashing: Postgres expects few hits, and would sort them on disk.
   const { rows } = await sql<Found>`
-    with hits as materialized (${sql.join(layers, sql` union all `)}),
-    pins as materialized (select * from hits order by remoteness, starts_at, id limit ${sql.lit(MAX_PINS)})
+    with pins as materialized (${sql.join(nearest, sql` union all `)} order by remoteness, starts_at, id limit ${limit})
     select
       (select json_agg(json_build_array(kind, id) order by remoteness, starts_at, id) from pins) as pins,
-      (select json_agg(rest) from (
-        select avg(lat) as lat, avg(lng) as lng, count(*) as count from hits
-        where id not in (select id from pins)
-        group by floor(lat / ${clusterStep(area.box.north - area.box.south)}), floor(lng / ${clusterStep(boxWidth(area.box))})
-      ) as rest) as clusters
+      case when (select count(*) from pins) = ${limit} then (select json_agg(rest) from (
+        select sum(lat * weight) / sum(weight) as lat, sum(lng * weight) / sum(weight) as lng, sum(weight) as count
+        from (${sql.join(everything, sql` union all `)} union all select lat, lng, -1 from pins) as counted
+        group by floor(lat / ${clusterStep(area.box.north - area.box.south)}), floor(lng / ${clusterStep(boxWidth(area.box))}), '0'::xid
+        having sum(weight) > 0
+      ) as rest) end as clusters
   `.execute(ctx.db);
   return rows[0];
+}
+
+/** A circle that fills the pins holds the nearest ones, so the rest of a wide area need only be counted. */
+async function findPins(ctx: Ctx, layers: Layer[], area: Area): Promise<Found | undefined> {
+  for (const circle of innerCircles(area)) {
+    const found = await findInReach(ctx, layers, area, circle);
+    if (found?.pins?.length === MAX_PINS) return found;
+  }
+  return findInReach(ctx, layers, area, area);
 }
 
 /** The nearest pins of the wanted kinds, and clusters that count all the others. */
@@ -86,7 +109,11 @@ export async function searchMap(
   kinds: PinKind[],
   filter: MapFilter,
 ): Promise<MapPins & { clusters: Cluster[] }> {
-  const found = await findPins(ctx, viewerId, area, [...new Set(kinds)], filter);
+  const layers = [...new Set(kinds)].map((kind) => ({
+    kind,
+    candidates: LAYERS[kind].candidates(ctx, viewerId, filter),
+  }));
+  const found = await findPins(ctx, layers, area);
   const lists: Record<string, unknown[]> = {};
   for (const [kind, layer] of Object.entries<MapLayer<{ id: string }>>(LAYERS)) {
     const ids = (found?.pins ?? []).filter((pin) => pin[0] === kind).map(([, id]) => id);
