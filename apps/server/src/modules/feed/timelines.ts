@@ -1,6 +1,6 @@
 import type { Page, Post } from '@fieldday/core';
 import { type RawBuilder, sql } from 'kysely';
-import { MAX as LAST_UUID } from 'uuid';
+import { NIL as FIRST_UUID, MAX as LAST_UUID } from 'uuid';
 import type { Ctx } from '../../platform/context';
 import { idCursor, type Paging, pageOf, readCursor } from '../../platform/db/paging';
 import { followeesOf, follows, getProfile, visibleTo } from '../accounts';
@@ -31,28 +31,31 @@ export async function homeFeed(ctx: Ctx, viewerId: string, paging: Paging): Prom
   const before = readCursor(paging, idCursor) ?? LAST_UUID;
   const wanted = paging.limit + 1;
   const shown = sql`(hidden_at is null or author_id = ${viewerId})`;
+  const byAuthor = sql`select id from posts where author_id = author.id and id < ${before} and ${shown}`;
 
-  const amongNewest = await idsOf(
-    ctx,
-    sql`
-      select id from (select id, author_id, hidden_at from posts where id < ${before} order by id desc limit ${sql.lit(NEWEST)}) as newest
-      where exists (select from ${followeesOf(viewerId)} as followees offset ${sql.lit(MANY_FOLLOWEES)})
-        and (author_id = ${viewerId} or ${follows(viewerId, 'newest.authorId')}) and ${shown} and ${visibleTo(viewerId, 'authorId')}
-      order by id desc limit ${wanted}`,
-  );
-  if (amongNewest.length === wanted) return pageOfPosts(ctx, viewerId, amongNewest, paging);
-
-  // A page holds posts of at most `wanted` people: those whose latest ones are newest.
-  const latestBy = (limit: number | RawBuilder<unknown>): RawBuilder<unknown> =>
-    sql`lateral (select id from posts where author_id = author.id and id < ${before} and ${shown} order by id desc limit ${limit}) as post`;
+  // `recent` is tried for those who follow many. Postgres runs the rest only when that gives no full page.
+  // A page holds posts of at most `wanted` people, and none older than the last of those people's latest.
   const ids = await idsOf(
     ctx,
     sql`
-      select post.id from (
-        select author.id from (${followeesOf(viewerId)} union all select ${viewerId}::uuid) as author (id), ${latestBy(sql.lit(1))}
-        where ${visibleTo(viewerId, 'author.id')} order by post.id desc limit ${wanted}
-      ) as author, ${latestBy(wanted)}
-      order by post.id desc limit ${wanted}`,
+      with recent as materialized (
+        select id from (select id, author_id, hidden_at from posts where id < ${before} order by id desc limit ${sql.lit(NEWEST)}) as newest
+        where exists (select from ${followeesOf(viewerId)} as followees offset ${sql.lit(MANY_FOLLOWEES)})
+          and (author_id = ${viewerId} or ${follows(viewerId, 'newest.authorId')}) and ${shown} and ${visibleTo(viewerId, 'authorId')}
+        order by id desc limit ${wanted}
+      ), authors as materialized (
+        select author.id, latest.id as latest
+        from (${followeesOf(viewerId)} union all select ${viewerId}::uuid) as author (id), lateral (${byAuthor} order by id desc limit 1) as latest
+        where ${visibleTo(viewerId, 'author.id')} order by latest.id desc limit ${wanted}
+      )
+      select id from recent where (select count(*) from recent) = ${wanted}
+      union all
+      select post.id from authors as author, lateral (
+        ${byAuthor} and id >= coalesce((select latest from authors order by latest desc offset ${paging.limit}), ${FIRST_UUID})
+        order by id desc limit ${wanted}
+      ) as post
+      where (select count(*) from recent) < ${wanted}
+      order by id desc limit ${wanted}`,
   );
   return pageOfPosts(ctx, viewerId, ids, paging);
 }

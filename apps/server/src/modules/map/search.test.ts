@@ -89,6 +89,18 @@ test('the nearest 200 are pins, and clusters count exactly the rest', async () =
   expect(found.clusters.length).toBeGreaterThan(1);
 });
 
+test('a view of the world takes its pins from around the centre, and still counts what is far away', async () => {
+  const host = await world.member('Host');
+  const close = Array.from({ length: 230 }, (_, n) => ({ lat: BERLIN.lat + n * 0.001, lng: BERLIN.lng }));
+  await scatter(host, [...close, ...Array(7).fill({ lat: -33.9, lng: 151.2 })]);
+  const found = await search(host, { west: -180, south: -90, east: 180, north: 90 });
+  expect(found.events.map(({ lat }) => lat)).toEqual(close.slice(0, 200).map(({ lat }) => lat));
+  expect(found.clusters.map(({ lat, count }) => [Math.round(lat), count]).sort()).toEqual([
+    [-34, 7],
+    [53, 30],
+  ]);
+});
+
 test("blocked people's events use up none of the 200, and count in no cluster", async () => {
   const [viewer, blocked, friend] = await world.members('Viewer', 'Blocked', 'Friend');
   await scatter(blocked, Array(250).fill(BERLIN));
