@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { contract } from '@fieldday/core';
 import { DateTime } from 'luxon';
-import { expect, hostEvent, member, test, WIDE } from './people';
+import { expect, hostEvent, inHours, member, test, WIDE } from './people';
 
 const { events } = contract;
 const idIn = (page) => page.url().match(/events\/([\w-]{36})/)[1];
@@ -115,9 +115,10 @@ test('the form says what is wrong, asks before losing typing, and a lost reply m
   await host.page.route('**/events', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await host.press('Create event');
   await host.sees(/Check your connection and try again/);
+  await host.fill({ Title: 'Hill sprints!' });
   await host.press('Create event');
   await host.sees('1/6');
-  expect((await account.call(events.mine)).items).toHaveLength(1);
+  expect((await account.call(events.mine)).items).toMatchObject([{ title: 'Hill sprints!' }]);
 });
 
 test('a player adds an event to their calendar, hears of changes as they happen, and cannot edit it', async ({
@@ -154,4 +155,29 @@ test('blocking a host takes their events off the map, until the block is lifted'
   await ada.sees("You've blocked nobody");
   await ada.press('Back');
   await expect(ada.pin('Five-a-side')).toBeVisible();
+});
+
+test('saving an edit keeps what changed elsewhere meanwhile, and Back takes an open question away', async ({
+  browse,
+}) => {
+  const account = await member('Hal Host');
+  const params = { id: (await hostEvent(account)).id };
+  const host = await browse(account, 'my-events');
+  await host.press(/^Five-a-side, /);
+  await host.press('Edit');
+  await host.fill({ Title: 'Seven-a-side' });
+  const { startsAt } = await account.call(events.edit, {
+    params,
+    body: { capacity: 20, startsAt: inHours(25) },
+  });
+  await host.press('Save changes');
+  await host.sees('1/20');
+  expect(await account.call(events.get, { params })).toMatchObject({ title: 'Seven-a-side', startsAt });
+
+  await host.press('Cancel event');
+  await host.sees('Cancel this event?');
+  await host.page.goBack();
+  await expect(host.page.getByRole('dialog')).toHaveCount(0);
+  await host.go('events/cut-sho');
+  await host.sees('The link may be mistyped, or cut short.');
 });

@@ -11,6 +11,7 @@ import { type ComponentType, type ReactNode, useEffect, useRef, useState } from 
 import { takeDestination } from '@/data/destination';
 import { useSession } from '@/data/session';
 import { SERVER_URL } from '@/platform/server-url';
+import { dismissQuestion } from '@/ui/ask';
 import { Column, Row } from '@/ui/layout';
 import { OpenAddress } from '@/ui/open-address';
 import { useColors, useScheme, useWide } from '@/ui/theme';
@@ -35,7 +36,13 @@ export function Navigation({ stage }: { stage: Stage }): ReactNode {
   const wide = useWide();
   const [ready, setReady] = useState(false);
   const [screen, setScreen] = useState<string>();
-  const noteScreen = (): void => setScreen(navigation.getCurrentRoute()?.name);
+  const shownKey = useRef<string>(undefined);
+  function noteScreen(): void {
+    const route = navigation.getCurrentRoute();
+    if (route?.key !== shownKey.current) dismissQuestion();
+    shownKey.current = route?.key;
+    setScreen(route?.name);
+  }
 
   const linking: LinkingOptions<RootParams> = {
     prefixes: ['fieldday://', SERVER_URL],

@@ -20,7 +20,7 @@ const useQuestion = create<{ open?: (Question<string> & { settle(answer?: string
 
 /** Asks in the app's own dialog, which also works on the web. Undefined when it is dismissed. */
 export function ask<Answer extends string>(question: Question<Answer>): Promise<Answer | undefined> {
-  useQuestion.getState().open?.settle();
+  dismissQuestion();
   return new Promise((resolve) => {
     function settle(answer?: string): void {
       useQuestion.setState({ open: undefined });
@@ -29,6 +29,9 @@ export function ask<Answer extends string>(question: Question<Answer>): Promise<
     useQuestion.setState({ open: { ...question, settle } });
   });
 }
+
+/** A question belongs to the screen that asked it. */
+export const dismissQuestion = (): void => useQuestion.getState().open?.settle();
 
 export function QuestionHost(): ReactNode {
   const question = useQuestion(({ open }) => open);

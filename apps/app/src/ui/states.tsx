@@ -38,6 +38,9 @@ export function Empty({ icon, title, text, children }: EmptyProps): ReactNode {
 export function Failed({ error, onRetry }: { error: unknown; onRetry(): unknown }): ReactNode {
   if (error instanceof ApiError && error.status === 404)
     return <Empty icon="link-off" title="Not available" text={error.message} />;
+  if (error instanceof ApiError && (error.fields?.id || error.fields?.token)) {
+    return <Empty icon="link-off" title="Not available" text="The link may be mistyped, or cut short." />;
+  }
   const offline = error instanceof UnreachableError;
   return (
     <Empty

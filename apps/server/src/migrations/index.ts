@@ -3,6 +3,7 @@ import { platform } from './001-platform';
 import { accounts } from './002-accounts';
 import { events } from './003-events';
 import { social } from './004-social';
+import { seriesMoves } from './005-series-moves';
 
 const script = (text: string): Migration => ({ up: async (db) => void (await sql.raw(text).execute(db)) });
 
@@ -12,4 +13,5 @@ export const migrations: Record<string, Migration> = {
   '002-accounts': script(accounts),
   '003-events': script(events),
   '004-social': script(social),
+  '005-series-moves': script(seriesMoves),
 };

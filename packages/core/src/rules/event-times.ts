@@ -20,6 +20,7 @@ export function latestStart(now: Date): Date {
 
 export function eventTimeErrors({ startsAt, endsAt }: Span, now: Date): FieldErrors | undefined {
   if (startsAt > latestStart(now)) return { startsAt: 'The start can be at most one year ahead.' };
+  if (latestStart(startsAt) < now) return { startsAt: 'The start can be at most one year ago.' };
   if (endsAt <= startsAt) return { endsAt: 'The end must be after the start.' };
   if (endsAt.getTime() - startsAt.getTime() > MAX_EVENT_DAYS * DAY_MS) {
     return { endsAt: `An event can last at most ${MAX_EVENT_DAYS} days.` };

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { DateTime } from 'luxon';
 import { expect, test } from 'vitest';
 import { HOUR_MS } from './event-times';
-import { followMove, repeatDates, shiftWeekdays } from './repeats';
+import { daysMoved, moveByDays, repeatDates, shiftWeekdays } from './repeats';
 
 const NOW = new Date('2027-01-06T00:00:00Z');
 
@@ -76,9 +76,12 @@ test('in any zone, dates keep the clock time and weekdays, in order, and follow 
         weekdays.includes(local.weekday),
         n === 0 || date.startsAt > dates[n - 1].startsAt,
       ]).toEqual([hour, 0, true, true]);
-      const followed = DateTime.fromJSDate(followMove({ ...date, timeZone: zone }, first, moved).startsAt, {
-        zone,
-      });
+      const followed = DateTime.fromJSDate(
+        moveByDays({ ...date, timeZone: zone }, daysMoved(first, moved), moved).startsAt,
+        {
+          zone,
+        },
+      );
       expect([
         followed.hour,
         followed.minute,

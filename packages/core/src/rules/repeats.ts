@@ -72,15 +72,9 @@ export function daysMoved(before: ZonedSpan, after: ZonedSpan): number {
   return dayOf(localStart(after)).diff(dayOf(localStart(before)), 'days').days;
 }
 
-/** Where a later date of the series goes when one date moves from `before` to `after`. */
-export function followMove(later: ZonedSpan, before: ZonedSpan, after: ZonedSpan): Span {
-  const onlyLengthChanged =
-    before.startsAt.getTime() === after.startsAt.getTime() && before.timeZone === after.timeZone;
-  if (onlyLengthChanged) {
-    const length = after.endsAt.getTime() - after.startsAt.getTime();
-    return { startsAt: later.startsAt, endsAt: new Date(later.startsAt.getTime() + length) };
-  }
-  return onDay(dayOf(localStart(later)).plus({ days: daysMoved(before, after) }), after);
+/** A date that many calendar days on, at the model's clock time and for its length. */
+export function moveByDays(date: ZonedSpan, days: number, model: ZonedSpan): Span {
+  return onDay(dayOf(localStart(date)).plus({ days }), model);
 }
 
 export function shiftWeekdays(weekdays: number[], days: number): number[] {

@@ -195,3 +195,14 @@ export function checkDraft(
     },
   };
 }
+
+/** The fields of a request that differ from an event. */
+export function changedFields(
+  event: EventDetail,
+  { repeat: _repeat, ...body }: EventBody,
+): Partial<EventBody> {
+  const before: Record<string, unknown> = { ...event, priceNote: event.priceNote ?? '' };
+  return Object.fromEntries(
+    Object.entries(body).filter(([field, value]) => JSON.stringify(value) !== JSON.stringify(before[field])),
+  );
+}

@@ -1,6 +1,5 @@
-import { contract, type EventDetail, forbidden } from '@fieldday/core';
+import { contract, type EditScope, type EventDetail, forbidden } from '@fieldday/core';
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
 import { DateTime } from 'luxon';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useMe } from '@/data/account';
@@ -10,23 +9,23 @@ import { ask } from '@/ui/ask';
 import { Screen } from '@/ui/screen';
 import { Empty, Loaded } from '@/ui/states';
 import { toast } from '@/ui/toast';
-import { blankDraft, type Draft, draftOf, type EventBody } from './draft';
+import { eventCreator } from './create-once';
+import { blankDraft, changedFields, type Draft, draftOf, type EventBody } from './draft';
 import { EventForm } from './event-form';
 import { useHandOver } from './hand-over';
 import { useEvent } from './queries';
 
-const { create, edit } = contract.events;
+const { edit } = contract.events;
 
 function CreateForm({ start }: { start: Draft }): ReactNode {
   const navigation = useNavigation();
-  // One key for the life of the form: saving again after a lost reply cannot create a second event.
-  const [idempotencyKey] = useState(randomUUID);
+  const [createOnce] = useState(eventCreator);
   useEffect(() => () => useHandOver.setState({ venue: undefined }), []);
   function onSaved({ id }: EventDetail): void {
     navigation.dispatch(StackActions.replace('Event', { id }));
     void allowNotifications();
   }
-  return <EventForm start={start} save={(body) => api(create, { body, idempotencyKey })} onSaved={onSaved} />;
+  return <EventForm start={start} save={createOnce} onSaved={onSaved} />;
 }
 
 function WithEvent({
@@ -58,16 +57,41 @@ export function NewEventScreen({ route }: StaticScreenProps<{ copyOf?: string } 
   );
 }
 
-async function saveChanges({ id, repeat }: EventDetail, body: EventBody): Promise<EventDetail | undefined> {
-  const question = {
-    title: 'Which dates should change?',
-    text: 'Players hear of a new time or place.',
-    kind: 'secondary',
-  } as const;
-  const scope = repeat
-    ? await ask({ ...question, answers: { this: 'This date only', later: 'This and all later' } })
-    : 'this';
-  return scope && api(edit, { params: { id }, body: { ...body, scope } });
+/** Sends only what was changed in this form, so that a change made elsewhere meanwhile stays. */
+async function saveChanges(opened: EventDetail, body: EventBody): Promise<EventDetail | undefined> {
+  const changes = changedFields(opened, body);
+  const untouched = Object.keys(changes).length === 0;
+  const question = untouched
+    ? {
+        title: 'Nothing has changed',
+        text: "Later dates can take all of this date's details.",
+        answers: { later: 'Copy to all later dates' },
+      }
+    : {
+        title: 'Which dates should change?',
+        text: 'Players hear of a new time or place.',
+        answers: { this: 'This date only', later: 'This and all later' },
+      };
+  const scope = opened.repeat ? await ask<EditScope>({ ...question, kind: 'secondary' }) : 'this';
+  return (
+    scope &&
+    api(edit, {
+      params: { id: opened.id },
+      body: { ...(untouched && opened.repeat ? body : changes), scope },
+    })
+  );
+}
+
+function EditForm({ event, onSaved }: { event: EventDetail; onSaved(): void }): ReactNode {
+  const [opened] = useState(event);
+  return (
+    <EventForm
+      start={draftOf(opened)}
+      editing={opened}
+      save={(body) => saveChanges(opened, body)}
+      onSaved={onSaved}
+    />
+  );
 }
 
 export function EditEventScreen({ route: { params } }: StaticScreenProps<{ id: string }>): ReactNode {
@@ -80,12 +104,7 @@ export function EditEventScreen({ route: { params } }: StaticScreenProps<{ id: s
     <WithEvent id={params.id} title="Edit event">
       {(event) =>
         event.myStatus === 'host' ? (
-          <EventForm
-            start={draftOf(event)}
-            editing={event}
-            save={(body) => saveChanges(event, body)}
-            onSaved={onSaved}
-          />
+          <EditForm event={event} onSaved={onSaved} />
         ) : (
           <Screen title="Edit event">
             <Empty icon="lock" title={forbidden().message} text="Only its host can." />

@@ -34,8 +34,8 @@ function WallTimeField({ value, onChange, ...field }: WallTimeProps): ReactNode 
   const invalid = field.error !== undefined;
   return (
     <Field {...field}>
-      <Row>
-        <Column style={{ flex: 4 }}>
+      <Row wrap>
+        <Column style={{ flex: 4, minWidth: 160 }}>
           <DateInput
             mode="date"
             label={`${field.label}, day`}
@@ -44,7 +44,7 @@ function WallTimeField({ value, onChange, ...field }: WallTimeProps): ReactNode 
             onChange={(date) => onChange({ ...value, date })}
           />
         </Column>
-        <Column style={{ flex: 3 }}>
+        <Column style={{ flex: 3, minWidth: 140 }}>
           <DateInput
             mode="time"
             label={`${field.label}, time`}

@@ -67,7 +67,7 @@ export function MapScreen(): ReactNode {
       {...useMapLook()}
       ref={camera.ref}
       initialCenter={center}
-      initialZoom={camera.townZoom}
+      initialZoom={exploring.zoom ?? camera.townZoom}
       pins={exploring.pins}
       clusters={exploring.clusters}
       circle={useMemo(

@@ -10,6 +10,8 @@ import { type Openers, type Result, resultsOf } from './results';
 /** What the person is looking at, and what was found there. */
 export interface Exploring {
   center: LatLng;
+  /** Undefined until the map is laid out. */
+  zoom: number | undefined;
   setViewport(viewport: Viewport): void;
   reach: Reach;
   setReach(reach: Reach): void;
@@ -54,6 +56,7 @@ export function useExploring(start: LatLng, openers: Openers): Exploring {
   return {
     ...{ reach, setReach, filters, spot, setSpot, soonest, setSoonest, pins },
     center: viewport?.center ?? start,
+    zoom: viewport?.zoom,
     setViewport,
     changeFilters(changes) {
       setFilters((current) => ({ ...current, ...changes }));

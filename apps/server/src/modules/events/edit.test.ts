@@ -60,3 +60,15 @@ test('one changed time is checked against the other, and a move takes the new zo
   expect((await refusal(edit(host, event, { startsAt: event.endsAt }))).fields).toHaveProperty('endsAt');
   expect((await edit(host, event, { lat: 51.5, lng: -0.12 })).timeZone).toBe('Europe/London');
 });
+
+test('an event cannot be moved into the past, where it could never be put right', async () => {
+  const { host, players, event } = await fullEvent();
+  expect(
+    (await refusal(edit(host, event, { startsAt: world.inHours(-48), endsAt: world.inHours(-47) }))).fields,
+  ).toHaveProperty('startsAt');
+  expect([(await show(host, event)).status, await inbox(players[0])]).toEqual(['scheduled', []]);
+  expect(
+    (await refusal(create(world, host, { startsAt: '1900-01-01T10:00:00Z', endsAt: '1900-01-01T11:00:00Z' })))
+      .fields,
+  ).toHaveProperty('startsAt');
+});

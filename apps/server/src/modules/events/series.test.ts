@@ -41,7 +41,6 @@ test('a repeat in the skipped hour happens once, an hour later, and editing it l
   expect(starts(dates)).toEqual(['03-21T01:30', '03-28T01:30', '04-04T00:30']);
   await edit(host, dates[1], {
     title: 'Night run',
-    startsAt: dates[1].startsAt,
     endsAt: '2027-03-28T03:30:00Z',
     scope: 'later',
   });
@@ -59,7 +58,7 @@ test.each([
 test('editing one date leaves the others alone, and its own changes survive a later edit of all', async () => {
   const { host, dates } = await tuesdays();
   await edit(host, dates[2], { title: 'Cup night' });
-  await edit(host, dates[1], { title: 'Five-a-side', capacity: 12, scope: 'later' });
+  await edit(host, dates[1], { capacity: 12, scope: 'later' });
   expect((await datesOf(host, dates[0])).map(({ title, capacity }) => `${title} ${capacity}`)).toEqual([
     'Five-a-side 10',
     'Five-a-side 12',
@@ -124,4 +123,39 @@ test('the map shows a series once: its next date in the range, and any that move
   expect(await shown()).toEqual([1, 3]);
   world.now = new Date(Date.parse(dates[1].endsAt) + HOUR_MS);
   expect(await shown()).toEqual([1, 2, 3]);
+});
+
+test('days shift from the pattern, whichever dates were moved by themselves', async () => {
+  const { host, dates } = await tuesdays();
+  const move = (date, day, scope) =>
+    edit(host, date, {
+      startsAt: `2027-03-${day}T18:30:00+01:00`,
+      endsAt: `2027-03-${day}T20:00:00+01:00`,
+      scope,
+    });
+  const pattern = async () =>
+    (await datesOf(host, dates[0])).map(
+      ({ startsAt, repeat }) => `${startsAt.slice(5, 10)} ${repeat.weekdays}`,
+    );
+
+  await move(dates[0], 17, 'this');
+  await move(dates[0], 16, 'later');
+  expect(await pattern()).toEqual(['03-16 2', '03-23 2', '03-30 2', '04-06 2']);
+
+  await move(dates[1], 26, 'this');
+  await move(dates[0], 17, 'this');
+  await move(dates[0], 17, 'later');
+  expect(await pattern()).toEqual(['03-17 3', '03-24 3', '03-31 3', '04-07 3']);
+});
+
+test('later dates take what is sent, also when this date has it already', async () => {
+  const { host, ada, dates } = await tuesdays();
+  await join(ada, dates[3]);
+  const changes = { visibility: 'link', placeName: 'Pitch 2' };
+  await edit(host, dates[0], changes);
+  await edit(host, dates[0], { ...changes, scope: 'later' });
+  expect(await datesOf(host, dates[0])).toMatchObject(
+    dates.map(({ startsAt }) => ({ ...changes, startsAt })),
+  );
+  expect([(await near(ada)).items, (await inbox(ada))[0].kind]).toEqual([[], 'event_place_changed']);
 });

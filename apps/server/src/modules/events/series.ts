@@ -12,7 +12,7 @@ export async function lockDates(
   hostId: string,
   eventId: string,
   scope: EditScope,
-): Promise<{ event: EventRow; later: EventRow[] }> {
+): Promise<{ event: EventRow; later: EventRow[]; all: EventRow[] }> {
   const found = await findEvent(tx, hostId, eventId);
   requireHost(found, hostId);
   const dates = await tx.db
@@ -27,7 +27,7 @@ export async function lockDates(
     (date) =>
       scope === 'later' && date.startsAt > event.startsAt && eventStatus(date, tx.now) === 'scheduled',
   );
-  return { event, later };
+  return { event, later, all: dates };
 }
 
 /**

@@ -1,7 +1,7 @@
 import { contract } from '@fieldday/core';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { create, edit, join, near, shareToken, show } from '../../../test/events';
+import { cancel, create, edit, join, leave, near, shareToken, show } from '../../../test/events';
 import { refusal, setUpWorld } from '../../../test/world';
 
 const world = setUpWorld();
@@ -96,4 +96,41 @@ test("a link-only date's link opens the later dates of its series", async () => 
   await open(guest, await shareToken(host, dates[1]));
   const seen = await guest.call(events.dates, { params: { id: dates[1].id } });
   expect(seen.items.map(({ id }) => id)).toEqual([dates[1].id, dates[2].id]);
+});
+
+async function sharedSeries(visibility) {
+  const [host, guest] = await world.members('Host', 'Guest');
+  const first = await create(world, host, { visibility, repeat: { everyWeeks: 1, until: '2027-03-16' } });
+  const dates = (await host.call(events.dates, { params: { id: first.id } })).items;
+  return { host, guest, dates, token: await shareToken(host, first) };
+}
+
+test.each([0, 1])(
+  'stopping the link on date %i of a link-only series closes every date, also to someone who left',
+  async (n) => {
+    const { host, guest, dates, token } = await sharedSeries('link');
+    await open(guest, token);
+    await join(guest, dates[1]);
+    await leave(guest, dates[1]);
+    await revoke(host, dates[n]);
+    expect((await refusal(open(guest, token))).status).toBe(404);
+    for (const date of dates) expect((await refusal(join(guest, date))).status).toBe(404);
+  },
+);
+
+test("once its own date is off, a series' link leads to the next one that it may show", async () => {
+  const closed = await sharedSeries('link');
+  const { host, guest } = closed;
+  await cancel(host, closed.dates[0]);
+  expect((await world.anyone(events.shared, { params: { token: closed.token } })).id).toBe(
+    closed.dates[1].id,
+  );
+  expect((await open(guest, closed.token)).id).toBe(closed.dates[1].id);
+
+  const first = await create(world, host, { repeat: { everyWeeks: 1, until: '2027-03-16' } });
+  const dates = (await host.call(events.dates, { params: { id: first.id } })).items;
+  const token = await shareToken(guest, first);
+  await edit(host, dates[1], { visibility: 'link' });
+  await cancel(host, first);
+  expect((await world.anyone(events.shared, { params: { token } })).id).toBe(dates[2].id);
 });

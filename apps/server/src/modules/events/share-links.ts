@@ -1,9 +1,11 @@
-import { forbidden, notFound, type SharedEvent } from '@fieldday/core';
+import { eventStatus, forbidden, notFound, type SharedEvent } from '@fieldday/core';
 import { sql } from 'kysely';
 import type { Ctx, Tx } from '../../platform/context';
+import { anyOf } from '../../platform/db/any';
 import { randomToken } from '../../platform/signer';
-import { type EventRow, findEvent, lockEvent, requireHost } from './access';
+import { type EventRow, findEvent } from './access';
 import { presentFacts } from './queries';
+import { lockDates } from './series';
 
 const TOKEN_BYTES = 16;
 
@@ -20,24 +22,51 @@ export async function shareLink(tx: Tx, viewerId: string, eventId: string): Prom
   return `${tx.config.publicUrl}/app/s/${shareToken}`;
 }
 
-/** Those who only opened the link lose sight of the event; those who have a place keep it. */
+/**
+ * Those who only opened a link lose sight of the event; those who have a place keep it. Any date's link
+ * may open a link-only one, so there all the links of its series stop together.
+ */
 export async function revokeShareLink(tx: Tx, hostId: string, eventId: string): Promise<void> {
-  requireHost(await lockEvent(tx, hostId, eventId), hostId);
-  await tx.db.updateTable('events').set({ shareToken: null }).where('id', '=', eventId).execute();
-  await tx.db.deleteFrom('eventLinkHolders').where('linkEventId', '=', eventId).execute();
+  const { event, all } = await lockDates(tx, hostId, eventId, 'this');
+  const closed =
+    event.visibility === 'link' ? all.filter(({ visibility }) => visibility === 'link') : [event];
+  const ids = anyOf(closed.map(({ id }) => id));
+  await tx.db.updateTable('events').set({ shareToken: null }).where('id', '=', ids).execute();
+  await tx.db
+    .deleteFrom('eventLinkHolders')
+    .where((held) => held('linkEventId', '=', ids).or('eventId', '=', ids))
+    .execute();
   await tx.db
     .deleteFrom('eventParticipants')
-    .where('eventId', '=', eventId)
+    .where('eventId', '=', ids)
     .where('status', '=', 'left')
     .execute();
 }
 
-function byToken({ db }: Ctx, token: string): Promise<EventRow | undefined> {
-  return db.selectFrom('events').selectAll().where('shareToken', '=', token).executeTakeFirst();
+/** The link's own date, or once that is over or cancelled, the next of its series that the link opens. */
+async function dateToShow({ db, now }: Ctx, linked: EventRow): Promise<EventRow> {
+  if (!linked.seriesId || eventStatus(linked, now) === 'scheduled') return linked;
+  const next = await db
+    .selectFrom('events')
+    .selectAll()
+    .where('seriesId', '=', linked.seriesId)
+    .where('startsAt', '>', linked.startsAt)
+    .where('endsAt', '>', now)
+    .where('cancelledAt', 'is', null)
+    .where('visibility', 'in', ['public', linked.visibility])
+    .orderBy('startsAt')
+    .limit(1)
+    .executeTakeFirst();
+  return next ?? linked;
 }
 
 export async function findShared(ctx: Ctx, token: string): Promise<SharedEvent | undefined> {
-  const event = await byToken(ctx, token);
+  const linked = await ctx.db
+    .selectFrom('events')
+    .selectAll()
+    .where('shareToken', '=', token)
+    .executeTakeFirst();
+  const event = linked && (await dateToShow(ctx, linked));
   return event && { ...presentFacts(event, ctx.now), description: event.description };
 }
 
@@ -49,7 +78,13 @@ export async function getShared(ctx: Ctx, token: string): Promise<SharedEvent> {
 
 /** The link of a link-only date also opens the later dates of its series. Gives the event's id. */
 export async function openShareLink(tx: Tx, userId: string, token: string): Promise<string> {
-  const event = await byToken(tx, token);
+  // Locked, so that a link which is being stopped lets nobody in.
+  const event = await tx.db
+    .selectFrom('events')
+    .selectAll()
+    .where('shareToken', '=', token)
+    .forShare()
+    .executeTakeFirst();
   if (!event) throw notFound('event');
   if (event.visibility === 'link') {
     await sql`
@@ -59,5 +94,5 @@ export async function openShareLink(tx: Tx, userId: string, token: string): Prom
       on conflict do nothing
     `.execute(tx.db);
   }
-  return event.id;
+  return (await dateToShow(tx, event)).id;
 }
