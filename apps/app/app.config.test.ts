@@ -29,15 +29,33 @@ test('iOS asks only for what the app uses, each time in its own words', () => {
   expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
 });
 
-test('Android asks only for the network, vibration, location and four kinds of health record', () => {
+test('iOS runs in the background only for location, and says that it records', () => {
+  expect(ios.infoPlist.UIBackgroundModes).toEqual(['location']);
+  expect(ios.infoPlist.NSLocationWhenInUseUsageDescription).toMatch(/recording/);
+});
+
+test('Android asks only for the network, vibration, recording and the health records that it uses', () => {
   const granted = _internal.modResults.android.manifest.manifest['uses-permission']
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
-  expect(granted.filter((name) => !name.startsWith('health.')).sort()).toEqual([
+  expect(granted.sort()).toEqual([
     'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_LOCATION',
     'INTERNET',
+    'RECEIVE_BOOT_COMPLETED',
     'VIBRATE',
+    'health.READ_ACTIVE_CALORIES_BURNED',
+    'health.READ_DISTANCE',
+    'health.READ_EXERCISE',
+    'health.READ_EXERCISE_ROUTES',
+    'health.READ_HEALTH_DATA_HISTORY',
+    'health.READ_HEART_RATE',
+    'health.READ_STEPS',
+    'health.WRITE_ACTIVE_CALORIES_BURNED',
+    'health.WRITE_DISTANCE',
+    'health.WRITE_EXERCISE',
+    'health.WRITE_STEPS',
   ]);
-  expect(granted.filter((name) => name.startsWith('health.'))).toHaveLength(8);
 });

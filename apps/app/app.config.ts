@@ -1,9 +1,19 @@
 import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withInfoPlist } from 'expo/config-plugins';
 
 const INK = '#0F1420';
 const APP_ID = process.env.APP_ID ?? 'app.fieldday';
 
-const HEALTH_RECORDS = ['STEPS', 'DISTANCE', 'ACTIVE_CALORIES_BURNED', 'EXERCISE'];
+const HEALTH_WRITES = ['STEPS', 'DISTANCE', 'ACTIVE_CALORIES_BURNED', 'EXERCISE'];
+// No dialog asks for routes. Declaring them lets a person allow them in Health Connect's settings.
+const HEALTH_READS = [...HEALTH_WRITES, 'HEART_RATE', 'EXERCISE_ROUTES', 'HEALTH_DATA_HISTORY'];
+
+/** expo-task-manager always adds this background mode, which a recording doesn't use. */
+const withoutBackgroundFetch: ConfigPlugin = (base) =>
+  withInfoPlist(base, (mod) => {
+    mod.modResults.UIBackgroundModes = mod.modResults.UIBackgroundModes?.filter((mode) => mode !== 'fetch');
+    return mod;
+  });
 
 const config: ExpoConfig = {
   name: 'Fieldday',
@@ -23,9 +33,12 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: INK },
-    permissions: HEALTH_RECORDS.flatMap((record) =>
-      ['READ', 'WRITE'].map((use) => `android.permission.health.${use}_${record}`),
-    ),
+    permissions: [
+      ...HEALTH_READS.map((record) => `health.READ_${record}`),
+      ...HEALTH_WRITES.map((record) => `health.WRITE_${record}`),
+      // expo-task-manager hands over fixes in persisted jobs, which Android refuses without it.
+      'RECEIVE_BOOT_COMPLETED',
+    ].map((name) => `android.permission.${name}`),
     // Libraries ask for these by default. The system's own pickers and dialogs need none of them.
     blockedPermissions: [
       'SYSTEM_ALERT_WINDOW',
@@ -48,10 +61,13 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Fieldday uses your location to show games near you.',
+        locationWhenInUsePermission:
+          'Fieldday uses your location to show games near you, and for recording the route of an activity.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
       },
     ],
     [
@@ -73,7 +89,7 @@ const config: ExpoConfig = {
       '@kingstinct/react-native-healthkit',
       {
         NSHealthShareUsageDescription:
-          'Fieldday reads your steps, distance, calories and workouts to show your training.',
+          'Fieldday reads your steps, distance, calories and workouts, with their routes and heart rate, to show your training.',
         NSHealthUpdateUsageDescription: 'Fieldday saves the workouts that you enter to Health.',
         background: false,
       },
@@ -81,4 +97,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withoutBackgroundFetch(config);

@@ -44,9 +44,12 @@ jest.mock('expo-sqlite/kv-store', () => {
   };
 });
 
-jest.mock('expo-location', () => ({
-  getForegroundPermissionsAsync: async () => ({ granted: false }),
-  requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+jest.mock('expo-location', () => require('./location'));
+jest.mock('expo-task-manager', () => require('./location').taskManager);
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+  useKeepAwake() {},
 }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 4 },
@@ -58,16 +61,8 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse() {},
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
 }));
-jest.mock('@kingstinct/react-native-healthkit', () => ({
-  isHealthDataAvailable: () => true,
-  requestAuthorization: jest.fn(async () => true),
-}));
-jest.mock('react-native-health-connect', () => ({
-  SdkAvailabilityStatus: { SDK_AVAILABLE: 3 },
-  getSdkStatus: async () => 3,
-  initialize: async () => true,
-  requestPermission: jest.fn(async (asked) => asked),
-}));
+jest.mock('@kingstinct/react-native-healthkit', () => require('./healthkit'));
+jest.mock('react-native-health-connect', () => require('./health-connect'));
 jest.mock('expo-calendar/legacy', () => ({
   requestCalendarPermissionsAsync: async () => ({ granted: true }),
   createEventInCalendarAsync: jest.fn(),

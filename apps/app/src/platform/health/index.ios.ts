@@ -1,19 +1,20 @@
-import { isHealthDataAvailable, requestAuthorization } from '@kingstinct/react-native-healthkit';
+import { Linking } from 'react-native';
+import { access, requestAccess } from './healthkit/access';
+import { changes } from './healthkit/changes';
+import { totals } from './healthkit/totals';
+import { removeWorkout, saveWorkout } from './healthkit/writing';
 import type { HealthStore } from './types';
-
-const TYPES = [
-  'HKWorkoutTypeIdentifier',
-  'HKQuantityTypeIdentifierStepCount',
-  'HKQuantityTypeIdentifierDistanceWalkingRunning',
-  'HKQuantityTypeIdentifierDistanceCycling',
-  'HKQuantityTypeIdentifierActiveEnergyBurned',
-] as const;
 
 export const healthStore: HealthStore | undefined = {
   name: 'Apple Health',
-  async requestAccess() {
-    if (!isHealthDataAvailable()) return 'unavailable';
-    await requestAuthorization({ toRead: TYPES, toShare: TYPES });
-    return 'asked';
+  access,
+  requestAccess,
+  openSettings(): void {
+    // Health's permissions are in the Health app, not on Fieldday's page in Settings.
+    Linking.openURL('x-apple-health://').catch(() => Linking.openSettings());
   },
+  totals,
+  changes,
+  saveWorkout,
+  removeWorkout,
 };

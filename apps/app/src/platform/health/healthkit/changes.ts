@@ -1,0 +1,39 @@
+import { currentAppSource, queryWorkoutSamplesWithAnchor } from '@kingstinct/react-native-healthkit';
+import { isOwnKey } from '../own-records';
+import type { HealthChanges } from '../types';
+import { SYNC_IDENTIFIER } from './identifiers';
+import { readWorkout } from './workout';
+
+const PAGE_SIZE = 10;
+
+interface Cursor {
+  anchor?: string;
+  /**
+   * The last anchor that came with another app's data. While reading is denied, an anchor may pass workouts
+   * that it hides, so the next sync starts from here and finds them once reading is allowed.
+   */
+  proven?: string;
+}
+
+export async function changes(cursor: string | undefined): Promise<HealthChanges> {
+  const last: Cursor = JSON.parse(cursor ?? '{}');
+  const page = await queryWorkoutSamplesWithAnchor({ limit: PAGE_SIZE, anchor: last.anchor });
+  try {
+    const { bundleIdentifier } = currentAppSource();
+    const workouts = await Promise.all(
+      page.workouts
+        .filter(({ sourceRevision }) => sourceRevision.source.bundleIdentifier !== bundleIdentifier)
+        .map(readWorkout),
+    );
+    const deletedUuids = page.deletedSamples
+      .filter(({ metadata }) => !isOwnKey(metadata?.[SYNC_IDENTIFIER]))
+      .map(({ uuid }) => uuid);
+
+    const more = page.workouts.length + page.deletedSamples.length >= PAGE_SIZE;
+    const proven = workouts.length + deletedUuids.length > 0 ? page.newAnchor : last.proven;
+    const next: Cursor = { anchor: more ? page.newAnchor : proven, proven };
+    return { workouts, deletedUuids, cursor: JSON.stringify(next), more };
+  } finally {
+    for (const workout of page.workouts) workout.dispose();
+  }
+}
