@@ -1,5 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
+// A phone may wake the app for a batch of GPS fixes without showing any screen.
+import './src/features/recording';
 import { App } from './src/shell/app';
 
 registerRootComponent(App);

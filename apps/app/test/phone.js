@@ -41,6 +41,7 @@ jest.mock('expo-sqlite/kv-store', () => {
     getItem: async (key) => items.get(key) ?? null,
     setItem: async (key, value) => void items.set(key, value),
     removeItem: async (key) => void items.delete(key),
+    getAllKeys: async () => [...items.keys()],
   };
 });
 
@@ -86,7 +87,7 @@ jest.mock('react-native-maps', () => {
       return this.props.children;
     }
   }
-  return { __esModule: true, default: AppleMap, Marker: 'Marker', Circle: 'Circle' };
+  return { __esModule: true, default: AppleMap, Marker: 'Marker', Circle: 'Circle', Polyline: 'Polyline' };
 });
 jest.mock('@maplibre/maplibre-react-native', () => ({
   Map: 'MapLibre',

@@ -11,6 +11,7 @@ await build({
     cli: 'src/cli/main.ts',
     'embedded-worker': 'src/platform/db/embedded-worker.ts',
     'media-worker': 'src/modules/media/worker.ts',
+    'activity-worker': 'src/modules/activities/worker.ts',
   },
   outdir: 'dist',
   bundle: true,

@@ -1,5 +1,6 @@
 import { contract, createClient, type Me, type ServerSettings, type SignedIn } from '@fieldday/core';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { deviceStore } from '@/platform/device-store';
 import { SERVER_URL } from '@/platform/server-url';
 import { api } from './api';
 import { KEPT } from './query-client';
@@ -25,4 +26,10 @@ export async function beginSession(session: SignedIn): Promise<void> {
 export async function signOut(): Promise<void> {
   void api(contract.auth.signOut).catch(() => undefined);
   await forgetSession({ revoked: false });
+}
+
+/** For a deleted account, which will never return. Whatever the device keeps for an account has its id in the key. */
+export async function forgetDeviceData(userId: string): Promise<void> {
+  for (const key of await deviceStore.getAllKeys())
+    if (key.includes(`:${userId}`)) await deviceStore.removeItem(key);
 }

@@ -1,4 +1,5 @@
 import { ApiError, allRoutes, type Route, type RouteInput, type RouteReply } from '@fieldday/core';
+import { useMemo } from 'react';
 import { create } from 'zustand';
 import { deviceStore } from '@/platform/device-store';
 import { exclusively } from '@/platform/locks';
@@ -102,16 +103,22 @@ export function enqueue<R extends Route>(
   ]);
 }
 
+export type QueuedWrite<R extends Route> = Omit<Queued, 'input'> & { input: RouteInput<R> };
+
+/** What is waiting to go to one route, for a screen to show as pending. */
+export function useQueued<R extends Route>(route: R): QueuedWrite<R>[] {
+  const items = useOutbox((outbox) => outbox.items);
+  return useMemo(
+    () => items.filter((item) => item.route === nameOf(route)) as QueuedWrite<R>[],
+    [items, route],
+  );
+}
+
 export const retryQueued = (id: string): Promise<void> =>
   changeAndSend((items) => items.map((item) => (item.id === id ? { ...item, refusal: undefined } : item)));
 
 export const discardQueued = (id: string): Promise<void> =>
   changeAndSend((items) => items.filter((item) => item.id !== id));
-
-/** For a deleted account, which will never return. */
-export async function clearOutbox(userId: string): Promise<void> {
-  await change(userId, () => []);
-}
 
 useSession.subscribe(({ session }, before) => {
   if (session?.userId !== before.session?.userId) useOutbox.setState({ items: [] });

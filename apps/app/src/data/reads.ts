@@ -77,8 +77,12 @@ export function remember<R extends Route>(route: R, input: RouteInput<R>, reply:
 
 /** Refetches what is on screen from these routes, and marks the rest as stale. */
 export function refresh(...routes: Route[]): void {
-  for (const { path } of routes) void queryClient.invalidateQueries({ queryKey: [path] });
+  void refreshed(...routes);
 }
+
+/** The same, resolving once what is on screen is fresh. */
+export const refreshed = (...routes: Route[]): Promise<unknown> =>
+  Promise.all(routes.map(({ path }) => queryClient.invalidateQueries({ queryKey: [path] })));
 
 export const refreshEverything = (): void => void queryClient.invalidateQueries();
 

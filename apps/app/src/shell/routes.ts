@@ -1,6 +1,9 @@
 import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
+import type { ActivityTabParams } from '@/features/training';
 
-export type TabParams = Record<'Map' | 'Feed' | 'Activity' | 'Market' | 'Profile', undefined>;
+export type TabParams = Record<'Map' | 'Feed' | 'Market' | 'Profile', undefined> & {
+  Activity: ActivityTabParams;
+};
 
 export type RootParams = {
   SignIn: undefined;
@@ -24,7 +27,7 @@ export type RootParams = {
   Followers: { id: string };
   Following: { id: string };
   FollowRequests: undefined;
-  NewPost: { event?: string } | undefined;
+  NewPost: { event?: string; activity?: string } | undefined;
   Post: { id: string };
   EditPost: { id: string };
   Likers: { id: string };
@@ -42,6 +45,20 @@ export type RootParams = {
   Blocked: undefined;
   YourData: undefined;
   About: undefined;
+  TrainingSettings: undefined;
+  EditSession: { id: string };
+  Session: { id: string };
+  NewSession: { day?: string; user?: string } | undefined;
+  Gear: undefined;
+  FinishRecording: undefined;
+  Record: { session?: string } | undefined;
+  ImportResults: { id: string };
+  Import: undefined;
+  PostActivity: { id: string };
+  EditActivity: { id: string };
+  ActivityDetail: { id: string };
+  Duplicates: undefined;
+  NewActivity: { session?: string } | undefined;
 };
 
 declare global {
@@ -94,6 +111,20 @@ export const ADDRESSES: NonNullable<LinkingOptions<RootParams>['config']> = {
     Blocked: 'settings/blocked',
     YourData: 'settings/data',
     About: 'settings/about',
+    NewActivity: 'activities/new',
+    Duplicates: 'activities/duplicates',
+    ActivityDetail: 'activities/:id',
+    EditActivity: 'activities/:id/edit',
+    PostActivity: 'posts/:id/activity',
+    Import: 'activities/import',
+    ImportResults: 'activities/import/:id',
+    Record: 'record',
+    FinishRecording: 'record/save',
+    Gear: 'gear',
+    NewSession: 'plan/new',
+    Session: 'plan/:id',
+    EditSession: 'plan/:id/edit',
+    TrainingSettings: 'settings/training',
     NotFound: '*',
   },
 };

@@ -1,5 +1,12 @@
 import type { ComponentType } from 'react';
 import {
+  ActivityDetailScreen,
+  DuplicatesScreen,
+  EditActivityScreen,
+  NewActivityScreen,
+  PostActivityScreen,
+} from '@/features/activities';
+import {
   ForgotPasswordScreen,
   ResetPasswordScreen,
   SignInScreen,
@@ -17,6 +24,8 @@ import {
   SharedEventScreen,
 } from '@/features/events';
 import { EditPostScreen, NewPostScreen, PostScreen } from '@/features/feed';
+import { GearScreen } from '@/features/gear';
+import { ImportResultsScreen, ImportScreen } from '@/features/imports';
 import { LegalScreen, ModerationScreen } from '@/features/moderation';
 import { InboxScreen } from '@/features/notifications';
 import { OnboardingScreen } from '@/features/onboarding';
@@ -27,7 +36,9 @@ import {
   FollowRequestsScreen,
   LikersScreen,
 } from '@/features/people';
+import { EditSessionScreen, NewSessionScreen, SessionScreen } from '@/features/plan';
 import { PersonScreen } from '@/features/profile';
+import { FinishRecordingScreen, RecordScreen } from '@/features/recording';
 import {
   AboutScreen,
   BlockedScreen,
@@ -38,6 +49,7 @@ import {
   OutboxScreen,
   PreferencesScreen,
   SettingsScreen,
+  TrainingSettingsScreen,
   YourDataScreen,
 } from '@/features/settings';
 import { NotFoundScreen } from './not-found';
@@ -90,6 +102,20 @@ export const SCREENS: { [Name in keyof RootParams]: Entry<Name> } = {
   Preferences: { for: 'member', title: 'Privacy and display', component: PreferencesScreen },
   NotificationSettings: { for: 'member', title: 'Notifications', component: NotificationSettingsScreen },
   Outbox: { for: 'member', title: 'Waiting to send', component: OutboxScreen },
+  NewActivity: { for: 'member', title: 'Add activity', component: NewActivityScreen },
+  Duplicates: { for: 'member', title: 'Recorded twice', component: DuplicatesScreen },
+  ActivityDetail: { for: 'member', title: 'Activity', component: ActivityDetailScreen },
+  EditActivity: { for: 'member', title: 'Edit activity', component: EditActivityScreen },
+  PostActivity: { for: 'member', title: 'Shared activity', component: PostActivityScreen },
+  Import: { for: 'member', title: 'Import activities', component: ImportScreen },
+  ImportResults: { for: 'member', title: 'Import results', component: ImportResultsScreen },
+  Record: { for: 'member', title: 'Record', component: RecordScreen },
+  FinishRecording: { for: 'member', title: 'Save recording', component: FinishRecordingScreen },
+  Gear: { for: 'member', title: 'Gear', component: GearScreen },
+  NewSession: { for: 'member', title: 'Schedule a session', component: NewSessionScreen },
+  Session: { for: 'member', title: 'Session', component: SessionScreen },
+  EditSession: { for: 'member', title: 'Edit session', component: EditSessionScreen },
+  TrainingSettings: { for: 'member', title: 'Health and training', component: TrainingSettingsScreen },
   Legal: { for: 'anyone', title: 'Legal', component: LegalScreen },
   ResetPassword: { for: 'anyone', title: 'New password', component: ResetPasswordScreen },
   VerifyEmail: { for: 'anyone', title: 'Verify address', component: VerifyEmailScreen },

@@ -1,10 +1,11 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactNode } from 'react';
 import { useUnreadChats } from '@/features/chat';
-import { ActivityScreen, MarketScreen } from '@/features/empty-tabs';
+import { MarketScreen } from '@/features/empty-tabs';
 import { FeedScreen } from '@/features/feed';
 import { MapScreen } from '@/features/map';
 import { ProfileScreen } from '@/features/profile';
+import { ActivityTab } from '@/features/training';
 import { Column, Row } from '@/ui/layout';
 import { useColors, useWide } from '@/ui/theme';
 import { NavItem, TAB_ICONS, TAB_NAMES } from './nav-item';
@@ -15,7 +16,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 const TAB_SCREENS: Record<keyof TabParams, ComponentType> = {
   Map: MapScreen,
   Feed: FeedScreen,
-  Activity: ActivityScreen,
+  Activity: ActivityTab as ComponentType,
   Market: MarketScreen,
   Profile: ProfileScreen,
 };

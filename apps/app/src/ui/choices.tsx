@@ -53,7 +53,7 @@ interface ChoiceProps<Value extends string, Chosen> {
   label: string;
   options: Options<Value>;
   value: Chosen;
-  onChange(value: Chosen): void;
+  onChange(value: NoInfer<Chosen>): void;
 }
 
 export function ChooseOne<Value extends string>({

@@ -1,4 +1,6 @@
+import { type Day, type DaySpan, METRES_PER_MILE, type Period } from '@fieldday/core';
 import { DateTime } from 'luxon';
+import { createMeasures, type Measures } from './measures';
 
 export interface Region {
   locale: string;
@@ -14,9 +16,10 @@ interface Times {
   endsAt: string;
 }
 
-export interface Format {
+export interface Format extends Measures {
   region: Region;
-  /** An ISO time in the person's zone. */
+  today(): Day;
+  /** An ISO time, or a calendar day, in the person's zone. */
   local(iso: string): DateTime;
   /** "19:00" or "7:00 PM". */
   clock(time: DateTime): string;
@@ -30,17 +33,21 @@ export interface Format {
   until(times: Times): string;
   /** The start at the place, when its clocks differ from the person's. */
   atPlace(startsAt: string, timeZone: string): string | undefined;
+  /** "4 May". */
+  shortDate(day: Day): string;
+  /** "3 – 9 May", "May 2027" or "2027". */
+  period(period: Period, span: DaySpan): string;
   ago(iso: string): string;
+  /** Roughly how far away. */
   distance(metres: number): string;
 }
 
-const METRES_PER_MILE = 1609.344;
 const MONTH_FIRST = /-(US|CA|PH)$/;
 
 export const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
 /** Names come from luxon's own English, which needs nothing of `Intl` that Hermes lacks. */
-const spell = (time: DateTime, pattern: string): string => time.toFormat(pattern, { locale: 'en-US' });
+export const spell = (time: DateTime, pattern: string): string => time.toFormat(pattern, { locale: 'en-US' });
 
 export function createFormat(region: Region, now: () => Date = () => new Date()): Format {
   const local = (iso: string): DateTime => DateTime.fromISO(iso, { zone: region.zone });
@@ -57,8 +64,18 @@ export function createFormat(region: Region, now: () => Date = () => new Date())
     date(time);
   const decimal = new Intl.NumberFormat(region.locale, { maximumFractionDigits: 1 });
 
+  const shortDate = (day: Day): string =>
+    spell(local(day), MONTH_FIRST.test(region.locale) ? 'LLL d' : 'd LLL');
+
   return {
+    ...createMeasures(region),
     region,
+    today: () => today().toISODate() as Day,
+    shortDate,
+    period(period, { from, to }) {
+      if (period !== 'week') return spell(local(from), period === 'month' ? 'LLLL yyyy' : 'yyyy');
+      return `${shortDate(from)} – ${shortDate(to)}${local(to).year === today().year ? '' : ` ${local(to).year}`}`;
+    },
     local,
     clock,
     date,

@@ -82,6 +82,18 @@ export function Pane({
   );
 }
 
+/** A list with its detail beside it where there is room, beneath a header that spans both. */
+export function Beside({ detail, children }: { detail: ReactNode; children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const split = useWide();
+  return (
+    <View style={styles.panes}>
+      <View style={split ? styles.pane : styles.whole}>{children}</View>
+      {split && <Column fill>{detail}</Column>}
+    </View>
+  );
+}
+
 export const Reading = ({ children }: { children: ReactNode }): ReactNode => (
   <View style={READING}>{children}</View>
 );

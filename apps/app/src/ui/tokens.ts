@@ -47,6 +47,16 @@ const dark: Colors = {
 
 export const COLORS: Record<Scheme, Colors> = { light, dark };
 
+/** Lines and bars that stand for no sport. Each shows against both grounds. */
+export const SERIES = {
+  blue: '#3B76F0',
+  orange: '#D9730D',
+  teal: '#12968A',
+  red: '#E0404F',
+  violet: '#9163E8',
+  slate: '#7886A0',
+} as const;
+
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = 3;
 export const TARGET = 44;
@@ -61,6 +71,7 @@ export const READING = { width: '100%', maxWidth: 640, alignSelf: 'center' } as 
 export const FONTS = { regular: 'Saira-Regular', semibold: 'Saira-SemiBold', bold: 'Saira-Bold' } as const;
 
 export const TYPE = {
+  clock: { fontFamily: FONTS.bold, fontSize: 72, lineHeight: 84 },
   display: { fontFamily: FONTS.bold, fontSize: 32, lineHeight: 40 },
   title: { fontFamily: FONTS.bold, fontSize: 24, lineHeight: 30 },
   heading: { fontFamily: FONTS.semibold, fontSize: 18, lineHeight: 24 },

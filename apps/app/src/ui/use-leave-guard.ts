@@ -3,19 +3,21 @@ import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import { ask } from './ask';
 
+export const confirmDiscard = (): Promise<unknown> =>
+  ask({
+    title: 'Discard your changes?',
+    text: "What you entered hasn't been saved.",
+    answers: { discard: 'Discard' },
+    dismiss: 'Keep editing',
+  });
+
 /** Asks before unsaved typing is lost. Call what it returns before leaving on purpose, as after a save. */
 export function useLeaveGuard(unsaved: boolean): () => void {
   const navigation = useNavigation();
   const released = useRef(false);
 
   usePreventRemove(unsaved, async ({ data }) => {
-    const question = {
-      title: 'Discard your changes?',
-      text: "What you entered hasn't been saved.",
-      dismiss: 'Keep editing',
-    };
-    if (released.current || (await ask({ ...question, answers: { discard: 'Discard' } })))
-      navigation.dispatch(data.action);
+    if (released.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   useEffect(() => {

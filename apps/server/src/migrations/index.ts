@@ -4,6 +4,7 @@ import { accounts } from './002-accounts';
 import { events } from './003-events';
 import { social } from './004-social';
 import { seriesMoves } from './005-series-moves';
+import { training } from './006-training';
 
 const script = (text: string): Migration => ({ up: async (db) => void (await sql.raw(text).execute(db)) });
 
@@ -14,4 +15,5 @@ export const migrations: Record<string, Migration> = {
   '003-events': script(events),
   '004-social': script(social),
   '005-series-moves': script(seriesMoves),
+  '006-training': script(training),
 };

@@ -3,6 +3,7 @@ import { createReadStream } from 'node:fs';
 import { mkdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
+import type { Job } from './jobs';
 
 /** Files by key. Keys come from the server, never from a caller. */
 export interface Storage {
@@ -36,3 +37,11 @@ export function diskStorage(root: string): Storage {
     remove: (key) => rm(join(root, key), { force: true }),
   };
 }
+
+/** Files go after the commit that forgets them, so a rollback leaves nothing dangling. */
+export const removeStored: Job<{ keys: string[] }> = {
+  name: 'remove-stored-files',
+  async run({ storage }, { keys }) {
+    for (const key of keys) await storage.remove(key);
+  },
+};

@@ -32,7 +32,7 @@ interface Input extends CallOptions {
   body?: unknown;
 }
 
-function pathOf(route: Route, { params = {}, query = {} }: Input): string {
+export function pathOf(route: Route, { params = {}, query = {} }: Input): string {
   const path = route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? ''));
   const search = Object.entries(query)
     .filter(([, value]) => value !== undefined && String(value) !== '')

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sharedActivity, sharedActivityDetail } from './activities';
 import { eventSummary } from './events';
 import { byId, done, id, line, listOf, paging, paragraphs, setOf, time } from './fields';
 import { mediaKey, mediaRef } from './media';
@@ -14,6 +15,11 @@ const postFields = z.object({ text: paragraphs(2000).default(''), mood: line(0, 
 const newPost = postFields.extend({
   mediaKeys: setOf(mediaKey).max(MAX_POST_PHOTOS, `Add at most ${MAX_POST_PHOTOS} photos.`).default([]),
   eventId: id.optional(),
+  activityId: id.optional(),
+  showRoute: z
+    .boolean()
+    .default(false)
+    .describe("The activity's route, without its ends and privacy zones, in all of its posts"),
 });
 const postChanges = postFields.extend({ text: paragraphs(2000) });
 const commentFields = z.object({ text: paragraphs(500, 1), mentionIds });
@@ -34,6 +40,7 @@ const post = z.object({
   media: z.array(mediaRef),
   /** Null also when the viewer may not see it. */
   event: eventSummary.nullable(),
+  activity: sharedActivity.nullable(),
   likeCount: z.int(),
   commentCount: z.int(),
   liked: z.boolean(),
@@ -74,7 +81,7 @@ export const feed = {
   create: route({
     method: 'POST',
     path: '/posts',
-    summary: 'Post text, up to ten photos or one video, a mood and an event',
+    summary: 'Post text, up to ten photos or one video, a mood, an event and an activity',
     access: 'member',
     body: newPost,
     screened,
@@ -87,6 +94,14 @@ export const feed = {
     access: 'account',
     params: byId,
     reply: post,
+  }),
+  activity: route({
+    method: 'GET',
+    path: '/posts/:id/activity',
+    summary: "A post's activity, as far as it is shared",
+    access: 'account',
+    params: byId,
+    reply: sharedActivityDetail,
   }),
   edit: route({
     method: 'PATCH',

@@ -44,7 +44,10 @@ export const instant = z.iso
   .max(40)
   .regex(/^(19|2\d)/, 'Use a year from 1900 to 2999.');
 
-export const calendarDay = z.iso.date('Use a date such as 2027-05-04.').max(10);
+export const calendarDay = z.iso
+  .date('Use a date such as 2027-05-04.')
+  .max(10)
+  .regex(/^(19|2\d)/, 'Use a year from 1900 to 2999.');
 
 export const lat = z.number().min(-90).max(90);
 export const lng = z.number().min(-180).max(180);

@@ -1,14 +1,20 @@
+import { activities } from './activities';
+import { analysis } from './analysis';
 import { auth } from './auth';
 import { chat } from './chat';
 import { events } from './events';
 import { feed } from './feed';
 import { follows, search } from './follows';
+import { gear } from './gear';
+import { goals } from './goals';
+import { imports } from './imports';
 import { map } from './map';
 import { media } from './media';
 import { moderation } from './moderation';
 import { notifications } from './notifications';
 import { people } from './people';
 import { places } from './places';
+import { plan } from './plan';
 import { privacy } from './privacy';
 import type { Route } from './route';
 import { system } from './system';
@@ -23,6 +29,12 @@ export const contract = {
   places,
   events,
   map,
+  activities,
+  imports,
+  analysis,
+  goals,
+  gear,
+  plan,
   feed,
   chat,
   notifications,

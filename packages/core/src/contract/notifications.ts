@@ -25,6 +25,8 @@ const notification = z.object({
     'post_hidden',
     'post_restored',
     'content_removed',
+    'gear_worn',
+    'import_finished',
   ]),
   subjectId: z.string(),
   subjectTitle: z.string(),

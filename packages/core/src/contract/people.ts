@@ -39,7 +39,7 @@ export const profile = personToFollow.extend({
   followingCount: z.int(),
 });
 
-const topic = z.enum(['events', 'reminders', 'messages', 'comments', 'likes', 'follows']);
+const topic = z.enum(['events', 'reminders', 'messages', 'comments', 'likes', 'follows', 'training']);
 
 /** `auto` follows the device. */
 const preferences = z.object({
@@ -49,7 +49,7 @@ const preferences = z.object({
   mutedTopics: setOf(topic).max(topic.options.length),
 });
 
-const settingChanges = preferences.extend({ isPrivate: z.boolean() }).partial();
+const settingChanges = preferences.extend({ isPrivate: z.boolean(), timeZone }).partial();
 
 export type Topic = z.output<typeof topic>;
 export type Preferences = z.output<typeof preferences>;
@@ -108,7 +108,7 @@ export const people = {
   saveSettings: route({
     method: 'PATCH',
     path: '/me/settings',
-    summary: 'Change privacy, units, week start, theme or muted notifications',
+    summary: 'Change privacy, units, week start, theme, time zone or muted notifications',
     access: 'member',
     body: settingChanges,
     reply: me,

@@ -18,6 +18,8 @@ export interface Route {
   query?: z.ZodObject;
   /** A JSON object, or `bytes` for a file sent as it is. */
   body?: z.ZodObject | 'bytes';
+  /** For a JSON body that may be larger than most. */
+  maxBytes?: number;
   /** A JSON schema, or the media type of a file. */
   reply: z.ZodType | `${string}/${string}`;
   /** Body fields that other people will read, which the operator's word filter checks. */

@@ -59,6 +59,12 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, Kind> = {
     headline: () => 'Your post was reported, and is hidden until a moderator decides',
   },
   post_restored: { opens: 'posts/:id', headline: () => 'A moderator restored your post' },
+  gear_worn: { topic: 'training', opens: 'gear', headline: ({ title }) => `Time to check ${title} for wear` },
+  import_finished: {
+    topic: 'training',
+    opens: 'activities/import',
+    headline: ({ title }) => `Your import of ${title} has finished`,
+  },
   content_removed: {
     urgent: true,
     opens: 'legal/terms',

@@ -29,15 +29,6 @@ function EmptyTab({
   );
 }
 
-export const ActivityScreen = (): ReactNode => (
-  <EmptyTab
-    name="Activity"
-    icon="chart-timeline-variant"
-    title="No training here"
-    text="This version of Fieldday doesn't record or import training. The games you played are under My events."
-  />
-);
-
 export const MarketScreen = (): ReactNode => (
   <EmptyTab
     name="Market"

@@ -15,12 +15,7 @@ import {
 import { DateTime } from 'luxon';
 import type { z } from 'zod';
 import type { ChosenPlace } from '@/features/places';
-
-/** What a calendar and a clock at the place show. */
-export interface WallTime {
-  date: string;
-  time: string;
-}
+import type { WallTime } from '@/ui/form-fields';
 
 /** An event as its form holds it. */
 export interface Draft {

@@ -1,21 +1,13 @@
 import { type ReactNode, useRef } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { DateInput } from '@/platform/date-input';
-import { Chip, Segments, toggled } from '@/ui/choices';
+import { WeekdayPicker } from '@/ui/calendar';
+import { Segments } from '@/ui/choices';
 import { Field } from '@/ui/field';
 import type { Form } from '@/ui/form';
-import { WEEKDAYS } from '@/ui/format';
-import { Column, Row } from '@/ui/layout';
+import { type WallTime, WallTimeInput } from '@/ui/form-fields';
 import { useFormat } from '@/ui/use-format';
-import {
-  countDates,
-  type Draft,
-  endAfterMove,
-  seriesEndFrom,
-  spanOf,
-  type WallTime,
-  weekdayOf,
-} from './draft';
+import { countDates, type Draft, endAfterMove, seriesEndFrom, spanOf, weekdayOf } from './draft';
 
 interface Props {
   form: Form<Draft>;
@@ -31,29 +23,14 @@ interface WallTimeProps {
 }
 
 function WallTimeField({ value, onChange, ...field }: WallTimeProps): ReactNode {
-  const invalid = field.error !== undefined;
   return (
     <Field {...field}>
-      <Row wrap>
-        <Column style={{ flex: 4, minWidth: 160 }}>
-          <DateInput
-            mode="date"
-            label={`${field.label}, day`}
-            value={value.date}
-            invalid={invalid}
-            onChange={(date) => onChange({ ...value, date })}
-          />
-        </Column>
-        <Column style={{ flex: 3, minWidth: 140 }}>
-          <DateInput
-            mode="time"
-            label={`${field.label}, time`}
-            value={value.time}
-            invalid={invalid}
-            onChange={(time) => onChange({ ...value, time })}
-          />
-        </Column>
-      </Row>
+      <WallTimeInput
+        label={field.label}
+        value={value}
+        onChange={onChange}
+        invalid={field.error !== undefined}
+      />
     </Field>
   );
 }
@@ -99,13 +76,11 @@ export function WhenFields({ form: { control }, timeZone }: Props): ReactNode {
 const EVERY = { never: 'Once', week: 'Weekly', fortnight: 'Fortnightly' };
 
 export function RepeatFields({ form: { control }, timeZone }: Props): ReactNode {
-  const { firstWeekday } = useFormat().region;
   const { field, fieldState } = useController({ control, name: 'repeat' });
   const [startsAt, endsAt] = useWatch({ control, name: ['startsAt', 'endsAt'] });
   const repeat = field.value;
   const change = (changes: Partial<Draft['repeat']>): void => field.onChange({ ...repeat, ...changes });
   const count = countDates({ startsAt, endsAt, repeat }, timeZone, new Date());
-  const week = WEEKDAYS.map((_, n) => ((firstWeekday - 1 + n) % 7) + 1);
   return (
     <>
       <Field label="Repeats">
@@ -121,20 +96,11 @@ export function RepeatFields({ form: { control }, timeZone }: Props): ReactNode 
       {repeat.every !== 'never' && (
         <>
           <Field label="On these days" hint="The first date's weekday is always one of them.">
-            <Row wrap gap="xs" role="group" aria-label="Weekdays">
-              {week.map((weekday) => (
-                <Chip
-                  key={weekday}
-                  label={WEEKDAYS[weekday - 1]?.slice(0, 2) ?? ''}
-                  aria-label={WEEKDAYS[weekday - 1]}
-                  selected={weekday === weekdayOf(startsAt) || repeat.otherWeekdays.includes(weekday)}
-                  onPress={() =>
-                    weekday === weekdayOf(startsAt) ||
-                    change({ otherWeekdays: toggled(repeat.otherWeekdays, weekday) })
-                  }
-                />
-              ))}
-            </Row>
+            <WeekdayPicker
+              value={repeat.otherWeekdays}
+              always={weekdayOf(startsAt)}
+              onChange={(otherWeekdays) => change({ otherWeekdays })}
+            />
           </Field>
           <Field
             label="Until"

@@ -1,11 +1,13 @@
-import { ApiError, contract, type Post } from '@fieldday/core';
+import { ApiError, contract, MAX_POST_PHOTOS, type Post } from '@fieldday/core';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useMe } from '@/data/account';
 import { api } from '@/data/api';
 import { useRead } from '@/data/reads';
+import { ActivityToShare, type Sharing } from '@/features/activities';
 import { EventRow } from '@/features/events';
+import { Attachments, keysOf } from '@/features/uploads';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/choices';
 import { messageOf } from '@/ui/error-message';
@@ -16,7 +18,6 @@ import { Body, Footer, Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { toast } from '@/ui/toast';
 import { useLeaveGuard } from '@/ui/use-leave-guard';
-import { Attachments } from './attachments';
 import { blankPost, forgetPostDraft, type PostDraft, usePostDraft } from './draft';
 import { MentionPicker } from './mentions';
 import { refreshPosts, showPost } from './queries';
@@ -79,7 +80,9 @@ function PostForm({ value, onChange, action, save, hint, children }: FormProps):
   );
 }
 
-export function NewPostScreen({ route }: StaticScreenProps<{ event?: string } | undefined>): ReactNode {
+export function NewPostScreen({
+  route,
+}: StaticScreenProps<{ event?: string; activity?: string } | undefined>): ReactNode {
   const navigation = useNavigation();
   const me = useMe().data;
   const eventId = route.params?.event;
@@ -89,12 +92,11 @@ export function NewPostScreen({ route }: StaticScreenProps<{ event?: string } | 
     { enabled: eventId !== undefined },
   ).data;
   const [draft, setDraft] = usePostDraft();
+  const [sharing, setSharing] = useState<Sharing>({ activityId: route.params?.activity });
 
   async function save({ id, attachments, ...words }: PostDraft): Promise<void> {
-    const mediaKeys = attachments.flatMap(({ uploaded }) => uploaded?.key ?? []);
-    if (mediaKeys.length < attachments.length)
-      throw new ApiError(400, 'not_uploaded', 'Wait for the uploads to finish, or remove those that failed.');
-    await api(feed.create, { body: { ...words, mediaKeys, eventId }, idempotencyKey: id });
+    const mediaKeys = keysOf(attachments);
+    await api(feed.create, { body: { ...words, mediaKeys, eventId, ...sharing }, idempotencyKey: id });
     setDraft(blankPost());
     await forgetPostDraft(me?.id);
     refreshPosts();
@@ -112,9 +114,12 @@ export function NewPostScreen({ route }: StaticScreenProps<{ event?: string } | 
           hint={hint}
         >
           <Attachments
+            maxPhotos={MAX_POST_PHOTOS}
+            orVideo
             files={draft.attachments}
             onChange={(edit) => setDraft((now) => now && { ...now, attachments: edit(now.attachments) })}
           />
+          <ActivityToShare value={sharing} onChange={setSharing} />
           {event && <EventRow event={event} onPress={() => navigation.navigate('Event', { id: event.id })} />}
         </PostForm>
       )}

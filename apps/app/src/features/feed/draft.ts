@@ -1,16 +1,9 @@
-import type { MediaRef } from '@fieldday/core';
 import { randomUUID } from 'expo-crypto';
 import { type Dispatch, type SetStateAction, useEffect, useState } from 'react';
 import { useSession } from '@/data/session';
+import type { Attachment } from '@/features/uploads';
 import { deviceStore } from '@/platform/device-store';
-import type { Picked } from '@/platform/photos';
 import type { Words } from './mentions';
-
-export interface Attachment extends Picked {
-  /** Set once it is on the server. */
-  uploaded?: MediaRef;
-  error?: string | undefined;
-}
 
 /** Stored on the device: a later version must go on reading this shape. */
 export interface PostDraft extends Words {

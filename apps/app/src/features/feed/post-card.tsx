@@ -3,6 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { api } from '@/data/api';
 import { useSession } from '@/data/session';
+import { SharedActivityCard } from '@/features/activities';
 import { EventRow } from '@/features/events';
 import { reportItem } from '@/features/moderation';
 import { ask } from '@/ui/ask';
@@ -12,6 +13,7 @@ import { Gallery } from '@/ui/gallery';
 import { Icon } from '@/ui/icon';
 import { Card, Column, Row } from '@/ui/layout';
 import { RowText } from '@/ui/list';
+import { counted } from '@/ui/measures';
 import { MenuButton } from '@/ui/menu';
 import { Notice, Tag } from '@/ui/notice';
 import { Tap } from '@/ui/tap';
@@ -28,8 +30,6 @@ const { feed } = contract;
 /** In a list, text longer than this is cut. */
 const LONG = { characters: 400, lines: 8 };
 
-const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
-
 /** `alone` is on the post's own screen. */
 export function PostCard({ post, alone }: { post: Post; alone?: boolean }): ReactNode {
   const styles = useStyles();
@@ -38,7 +38,7 @@ export function PostCard({ post, alone }: { post: Post; alone?: boolean }): Reac
   const { id, author, liked, likeCount, commentCount, event } = post;
   const params = { id };
   const mine = useSession(({ session }) => session?.userId === author.id);
-  const push = (screen: 'Post' | 'Person' | 'Likers' | 'Event', subject = id): void =>
+  const push = (screen: 'Post' | 'Person' | 'Likers' | 'Event' | 'PostActivity', subject = id): void =>
     navigation.dispatch(StackActions.push(screen, { id: subject }));
   const cut = !alone && (post.text.length > LONG.characters || post.text.split('\n').length > LONG.lines);
 
@@ -109,6 +109,7 @@ export function PostCard({ post, alone }: { post: Post; alone?: boolean }): Reac
           )}
         </Column>
       )}
+      {post.activity && <SharedActivityCard activity={post.activity} onPress={() => push('PostActivity')} />}
       <Gallery media={post.media} />
       {event && (
         <Column style={styles.event}>

@@ -33,6 +33,8 @@ const ICONS: Partial<Record<NotificationKind, IconName>> = {
   post_hidden: 'flag-outline',
   post_restored: 'gavel',
   content_removed: 'gavel',
+  gear_worn: 'shoe-sneaker',
+  import_finished: 'tray-arrow-down',
 };
 
 function NotificationRow({

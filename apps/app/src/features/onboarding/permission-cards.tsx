@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { locateMe } from '@/data/my-location';
+import { connectHealth } from '@/features/health';
 import { healthStore } from '@/platform/health';
 import { Button } from '@/ui/button';
 import { Icon, type IconName } from '@/ui/icon';
@@ -56,6 +57,7 @@ function PermissionCard({ icon, title, text, request }: CardProps): ReactNode {
 
 const HEALTH_OUTCOMES = {
   asked: 'Your choice is saved.',
+  unasked: 'Not allowed.',
   refused: 'Not allowed.',
   unavailable: "It isn't available on this device.",
 };
@@ -82,7 +84,7 @@ export function PermissionCards(): ReactNode {
             ? 'Lets Fieldday use your steps, distance, calories and workouts.'
             : 'A browser has no health store. The iPhone and Android apps ask for this.'
         }
-        request={store && (async () => HEALTH_OUTCOMES[await store.requestAccess()])}
+        request={store && (async () => HEALTH_OUTCOMES[await connectHealth()])}
       />
     </>
   );

@@ -6,4 +6,5 @@ export { OutboxScreen } from './outbox-screen';
 export { ChangePasswordScreen } from './password-screen';
 export { NotificationSettingsScreen, PreferencesScreen } from './preference-screens';
 export { SettingsScreen } from './settings-frame';
+export { TrainingSettingsScreen } from './training-screen';
 export { YourDataScreen } from './your-data-screen';

@@ -95,6 +95,7 @@ const TOPICS: Record<Topic, string> = {
   comments: 'Comments and mentions',
   likes: 'Likes',
   follows: 'Followers',
+  training: 'Worn gear and finished imports',
 };
 
 export function NotificationSettingsScreen(): ReactNode {

@@ -16,6 +16,7 @@ const PAGES = {
   EditProfile: { icon: 'account', title: 'Edit profile' },
   Preferences: { icon: 'tune-variant', title: 'Privacy and display' },
   NotificationSettings: { icon: 'bell-outline', title: 'Notifications' },
+  TrainingSettings: { icon: 'watch', title: 'Health and training' },
   Outbox: { icon: 'tray-arrow-up', title: 'Waiting to send' },
   ChangePassword: { icon: 'lock', title: 'Password' },
   Devices: { icon: 'cellphone', title: 'Signed-in devices' },

@@ -1,12 +1,11 @@
 import { contract } from '@fieldday/core';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useMe } from '@/data/account';
+import { forgetDeviceData, useMe } from '@/data/account';
 import { api } from '@/data/api';
-import { clearOutbox } from '@/data/outbox';
 import { forgetSession, useSession } from '@/data/session';
 import { CURRENT_PASSWORD } from '@/features/auth';
-import { forgetPostDraft } from '@/features/feed';
+import { discardRecording } from '@/features/recording';
 import { saveFile } from '@/platform/files';
 import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
@@ -35,7 +34,8 @@ export function YourDataScreen(): ReactNode {
     )
       return;
     await api(privacy.deleteAccount, { body });
-    await Promise.all([clearOutbox(id), forgetPostDraft(id)]);
+    await discardRecording();
+    await forgetDeviceData(id);
     await forgetSession({ revoked: false });
     // The socket may have told of the end first, as if someone else had caused it.
     useSession.setState({ revoked: false });
@@ -50,8 +50,8 @@ export function YourDataScreen(): ReactNode {
         </Section>
         <Section title="Delete account">
           <Text>
-            Your profile, posts, messages and events are erased. Players of your coming events are told that
-            they're cancelled, and your spots go to the waitlist.
+            Your profile, posts, messages, training and events are erased. Players of your coming events are
+            told that they're cancelled, and your spots go to the waitlist.
           </Text>
           {hasPassword && (
             <TextField form={form} name="password" label="Your password" {...CURRENT_PASSWORD} />

@@ -1,4 +1,4 @@
 import Storage from 'expo-sqlite/kv-store';
-import type { KeyValueStore } from '../key-value-store';
+import type { DeviceStore } from '../key-value-store';
 
-export const deviceStore: KeyValueStore = Storage;
+export const deviceStore: DeviceStore = Storage;

@@ -1,8 +1,9 @@
-import { del, get, set } from 'idb-keyval';
-import type { KeyValueStore } from '../key-value-store';
+import { del, get, keys, set } from 'idb-keyval';
+import type { DeviceStore } from '../key-value-store';
 
-export const deviceStore: KeyValueStore = {
+export const deviceStore: DeviceStore = {
   getItem: async (key) => (await get<string>(key)) ?? null,
   setItem: (key, value) => set(key, value),
   removeItem: (key) => del(key),
+  getAllKeys: () => keys<string>(),
 };

@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { PutFile } from './types';
+import type { SendFile } from './types';
 
 /** Hands a file to the person: the share sheet on a phone, a download in a browser. */
 export async function saveFile(name: string, content: Blob): Promise<void> {
@@ -10,8 +10,9 @@ export async function saveFile(name: string, content: Blob): Promise<void> {
   await shareAsync(file.uri, { mimeType: content.type });
 }
 
-export const putFile: PutFile = (url, uri, onProgress) =>
+export const sendFile: SendFile = ({ method, url, headers }, { uri }, onProgress) =>
   new File(uri).upload(url, {
-    httpMethod: 'PUT',
+    httpMethod: method,
+    headers,
     onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
   });

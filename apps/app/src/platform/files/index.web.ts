@@ -1,4 +1,4 @@
-import type { PutFile } from './types';
+import type { SendFile } from './types';
 
 export async function saveFile(name: string, content: Blob): Promise<void> {
   const link = Object.assign(document.createElement('a'), {
@@ -10,14 +10,15 @@ export async function saveFile(name: string, content: Blob): Promise<void> {
 }
 
 /** `fetch` cannot report how much of a body it has sent. */
-export const putFile: PutFile = async (url, uri, onProgress) => {
-  const file = await (await fetch(uri)).blob();
+export const sendFile: SendFile = async ({ method, url, headers = {} }, local, onProgress) => {
+  const file = local.file ?? (await (await fetch(local.uri)).blob());
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
     request.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total);
     request.onload = () => resolve({ status: request.status, body: request.responseText });
     request.onerror = reject;
-    request.open('PUT', url);
+    request.open(method, url);
+    for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
     request.send(file);
   });
 };

@@ -1,6 +1,5 @@
+import { MAX_ROUTE_POINTS } from '@fieldday/core';
 import type { HealthWorkout } from './types';
-
-const MAX_POINTS = 100_000;
 
 /** Times are milliseconds since 1970. */
 export interface RoutePoint {
@@ -32,7 +31,7 @@ export function routeOf(
 }
 
 function thinEvenly(points: RoutePoint[]): RoutePoint[] {
-  if (points.length <= MAX_POINTS) return points;
-  const slot = (index: number): number => Math.floor((index * (MAX_POINTS - 1)) / (points.length - 1));
+  if (points.length <= MAX_ROUTE_POINTS) return points;
+  const slot = (index: number): number => Math.floor((index * (MAX_ROUTE_POINTS - 1)) / (points.length - 1));
   return points.filter((_, index) => slot(index) !== slot(index - 1));
 }

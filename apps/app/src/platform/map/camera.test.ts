@@ -35,7 +35,7 @@ test.each([
   [16, '50 m', 50],
 ])('at zoom %d the scale bar is as long as %s on the ground', (zoom, label, metres) => {
   const camera = { center: BERLIN, zoom };
-  const bar = scaleBar(camera);
+  const bar = scaleBar(camera, false);
   const { box } = viewportOf(camera, { ...PHONE, width: bar.width });
   expect(bar.label).toBe(label);
   expect(distanceM({ ...BERLIN, lng: box.west }, { ...BERLIN, lng: box.east })).toBeCloseTo(metres, 0);

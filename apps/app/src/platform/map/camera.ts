@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_M, type LatLng, wrapBox, wrapLng } from '@fieldday/core';
+import { EARTH_RADIUS_M, type LatLng, type Lines, wrapBox, wrapLng } from '@fieldday/core';
 import type { Viewport } from './types';
 
 export interface Camera {
@@ -76,4 +76,18 @@ export function looksTheSame(a: Camera, b: Camera): boolean {
 
 export function toLngLat({ lat, lng }: LatLng): [number, number] {
   return [lng, lat];
+}
+
+/** Shows all of a route, with a margin. */
+export function cameraAround(lines: Lines, { width, height }: Size): Camera {
+  const [ys, lngs] = [
+    lines.flat().map(([lat = 0]) => mercatorY(lat)),
+    lines.flat().map(([, lng = 0]) => lng),
+  ];
+  const [top, bottom, west, east] = [Math.min(...ys), Math.max(...ys), Math.min(...lngs), Math.max(...lngs)];
+  const scale = 0.75 * Math.min(width / ((east - west) / 360), height / (bottom - top));
+  return {
+    center: { lat: latitudeAt((top + bottom) / 2), lng: wrapLng((west + east) / 2) },
+    zoom: Math.max(0, Math.min(MAX_ZOOM - 1, Math.log2(scale / WORLD_POINTS))),
+  };
 }

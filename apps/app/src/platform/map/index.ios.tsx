@@ -1,4 +1,4 @@
-import type { LatLng } from '@fieldday/core';
+import { type LatLng, wrapLng } from '@fieldday/core';
 import { type ReactElement, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppleMap, {
@@ -6,16 +6,19 @@ import AppleMap, {
   type LatLng as Coordinate,
   type MapPressEvent,
   Marker,
+  Polyline,
   type Region,
 } from 'react-native-maps';
 import { type Camera, degreesAcross, zoomToSpan } from './camera';
 import { LocationDot, layerOf, MarkFace } from './mark-face';
+import { ROUTE_WIDTH } from './route-line';
 import { circleStroke } from './search-circle';
 import type { MapViewProps } from './types';
 import { useMarks } from './use-marks';
 import { useMoveDuration } from './use-move-duration';
 import { useViewport } from './use-viewport';
 
+export { cameraAround } from './camera';
 export type * from './types';
 
 /** MapKit throws at a region wider than the world. */
@@ -23,7 +26,7 @@ const MAX_SPAN = 180;
 
 /** Apple Maps, which has no styles and reports no failure, so `styleUrl` plays no part. */
 export function MapView(props: MapViewProps): ReactElement {
-  const { ref, scheme, circle, userLocation, interactive = true } = props;
+  const { ref, scheme, circle, route, userLocation, interactive = true } = props;
   const map = useRef<AppleMap>(null);
   const duration = useMoveDuration();
   const { camera, width, inset, onLayout, settle } = useViewport(props);
@@ -72,6 +75,14 @@ export function MapView(props: MapViewProps): ReactElement {
               lineDashPattern={stroke.dashes}
             />
           )}
+          {route?.lines.map((line) => (
+            <Polyline
+              key={`${line[0]} ${line.at(-1)}`}
+              coordinates={line.map(([lat = 0, lng = 0]) => toCoordinate({ lat, lng: wrapLng(lng) }))}
+              strokeColor={route.color}
+              strokeWidth={ROUTE_WIDTH}
+            />
+          ))}
           {userLocation && (
             <Marker coordinate={toCoordinate(userLocation)}>
               <LocationDot />

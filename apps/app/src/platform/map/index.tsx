@@ -7,29 +7,32 @@ import {
   Map as MapLibre,
   Marker,
 } from '@maplibre/maplibre-react-native';
-import { type ReactElement, useImperativeHandle, useRef, useState } from 'react';
+import { type ReactElement, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, SPACE } from '@/ui/tokens';
 import { useMapStyle } from './android/use-map-style';
 import { MAX_ZOOM, toLngLat } from './camera';
 import { MapFooter } from './map-footer';
 import { LocationDot, MarkFace } from './mark-face';
+import { ROUTE_LAYOUT, ROUTE_PAINT, routeShape } from './route-line';
 import { circleOutline, circlePaint } from './search-circle';
 import type { MapViewProps } from './types';
 import { useMarks } from './use-marks';
 import { useMoveDuration } from './use-move-duration';
 import { useViewport } from './use-viewport';
 
+export { cameraAround } from './camera';
 export type * from './types';
 
 /** Android's map, drawn by MapLibre Native. */
 export function MapView(props: MapViewProps): ReactElement {
-  const { ref, scheme, circle, userLocation, interactive = true } = props;
+  const { ref, scheme, circle, route, userLocation, interactive = true } = props;
   const nativeCamera = useRef<CameraRef>(null);
   const duration = useMoveDuration();
   const { camera, inset, onLayout, settle } = useViewport(props);
   const { mapStyle, isBundled, onStyleError } = useMapStyle(props, camera.center);
   const [start, setStart] = useState({ center: toLngLat(camera.center), zoom: camera.zoom });
+  const routeData = useMemo(() => routeShape(route), [route]);
   const [isReady, setReady] = useState(false);
 
   function moveTo(center: LatLng, zoom = camera.zoom): void {
@@ -74,6 +77,9 @@ export function MapView(props: MapViewProps): ReactElement {
         <Camera ref={nativeCamera} initialViewState={start} maxZoom={MAX_ZOOM} />
         <GeoJSONSource id="search-circle" data={circleOutline(circle)}>
           <Layer id="search-circle" type="line" paint={circlePaint(scheme)} />
+        </GeoJSONSource>
+        <GeoJSONSource id="route" data={routeData}>
+          <Layer id="route" type="line" layout={ROUTE_LAYOUT} paint={ROUTE_PAINT} />
         </GeoJSONSource>
         {userLocation && (
           <Marker lngLat={toLngLat(userLocation)}>

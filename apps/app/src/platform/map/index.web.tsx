@@ -14,10 +14,11 @@ import { Anchored, MarkButton } from './web/markers';
 import { useEngine } from './web/use-engine';
 import { ZoomButtons } from './web/zoom-buttons';
 
+export { cameraAround } from './camera';
 export type * from './types';
 
 export function MapView(props: MapViewProps): ReactElement {
-  const { ref, scheme, circle, userLocation, interactive = true } = props;
+  const { ref, scheme, circle, route, userLocation, interactive = true } = props;
   const container = useRef<HTMLDivElement>(null);
   const isWide = useWindowDimensions().width >= WIDE;
   const { camera, viewport, inset, onLayout, settle } = useViewport(props);
@@ -41,6 +42,7 @@ export function MapView(props: MapViewProps): ReactElement {
   useImperativeHandle(ref, () => ({ moveTo }));
   useEffect(() => engine?.setStyle(url, scheme), [engine, url, scheme]);
   useEffect(() => engine?.setCircle(circle), [engine, circle]);
+  useEffect(() => engine?.setRoute(route), [engine, route]);
   useEffect(() => engine?.setInset(inset), [engine, inset]);
 
   return (

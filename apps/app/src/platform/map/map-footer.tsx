@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { COLORS, FONTS, RADIUS, type Scheme, SPACE } from '@/ui/tokens';
+import { useFormat } from '@/ui/use-format';
 import { PALETTES } from './bundled/palette';
 import type { Camera } from './camera';
 import { scaleBar } from './scale';
@@ -14,7 +15,7 @@ interface MapFooterProps {
 }
 
 export function MapFooter({ camera, scheme, bottom, isBundled }: MapFooterProps): ReactElement {
-  const { label, width } = scaleBar(camera);
+  const { label, width } = scaleBar(camera, useFormat().region.miles);
   const color = COLORS[scheme].quiet;
   const backgroundColor = PALETTES[scheme].land;
   return (

@@ -1,4 +1,4 @@
-import type { Box, Cluster, LatLng } from '@fieldday/core';
+import type { Box, Cluster, LatLng, Lines } from '@fieldday/core';
 import type { Ref } from 'react';
 
 /** A pin of any kind: the map draws it and knows nothing of what it stands for. */
@@ -39,6 +39,8 @@ export interface MapViewProps {
   selectedId?: string;
   /** Outlines the area that is being searched. */
   circle?: { center: LatLng; radiusM: number };
+  /** A route, drawn in its colour. */
+  route?: { lines: Lines; color: string } | undefined;
   userLocation?: LatLng;
   /** Points covered by overlays. The centre, the scale and the credit stay in the rest. */
   inset?: { top: number; bottom: number };

@@ -4,6 +4,7 @@ import { create, inbox, join, shareToken, show } from '../../../test/events';
 import { uploadPhoto } from '../../../test/photos';
 import { block, comment, direct, eventThread, follow, like, post, report, say } from '../../../test/social';
 import { connect } from '../../../test/socket';
+import { logRun } from '../../../test/tracks';
 import { refusal, setUpWorld } from '../../../test/world';
 
 const world = setUpWorld();
@@ -33,7 +34,11 @@ async function tangle() {
   ])
     await follow(one, two);
 
-  const theirPost = await post(other, { mediaKeys: [(await uploadPhoto(other)).key] });
+  const theirRun = await logRun(other, world.inHours(-2));
+  const theirPost = await post(other, {
+    activityId: theirRun.id,
+    mediaKeys: [(await uploadPhoto(other)).key],
+  });
   const posts = [await post(viewer), await post(host, { text: 'With a friend', eventId: theirs.id })];
   const theirComments = [];
   for (const target of posts) {
@@ -52,6 +57,7 @@ async function tangle() {
     mine,
     neutral,
     theirPost,
+    theirRun,
     posts,
     theirComments,
     pair,
@@ -69,6 +75,10 @@ async function readEverything({ viewer, host, other, ...all }) {
     events: [all.theirs, all.mine, all.neutral],
     posts: [all.theirPost, ...all.posts],
     threads: [all.pair, all.group],
+    activities: [all.theirRun],
+    // Only ever one's own.
+    'activity-imports': [],
+    'scheduled-sessions': [],
   };
   const replies = [];
   for (const { route } of allRoutes()) {
@@ -80,7 +90,15 @@ async function readEverything({ viewer, host, other, ...all }) {
       continue;
     for (const { id } of route.params ? ids[route.path.split('/')[1]] : [{}]) {
       const reply = await viewer
-        .call(route, { params: { id }, query: { lat: 52.52, lng: 13.405, q: 'zeb' } })
+        .call(route, {
+          params: { id },
+          query: {
+            lat: 52.52,
+            lng: 13.405,
+            q: 'zeb',
+            ...(/analysis/.test(route.path) && { from: '2027-02-01', to: '2027-03-01' }),
+          },
+        })
         .catch(({ status }) => void expect(status).toBe(404));
       replies.push(`${route.path} ${JSON.stringify(reply)}`);
     }

@@ -10,7 +10,17 @@ import { sweepCredentials } from './sweep';
 export { deleteUser } from './delete-user';
 export { followeesOf, follows } from './follows';
 export { confirmPassword } from './passwords';
-export { directory, listPeople, loadPeople, myFollow, people, presentPerson, recipients } from './people';
+export {
+  directory,
+  listPeople,
+  loadPeople,
+  myFollow,
+  people,
+  presentPerson,
+  recipients,
+  timeZoneOf,
+  timeZones,
+} from './people';
 export { getProfile } from './profiles';
 export { authenticate } from './sessions';
 export { isSuspended, reportableProfiles, setModerator, setSuspended } from './standing';

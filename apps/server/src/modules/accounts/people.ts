@@ -80,3 +80,18 @@ export const recipients = sql<{
   select id, case when email_verified_at is not null then email end as mail_to, time_zone, muted_topics
   from users left join profiles on user_id = id
 )`.as('recipient');
+
+/** Days, weeks and cut-offs are those of each person's own zone. */
+export const timeZones = sql<{
+  userId: string;
+  timeZone: string;
+}>`(select user_id, time_zone from profiles)`.as('zone');
+
+export async function timeZoneOf({ db }: Ctx, userId: string): Promise<string> {
+  const profile = await db
+    .selectFrom('profiles')
+    .select('timeZone')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return profile?.timeZone ?? 'utc';
+}

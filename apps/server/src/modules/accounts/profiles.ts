@@ -105,6 +105,7 @@ export async function saveProfile(
   tx: Tx,
   userId: string,
   { ageConfirmed, avatarKey, ...fields }: ProfileInput,
+  effects: AccountEffects,
 ): Promise<Me> {
   const values = {
     ...fields,
@@ -119,6 +120,7 @@ export async function saveProfile(
     .executeTakeFirstOrThrow();
   if (avatarKey !== undefined && avatarKey !== saved.avatarKey)
     await replaceAvatar(tx, userId, saved.avatarKey, avatarKey);
+  await effects.onTimeZone(tx, userId, fields.timeZone);
   return getMe(tx, userId);
 }
 
@@ -130,6 +132,7 @@ export async function saveSettings(
 ): Promise<Me> {
   if (Object.keys(changes).length > 0)
     await tx.db.updateTable('profiles').set(changes).where('userId', '=', userId).execute();
+  if (changes.timeZone) await effects.onTimeZone(tx, userId, changes.timeZone);
   if (changes.isPrivate === false) await approve(tx, effects, userId);
   return getMe(tx, userId);
 }

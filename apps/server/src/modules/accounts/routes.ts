@@ -1,5 +1,5 @@
 import { contract } from '@fieldday/core';
-import { type Endpoint, OK, read, write, writeDirect } from '../../platform/http/endpoint';
+import { type Endpoint, ok, read, write, writeDirect } from '../../platform/http/endpoint';
 import { issueAppleNonce, signInWithApple } from './apple';
 import { block, listBlocked, unblock } from './blocks';
 import type { AccountEffects } from './effects';
@@ -11,7 +11,6 @@ import { signIn, signUp } from './sign-in';
 import { resendVerification, verifyEmail } from './verification';
 
 const { auth, people, follows } = contract;
-const ok = (): typeof OK => OK;
 
 export const authEndpoints = [
   writeDirect(auth.signUp, (ctx, { body, address }) => signUp(ctx, body, address)),
@@ -32,7 +31,7 @@ export const authEndpoints = [
 
 export const peopleEndpoints = (effects: AccountEffects): Endpoint[] => [
   read(people.me, (ctx, { viewer }) => getMe(ctx, viewer.id)),
-  write(people.saveProfile, (tx, { viewer, body }) => saveProfile(tx, viewer.id, body)),
+  write(people.saveProfile, (tx, { viewer, body }) => saveProfile(tx, viewer.id, body, effects)),
   read(people.get, (ctx, { viewer, params }) => getProfile(ctx, viewer.id, params.id)),
   write(people.block, (tx, { viewer, params }) => block(tx, viewer.id, params.id, effects).then(ok)),
   write(people.unblock, (tx, { viewer, params }) => unblock(tx, viewer.id, params.id).then(ok)),

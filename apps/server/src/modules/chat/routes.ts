@@ -1,5 +1,5 @@
 import { contract } from '@fieldday/core';
-import { OK, read, write } from '../../platform/http/endpoint';
+import { ok, read, write } from '../../platform/http/endpoint';
 import { changeThread, openDirect } from './direct';
 import { listMessages } from './history';
 import { markRead } from './presence';
@@ -23,6 +23,6 @@ export const endpoints = [
   write(chat.send, (tx, { viewer, params, body }) => sendMessage(tx, viewer.id, params.id, body)),
   write(chat.markRead, async (tx, { viewer, params, body }) => {
     await markRead(tx, viewer.id, params.id, body.seq);
-    return OK;
+    return ok();
   }),
 ];

@@ -1,6 +1,6 @@
 import { contract, type EventDetail } from '@fieldday/core';
 import type { Tx } from '../../platform/context';
-import { OK, read, write } from '../../platform/http/endpoint';
+import { ok, read, write } from '../../platform/http/endpoint';
 import { webPage } from '../../platform/http/web-app';
 import { getThread } from '../chat';
 import { calendarFile } from './calendar';
@@ -58,7 +58,7 @@ export const endpoints = [
   })),
   write(events.revokeShareLink, async (tx, { viewer, params }) => {
     await revokeShareLink(tx, viewer.id, params.id);
-    return OK;
+    return ok();
   }),
   write(events.openShared, async (tx, { viewer, params }) =>
     getEvent(tx, viewer.id, await openShareLink(tx, viewer.id, params.token)),

@@ -7,7 +7,7 @@ export const personalData: PersonalData = {
   export: async ({ db }, userId) => ({
     posts: await db
       .selectFrom('posts')
-      .select(['id', 'text', 'mood', 'eventId', 'createdAt'])
+      .select(['id', 'text', 'mood', 'eventId', 'activityId', 'createdAt'])
       .where('authorId', '=', userId)
       .execute(),
     comments: await db

@@ -3,6 +3,7 @@ import { v7 as uuid } from 'uuid';
 import type { Ctx, Tx } from '../../platform/context';
 import type { Reportable } from '../../platform/reportable';
 import { type Limit, throttle } from '../../platform/throttle';
+import { shareActivity } from '../activities';
 import { loadEvents } from '../events';
 import { attachMedia, deleteMediaOf } from '../media';
 import { notify, requote, retract } from '../notifications';
@@ -13,7 +14,7 @@ import { getPost } from './present';
 const POSTS: Limit = { name: 'posts', max: 500, minutes: 60 };
 
 function refuseEmpty(post: Post): Post {
-  if (!post.text && !post.mood && !post.event && post.media.length === 0)
+  if (!post.text && !post.mood && !post.event && !post.activity && post.media.length === 0)
     throw invalid({ text: 'Write something, or add a photo.' });
   return post;
 }
@@ -21,11 +22,12 @@ function refuseEmpty(post: Post): Post {
 export async function createPost(
   tx: Tx,
   authorId: string,
-  { mediaKeys, eventId, ...fields }: NewPost,
+  { mediaKeys, eventId, activityId, showRoute, ...fields }: NewPost,
 ): Promise<Post> {
   await throttle(tx, POSTS, authorId);
   if (eventId && (await loadEvents(tx, authorId, [eventId])).size === 0)
     throw invalid({ eventId: "This event isn't available." });
+  if (activityId) await shareActivity(tx, authorId, activityId, showRoute);
   const post = {
     id: uuid(),
     authorId,
@@ -33,6 +35,7 @@ export async function createPost(
     mood: fields.mood || null,
     mentionIds: await realMentions(tx, authorId, fields),
     eventId,
+    activityId,
     createdAt: tx.now,
   };
   await tx.db.insertInto('posts').values(post).execute();

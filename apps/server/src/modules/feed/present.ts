@@ -3,6 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
 import { hiddenFrom, loadPeople } from '../accounts';
+import { loadSharedActivities } from '../activities';
 import { loadEvents } from '../events';
 import { loadMedia } from '../media';
 import { requirePost } from './access';
@@ -59,7 +60,18 @@ export async function loadPosts(ctx: Ctx, viewerId: string, ids: string[]): Prom
   ) end`;
   const posts = ctx.db
     .selectFrom('posts')
-    .select(['id', 'authorId', 'text', 'mood', 'mentionIds', 'eventId', 'createdAt', 'editedAt', 'hiddenAt'])
+    .select([
+      'id',
+      'authorId',
+      'text',
+      'mood',
+      'mentionIds',
+      'eventId',
+      'activityId',
+      'createdAt',
+      'editedAt',
+      'hiddenAt',
+    ])
     .select([
       seen('likeCount', 'postLikes', 'userId').as('likeCount'),
       seen('commentCount', 'comments', 'authorId').as('commentCount'),
@@ -70,12 +82,16 @@ export async function loadPosts(ctx: Ctx, viewerId: string, ids: string[]): Prom
     .where('id', '=', anyOf(ids))
     .orderBy('id', 'desc');
   const [rows, mediaOf] = await Promise.all([posts.execute(), loadMedia(ctx, viewerId, ids)]);
-  const [people, events] = await Promise.all([
+  const [people, events, activities] = await Promise.all([
     peopleIn(ctx, viewerId, rows),
     loadEvents(
       ctx,
       viewerId,
       rows.flatMap(({ eventId }) => eventId ?? []),
+    ),
+    loadSharedActivities(
+      ctx,
+      rows.flatMap(({ activityId }) => activityId ?? []),
     ),
   ]);
   return rows.flatMap((row) => {
@@ -90,6 +106,7 @@ export async function loadPosts(ctx: Ctx, viewerId: string, ids: string[]): Prom
           liked,
           media: mediaOf(row.id),
           event: events.get(row.eventId ?? '') ?? null,
+          activity: activities.get(row.activityId ?? '') ?? null,
           hidden: row.hiddenAt !== null,
         }
       : [];

@@ -1,5 +1,7 @@
 import { contract } from '@fieldday/core';
-import { OK, read, write } from '../../platform/http/endpoint';
+import { ok, read, write } from '../../platform/http/endpoint';
+import { getSharedActivity } from '../activities';
+import { requirePost } from './access';
 import { addComment, deleteComment, editComment, listComments } from './comments';
 import { listLikers, setLike } from './likes';
 import { createPost, deletePost, editPost } from './posts';
@@ -7,12 +9,14 @@ import { getPost } from './present';
 import { homeFeed, postsBy } from './timelines';
 
 const { feed } = contract;
-const ok = (): typeof OK => OK;
 
 export const endpoints = [
   read(feed.home, (ctx, { viewer, query }) => homeFeed(ctx, viewer.id, query)),
   read(feed.byAuthor, (ctx, { viewer, params, query }) => postsBy(ctx, viewer.id, params.id, query)),
   read(feed.get, (ctx, { viewer, params }) => getPost(ctx, viewer.id, params.id)),
+  read(feed.activity, async (ctx, { viewer, params }) =>
+    getSharedActivity(ctx, (await requirePost(ctx, viewer.id, params.id)).activityId),
+  ),
   write(feed.create, (tx, { viewer, body }) => createPost(tx, viewer.id, body)),
   write(feed.edit, (tx, { viewer, params, body }) => editPost(tx, viewer.id, params.id, body)),
   write(feed.delete, (tx, { viewer, params }) => deletePost(tx, viewer.id, params.id).then(ok)),

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { type Tx, transact } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
 import type { Job } from '../../platform/jobs';
+import { removeStored } from '../../platform/storage';
 import { fileKey } from './addresses';
 import type { RecordType } from './download';
 
@@ -45,19 +46,15 @@ export async function attachMedia(
   }
 }
 
-export const removeFiles: Job<{ keys: string[] }> = {
-  name: 'remove-media-files',
-  async run({ storage }, { keys }) {
-    for (const key of keys)
-      await Promise.all([storage.remove(fileKey(key, 'full')), storage.remove(fileKey(key, 'thumb'))]);
-  },
-};
+const removeFiles = (tx: Tx, keys: string[]): Promise<void> =>
+  tx.jobs.enqueue(tx, removeStored, {
+    keys: keys.flatMap((key) => [fileKey(key, 'full'), fileKey(key, 'thumb')]),
+  });
 
-/** The files go after the commit, so a rollback leaves nothing dangling. */
 export async function deleteMedia(tx: Tx, keys: string[]): Promise<void> {
   if (keys.length === 0) return;
   await tx.db.deleteFrom('media').where('key', '=', anyOf(keys)).execute();
-  await tx.jobs.enqueue(tx, removeFiles, { keys });
+  await removeFiles(tx, keys);
 }
 
 export async function deleteMediaOf(tx: Tx, recordIds: string[]): Promise<void> {
@@ -69,6 +66,21 @@ export async function deleteMediaOf(tx: Tx, recordIds: string[]): Promise<void> 
   await deleteMedia(
     tx,
     files.map(({ key }) => key),
+  );
+}
+
+/** Makes these the record's files, in this order, and deletes those that it had besides. */
+export async function replaceMedia(tx: Tx, claim: Claim & Required<Pick<Claim, 'record'>>): Promise<void> {
+  const before = await tx.db
+    .updateTable('media')
+    .set({ attached: false })
+    .where('recordId', '=', claim.record.id)
+    .returning('key')
+    .execute();
+  await attachMedia(tx, claim);
+  await deleteMedia(
+    tx,
+    before.map(({ key }) => key).filter((key) => !claim.keys.includes(key)),
   );
 }
 

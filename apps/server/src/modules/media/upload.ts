@@ -4,9 +4,10 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { ApiError, MAX_MEGABYTES, type MediaRef, type MediaType, notFound } from '@fieldday/core';
+import { MAX_MEGABYTES, type MediaRef, type MediaType, notFound } from '@fieldday/core';
 import { v7 as uuid } from 'uuid';
 import { type Ctx, type Tx, transact } from '../../platform/context';
+import { upTo } from '../../platform/http/bytes';
 import { type Limit, throttle } from '../../platform/throttle';
 import { fileKey, mediaKeyOf, uploadUrl } from './addresses';
 import { type Prepared, prepareImage } from './images';
@@ -16,31 +17,20 @@ import { prepareVideo } from './videos';
 const UPLOADS: Limit = { name: 'uploads', max: 500, minutes: 60 };
 const ATTEMPTS: Limit = { name: 'attempts at one upload', max: 10, minutes: 60 };
 
+async function reserveKey({ db, now }: Ctx, userId: string, type: MediaType): Promise<string> {
+  const key = mediaKeyOf({ userId, fileId: uuid() });
+  await db.insertInto('media').values({ key, ownerId: userId, type, createdAt: now }).execute();
+  return key;
+}
+
 export async function startUpload(
   tx: Tx,
   userId: string,
   type: MediaType,
 ): Promise<{ key: string; uploadUrl: string }> {
   await throttle(tx, UPLOADS, userId);
-  const key = mediaKeyOf({ userId, fileId: uuid() });
-  await tx.db.insertInto('media').values({ key, ownerId: userId, type, createdAt: tx.now }).execute();
+  const key = await reserveKey(tx, userId, type);
   return { key, uploadUrl: uploadUrl(tx, key) };
-}
-
-async function* upToLimit(bytes: Readable, type: MediaType): AsyncGenerator<Buffer> {
-  let received = 0;
-  // Left open on a refusal, since destroying the request would take the reply with it.
-  for await (const chunk of bytes.iterator({ destroyOnReturn: false })) {
-    received += chunk.length;
-    if (received > MAX_MEGABYTES[type] * 1024 * 1024) {
-      throw new ApiError(
-        413,
-        'too_large',
-        `A ${type === 'image' ? 'photo' : 'video'} can be at most ${MAX_MEGABYTES[type]} MB.`,
-      );
-    }
-    yield chunk;
-  }
 }
 
 /** The first upload to a key stands, so a retry is safe and nobody can swap a file that is in use. */
@@ -66,11 +56,18 @@ export async function receiveUpload(ctx: Ctx, key: string, bytes: Readable): Pro
   const folder = await mkdtemp(join(tmpdir(), 'fieldday-upload-'));
   try {
     const original = join(folder, 'original');
-    await pipeline(upToLimit(bytes, upload.type), createWriteStream(original));
+    await pipeline(
+      upTo(bytes, MAX_MEGABYTES[upload.type], upload.type === 'image' ? 'A photo' : 'A video'),
+      createWriteStream(original),
+    );
     const prepared = await (upload.type === 'image' ? prepareImage : prepareVideo)(original);
     return await transact(ctx, (tx) => store(tx, key, prepared));
   } finally {
-    bytes.resume();
     await rm(folder, { recursive: true, force: true });
   }
+}
+
+/** For a photo that came inside an import. Gives its key. */
+export async function importPhoto(ctx: Ctx, userId: string, bytes: Readable): Promise<string> {
+  return (await receiveUpload(ctx, await reserveKey(ctx, userId, 'image'), bytes)).key;
 }

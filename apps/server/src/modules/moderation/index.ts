@@ -1,5 +1,5 @@
 import { contract } from '@fieldday/core';
-import { OK, read, write } from '../../platform/http/endpoint';
+import { ok, read, write } from '../../platform/http/endpoint';
 import type { Module } from '../../platform/module';
 import { decide, mailSuspension, reinstate } from './decisions';
 import { legalText } from './legal';
@@ -8,7 +8,6 @@ import { listDecisions, listQueue } from './queue';
 import { report } from './reports';
 
 const { moderation } = contract;
-const ok = (): typeof OK => OK;
 
 export const moderationModule: Module = {
   endpoints: [

@@ -1,5 +1,5 @@
 import { contract } from '@fieldday/core';
-import { OK, read, write } from '../../platform/http/endpoint';
+import { ok, read, write } from '../../platform/http/endpoint';
 import { countUnread, listInbox, markRead } from './inbox';
 import { registerDevice } from './push';
 
@@ -10,10 +10,10 @@ export const endpoints = [
   })),
   write(contract.notifications.registerDevice, async (tx, { viewer, body }) => {
     await registerDevice(tx, viewer, body);
-    return OK;
+    return ok();
   }),
   write(contract.notifications.markRead, async (tx, { viewer, body }) => {
     await markRead(tx, viewer.id, body.upToId);
-    return OK;
+    return ok();
   }),
 ];

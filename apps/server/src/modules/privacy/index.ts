@@ -1,6 +1,6 @@
 import { contract } from '@fieldday/core';
 import { transact } from '../../platform/context';
-import { OK, read, writeDirect } from '../../platform/http/endpoint';
+import { ok, read, writeDirect } from '../../platform/http/endpoint';
 import type { Module, PersonalData } from '../../platform/module';
 import { type Limit, throttle } from '../../platform/throttle';
 import { confirmPassword, deleteUser } from '../accounts';
@@ -28,7 +28,7 @@ export function privacyModule(holders: PersonalData[]): Module {
             for (const holder of holders.toReversed()) await holder.erase(tx, viewer.id);
           }),
         );
-        return OK;
+        return ok();
       }),
     ],
   };

@@ -32,3 +32,6 @@ export function pageOf<Row, Item>(
     next: last ? Buffer.from(JSON.stringify(keyOf(last))).toString('base64url') : null,
   };
 }
+
+/** A list that is short enough to need no pages. */
+export const wholeList = <Item>(items: Item[]): Page<Item> => ({ items, next: null });

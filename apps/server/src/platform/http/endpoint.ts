@@ -62,7 +62,7 @@ export const read: <R extends Route & { method: 'GET' }>(route: R, handler: Hand
   direct;
 
 /** A write that opens its own transactions, around slow work such as hashing. No reply is stored for it. */
-export const writeDirect: <R extends Route & ({ secret: true } | { access: 'public' })>(
+export const writeDirect: <R extends Route & ({ secret: true } | { access: 'public' } | { body: 'bytes' })>(
   route: R,
   handler: Handler<R, Ctx>,
 ) => Endpoint = direct;
@@ -81,4 +81,4 @@ export function write<R extends Route>(route: R, handler: Handler<R, Tx>): Endpo
   };
 }
 
-export const OK = { ok: true } as const;
+export const ok = (): { ok: true } => ({ ok: true });

@@ -48,6 +48,7 @@ function mountOne(app: FastifyInstance, gate: Gate, { route, handle }: Endpoint)
   app.route({
     method: route.method,
     url: route.path,
+    bodyLimit: route.maxBytes,
     // Fastify writes only the declared fields, so a column that a query selects by mistake goes nowhere.
     schema: typeof route.reply === 'string' ? {} : { response: { 200: jsonSchemaOf(route.reply, 'output') } },
     async handler(request, reply) {

@@ -38,7 +38,9 @@ export async function createHttpServer(config: Config, log: Log): Promise<Fastif
   const app = fastify({
     bodyLimit: MAX_JSON_BYTES,
     trustProxy: config.trustedProxies,
-    requestTimeout: 10 * 60_000,
+    // An archive of gigabytes takes hours on a slow line, but is never silent for long.
+    requestTimeout: 6 * 60 * 60_000,
+    connectionTimeout: 5 * 60_000,
     routerOptions: { maxParamLength: 300 },
     frameworkErrors: (error, _request, reply) => sendError(log, error, reply),
   });

@@ -12,6 +12,7 @@ import {
 import type { Scheme } from '@/ui/tokens';
 import { bundledStyle } from '../bundled/style';
 import { type Camera, MAX_ZOOM, MOVE_MS, toLngLat } from '../camera';
+import { ROUTE_LAYOUT, ROUTE_PAINT, routeShape } from '../route-line';
 import { circleOutline, circlePaint } from '../search-circle';
 import type { MapViewProps } from '../types';
 
@@ -32,6 +33,7 @@ export interface Engine {
   /** Null draws the bundled map. */
   setStyle(url: string | null, scheme: Scheme): void;
   setCircle(circle: MapViewProps['circle']): void;
+  setRoute(route: MapViewProps['route']): void;
   setInset(inset: Inset): void;
   moveTo(center: LatLng, zoom?: number): void;
   zoomBy(levels: number): void;
@@ -41,6 +43,7 @@ export interface Engine {
 }
 
 const CIRCLE = 'search-circle';
+const ROUTE = 'route';
 
 /** Filled by scripts/map-assets.mjs. */
 const folder = new URL(`${process.env.EXPO_BASE_URL ?? ''}/vendor/map/`, location.origin).href;
@@ -53,6 +56,7 @@ export function startEngine(options: EngineOptions): Engine {
   const map = createMap(options);
   let style: { url: string | null; scheme: Scheme; isLoaded: boolean } | undefined;
   let circle: MapViewProps['circle'];
+  let route: MapViewProps['route'];
   let padding = options.inset;
   /** Where the move under way will end, so that a second change joins it and does not cut it short. */
   let destination: Partial<Camera> = {};
@@ -84,6 +88,8 @@ export function startEngine(options: EngineOptions): Engine {
     style.isLoaded = true;
     map.addSource(CIRCLE, { type: 'geojson', data: circleOutline(circle) });
     map.addLayer({ id: CIRCLE, type: 'line', source: CIRCLE, paint: circlePaint(style.scheme) });
+    map.addSource(ROUTE, { type: 'geojson', data: routeShape(route) });
+    map.addLayer({ id: ROUTE, type: 'line', source: ROUTE, layout: ROUTE_LAYOUT, paint: ROUTE_PAINT });
   });
   map.on('error', (event) => {
     if (!style?.url) console.error(event.error);
@@ -99,6 +105,10 @@ export function startEngine(options: EngineOptions): Engine {
     setCircle(next) {
       circle = next;
       if (style?.isLoaded) void map.getSource<GeoJSONSource>(CIRCLE)?.setData(circleOutline(circle));
+    },
+    setRoute(next) {
+      route = next;
+      if (style?.isLoaded) void map.getSource<GeoJSONSource>(ROUTE)?.setData(routeShape(route));
     },
     setInset(inset) {
       if (inset === padding) return;

@@ -1,4 +1,4 @@
-import { MAX_POST_PHOTOS } from '@fieldday/core';
+import { ApiError, type MediaRef } from '@fieldday/core';
 import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,11 +13,30 @@ import { Notice } from '@/ui/notice';
 import { themed } from '@/ui/theme';
 import { toast, toastError } from '@/ui/toast';
 import { RADIUS } from '@/ui/tokens';
-import type { Attachment } from './draft';
+
+export interface Attachment extends Picked {
+  /** Set once it is on the server. */
+  uploaded?: MediaRef;
+  error?: string | undefined;
+}
+
+export const attachmentsOf = (media: MediaRef[]): Attachment[] =>
+  media.map((uploaded) => ({ type: uploaded.type, uri: uploaded.url, uploaded }));
+
+/** Refuses while any is still on its way, or has failed. */
+export function keysOf(attachments: Attachment[]): string[] {
+  const keys = attachments.flatMap(({ uploaded }) => uploaded?.key ?? []);
+  if (keys.length < attachments.length)
+    throw new ApiError(400, 'not_uploaded', 'Wait for the uploads to finish, or remove those that failed.');
+  return keys;
+}
 
 interface Props {
   files: Attachment[];
   onChange(edit: (files: Attachment[]) => Attachment[]): void;
+  maxPhotos: number;
+  /** Offers one video in place of photos. */
+  orVideo?: boolean;
 }
 
 function Tile({
@@ -59,7 +78,7 @@ function Tile({
 }
 
 /** Files start to upload as soon as they are chosen, one after another. */
-export function Attachments({ files, onChange }: Props): ReactNode {
+export function Attachments({ files, onChange, maxPhotos, orVideo }: Props): ReactNode {
   const [progress, setProgress] = useState<Record<string, number>>({});
   const update = (uri: string, changes: Partial<Attachment>): void =>
     onChange((all) => all.map((file) => (file.uri === uri ? { ...file, ...changes } : file)));
@@ -73,9 +92,9 @@ export function Attachments({ files, onChange }: Props): ReactNode {
       );
     }
   }
-  const room = files[0]?.type === 'video' ? 0 : MAX_POST_PHOTOS - files.length;
+  const room = files[0]?.type === 'video' ? 0 : maxPhotos - files.length;
   function add(picked: Picked[]): void {
-    if (picked.length > room) toast(`A post holds ${MAX_POST_PHOTOS} photos, so some were left out.`);
+    if (picked.length > room) toast(`There is room for ${maxPhotos} photos, so some were left out.`);
     const fresh = picked.filter(({ uri }) => !files.some((file) => file.uri === uri)).slice(0, room);
     onChange((all) => [...all, ...fresh]);
     void send(fresh);
@@ -106,11 +125,11 @@ export function Attachments({ files, onChange }: Props): ReactNode {
         {room > 0 && (
           <Button
             icon="image-outline"
-            label="Add photos"
+            label={maxPhotos > 1 ? 'Add photos' : 'Add a photo'}
             onPress={() => pickPhotos(room).then(add, toastError)}
           />
         )}
-        {files.length === 0 && (
+        {orVideo && files.length === 0 && (
           <Button
             icon="video-outline"
             label="Add a video"

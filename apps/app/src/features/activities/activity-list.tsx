@@ -1,0 +1,96 @@
+import { contract, type Sport } from '@fieldday/core';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useQueued } from '@/data/outbox';
+import { KEPT } from '@/data/query-client';
+import { useList } from '@/data/reads';
+import { Input } from '@/ui/field';
+import { SportInput } from '@/ui/form-fields';
+import { Column, Row } from '@/ui/layout';
+import { List } from '@/ui/list';
+import { Tag } from '@/ui/notice';
+import { Empty } from '@/ui/states';
+import { SPACE } from '@/ui/tokens';
+import { useDebounced } from '@/ui/use-debounced';
+import { ActivityRow } from './activity-row';
+
+const { activities } = contract;
+
+/** A shorter list needs no search. */
+const SEARCH_FROM = 10;
+
+export const useLatestActivityId = (): string | undefined =>
+  useList(activities.list, { query: {} }, KEPT).items?.[0]?.id;
+
+function Pending(): ReactNode {
+  const navigation = useNavigation();
+  return [...useQueued(activities.create)].reverse().map(({ id, input, refusal }) => (
+    <ActivityRow key={id} activity={input.body} onPress={() => navigation.navigate('Outbox')}>
+      <Tag tone={refusal ? 'danger' : 'info'} label={refusal ? 'Refused' : 'Pending'} />
+    </ActivityRow>
+  ));
+}
+
+interface Props {
+  /** Someone else's, for their coach. */
+  userId?: string;
+  header?: ReactNode;
+  empty: ReactElement;
+  selectedId?: string | undefined;
+  onOpen(id: string): void;
+  onRefresh?(): Promise<unknown>;
+}
+
+export function ActivityList({ userId, header, empty, selectedId, onOpen, onRefresh }: Props): ReactNode {
+  const [[text, setText], [sport, setSport]] = [useState(''), useState<Sport | null>(null)];
+  const q = useDebounced(text.trim());
+  const isFiltered = Boolean(q || sport);
+  const source = useList(
+    activities.list,
+    { query: { userId, q: q || undefined, sport: sport ?? undefined } },
+    isFiltered || userId ? {} : KEPT,
+  );
+  const isWaiting = useQueued(activities.create).length > 0 && !userId;
+  return (
+    <List
+      source={{ ...source, reload: () => Promise.all([source.reload(), onRefresh?.()]) }}
+      header={
+        <>
+          {header}
+          {(text !== '' || isFiltered || (source.items?.length ?? 0) >= SEARCH_FROM) && (
+            <Row style={{ padding: SPACE.l, paddingVertical: SPACE.s }}>
+              <Column fill>
+                <Input
+                  label="Search titles"
+                  placeholder="Search"
+                  icon="magnify"
+                  value={text}
+                  onChangeText={setText}
+                  maxLength={100}
+                />
+              </Column>
+              <SportInput label="Sport" none="All sports" value={sport} onChange={setSport} />
+            </Row>
+          )}
+          {isWaiting && <Pending />}
+        </>
+      }
+      row={(activity) => (
+        <ActivityRow
+          activity={activity}
+          selected={activity.id === selectedId}
+          onPress={() => onOpen(activity.id)}
+        />
+      )}
+      empty={
+        isFiltered ? (
+          <Empty title="Nothing matches" text="Try other words, or all sports." />
+        ) : isWaiting ? (
+          <Column />
+        ) : (
+          empty
+        )
+      }
+    />
+  );
+}

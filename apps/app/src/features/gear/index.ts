@@ -1,0 +1,1 @@
+export { GearScreen, useGear } from './gear-screen';

@@ -1,0 +1,95 @@
+import {
+  ApiError,
+  contract,
+  IMPORT_LIMITS,
+  type Imported,
+  type ImportOutcome,
+  SPORT_NAMES,
+} from '@fieldday/core';
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+import { refreshed } from '@/data/reads';
+import { useSession } from '@/data/session';
+import { refreshTraining } from '@/data/training';
+import { postFile } from '@/data/upload';
+import type { Document } from '@/platform/documents';
+import { inTurn } from '@/platform/locks/queue';
+import { messageOf } from '@/ui/error-message';
+
+const { imports } = contract;
+
+export interface Upload {
+  id: string;
+  file: Document;
+  /** `failed` is worth trying again, and `undated` needs a start. */
+  state: 'waiting' | 'sending' | 'failed' | 'undated' | ImportOutcome;
+  share: number;
+  message?: string;
+  activityId?: string | undefined;
+}
+
+/** The files chosen since the app was opened. They go on being sent after their screen is left. */
+export const useUploads = create<{ uploads: Upload[] }>(() => ({ uploads: [] }));
+
+function change(id: string, changes: Partial<Upload> | undefined): void {
+  useUploads.setState(({ uploads }) => ({
+    uploads: uploads.flatMap((upload) =>
+      upload.id !== id ? upload : changes ? { ...upload, ...changes } : [],
+    ),
+  }));
+}
+
+function resultOf({ items, duplicates: [copy] }: Imported): Partial<Upload> {
+  if (items[0])
+    return {
+      state: 'imported',
+      activityId: items[0].id,
+      message: items.map(({ sport }) => SPORT_NAMES[sport]).join(', '),
+    };
+  return { state: copy?.duplicateOf === copy?.id ? 'known' : 'duplicate', activityId: copy?.id, message: '' };
+}
+
+export interface Given {
+  startedAt?: string;
+  durationSec?: number | undefined;
+}
+
+async function send({ id, file }: Upload, given: Given): Promise<void> {
+  const isArchive = /\.zip$/i.test(file.name);
+  const limit = IMPORT_LIMITS[isArchive ? 'archive' : 'file'];
+  if ((file.size ?? 0) > limit * 1024 * 1024)
+    throw new ApiError(413, 'too_large', `This file is larger than ${limit} MB.`);
+  change(id, { state: 'sending', share: 0, message: '' });
+  const query = { filename: file.name.slice(0, 300), ...given };
+  const onProgress = (share: number): void => change(id, { share });
+  if (!isArchive) return change(id, resultOf(await postFile(imports.file, { query }, file, onProgress)));
+  await postFile(imports.archive, { query }, file, onProgress);
+  await refreshed(imports.list);
+  change(id, undefined);
+}
+
+export function sendUpload(upload: Upload, given: Given = {}): void {
+  change(upload.id, { state: 'waiting' });
+  void inTurn('imports', async () => {
+    // Signing out empties the list, and the next account must not get these files.
+    if (!useUploads.getState().uploads.some(({ id }) => id === upload.id)) return;
+    await send(upload, given).catch((error: unknown) => {
+      const isFinal = error instanceof ApiError && [400, 413].includes(error.status);
+      change(upload.id, {
+        state: isFinal ? (error.fields?.startedAt ? 'undated' : 'refused') : 'failed',
+        message: messageOf(error),
+      });
+    });
+    if (!useUploads.getState().uploads.some(({ state }) => state === 'waiting')) void refreshTraining();
+  });
+}
+
+export function importFiles(files: Document[]): void {
+  const fresh = files.map((file): Upload => ({ id: randomUUID(), file, state: 'waiting', share: 0 }));
+  useUploads.setState(({ uploads }) => ({ uploads: [...fresh, ...uploads] }));
+  for (const upload of fresh) sendUpload(upload);
+}
+
+useSession.subscribe(({ session }, before) => {
+  if (session?.userId !== before.session?.userId) useUploads.setState({ uploads: [] });
+});

@@ -1,0 +1,2 @@
+export { ActivityTab, type ActivityTabParams } from './activity-tab';
+export { useTrainingUpkeep } from './upkeep';

@@ -1,0 +1,1 @@
+export { type Attachment, Attachments, attachmentsOf, keysOf } from './attachments';

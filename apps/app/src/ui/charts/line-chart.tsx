@@ -1,0 +1,78 @@
+import { lazy, type ReactNode, Suspense } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { View } from 'react-native';
+import { Text } from '../text';
+import { useColors } from '../theme';
+import { type Axis, shareOf } from './axes';
+import { ChartFrame } from './frame';
+import type { Line } from './plot';
+
+const Plot = lazy(() => import('./plot'));
+
+interface Props {
+  label: string;
+  /** Rising. */
+  positions: number[];
+  lines: Line[];
+  axis: Axis;
+  tick(value: number): string;
+  marks: [position: number, text: string][];
+  /** An index. Charts that share one are linked. */
+  cursor: number | undefined;
+  onCursor(index: number | undefined): void;
+  height?: number;
+}
+
+export function LineChart({
+  positions,
+  lines,
+  axis,
+  marks,
+  cursor,
+  onCursor,
+  height = 140,
+  ...frame
+}: Props): ReactNode {
+  const colors = useColors();
+  const across = { min: positions[0] ?? 0, max: positions.at(-1) ?? 1 };
+  function nearest(share: number): number {
+    const gaps = positions.map((position) => Math.abs(shareOf(position, across) - share));
+    return gaps.indexOf(Math.min(...gaps));
+  }
+  return (
+    <ChartFrame
+      {...frame}
+      axis={axis}
+      height={height}
+      marks={marks.map(([position, text]) => [shareOf(position, across), text])}
+      onPoint={(share) => onCursor(share === undefined ? undefined : nearest(share))}
+    >
+      {(width) => (
+        <>
+          <ErrorBoundary
+            fallback={
+              <Text variant="small" color="quiet" center>
+                This chart needs a connection.
+              </Text>
+            }
+          >
+            <Suspense>
+              <Plot positions={positions} lines={lines} axis={axis} width={width} height={height} />
+            </Suspense>
+          </ErrorBoundary>
+          {cursor !== undefined && (
+            <View
+              style={{
+                position: 'absolute',
+                left: width * shareOf(positions[cursor] ?? 0, across),
+                width: 1,
+                height,
+                backgroundColor: colors.text,
+              }}
+            />
+          )}
+        </>
+      )}
+    </ChartFrame>
+  );
+}

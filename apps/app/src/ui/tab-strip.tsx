@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import type { Options } from './choices';
+import { Tap } from './tap';
+import { Text } from './text';
+import { themed } from './theme';
+import { SPACE, TARGET } from './tokens';
+
+interface Props<Value extends string> {
+  label: string;
+  options: Options<Value>;
+  value: Value;
+  onChange(value: NoInfer<Value>): void;
+}
+
+/** The views of one screen, beneath its title. */
+export function TabStrip<Value extends string>({ label, options, value, onChange }: Props<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.tabs}
+    >
+      {(Object.keys(options) as Value[]).map((option) => (
+        <Tap
+          key={option}
+          role="tab"
+          aria-selected={option === value}
+          onPress={() => onChange(option)}
+          style={[styles.tab, option === value && styles.current]}
+        >
+          <Text variant="smallStrong" color={option === value ? 'onBoard' : 'onBoardQuiet'}>
+            {options[option]}
+          </Text>
+        </Tap>
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  strip: { flexGrow: 0, flexShrink: 0, backgroundColor: colors.board },
+  tabs: { paddingHorizontal: SPACE.s },
+  tab: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    paddingHorizontal: SPACE.s,
+    marginRight: SPACE.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderBottomWidth: 3,
+    borderColor: 'transparent',
+  },
+  current: { borderColor: colors.onBoard },
+}));

@@ -1,0 +1,144 @@
+import { Readable } from 'node:stream';
+import { ApiError, type ArchiveImport, conflict, DAY_MS, IMPORT_LIMITS } from '@fieldday/core';
+import { v7 as uuid } from 'uuid';
+import { type Ctx, type Tx, transact } from '../../../platform/context';
+import { upTo } from '../../../platform/http/bytes';
+import type { Job } from '../../../platform/jobs';
+import { removeStored } from '../../../platform/storage';
+import { type Limit, throttle } from '../../../platform/throttle';
+import { notify } from '../../notifications';
+import { titleOf } from '../files/read';
+import { importItem, itemsOf } from './contents';
+import { listImports } from './progress';
+import { openZip } from './zip';
+
+const ARCHIVES: Limit = { name: 'archives', max: 20, minutes: 24 * 60 };
+const MAX_RUNNING = 5;
+/** Items read at the same time, so that the workers need not wait for the database. */
+const LANES = 3;
+/** After this many items other people's archives get their turn. */
+const SLICE = 500;
+const KEEP_DAYS = 30;
+
+export const archiveKey = (id: string): string => `imports/${id}.zip`;
+
+async function finish(tx: Tx, id: string, error: string | null): Promise<void> {
+  const ended = await tx.db
+    .updateTable('archiveImports')
+    .set({ status: error ? 'failed' : 'finished', error })
+    .where('id', '=', id)
+    .where('status', '=', 'running')
+    .returning(['userId', 'name'])
+    .executeTakeFirst();
+  if (!ended) return;
+  await notify(tx, [{ userId: ended.userId, kind: 'import_finished', subject: { id, title: ended.name } }]);
+  await tx.jobs.enqueue(tx, removeStored, { keys: [archiveKey(id)] });
+}
+
+/** True when items are left for another run. */
+async function importSlice(ctx: Ctx, importId: string, userId: string): Promise<boolean> {
+  const zip = await openZip({ storage: ctx.storage, key: archiveKey(importId) });
+  const noted = await ctx.db
+    .selectFrom('archiveFiles')
+    .select('position')
+    .where('importId', '=', importId)
+    .execute();
+  const done = new Set(noted.map(({ position }) => position));
+  const left = [...(await itemsOf(zip)).entries()].filter(([position]) => !done.has(position));
+  const slice = left.slice(0, SLICE).values();
+  async function lane(): Promise<void> {
+    for (const [position, item] of slice) {
+      await importItem(ctx, userId, zip, item, (tx, { outcome, message, stored }) =>
+        tx.db
+          .insertInto('archiveFiles')
+          .values({
+            importId,
+            position,
+            name: titleOf(item.name),
+            outcome,
+            message,
+            activityId: stored[0]?.id,
+          })
+          .onConflict((known) => known.doNothing())
+          .execute(),
+      );
+    }
+  }
+  const lanes = await Promise.allSettled(Array.from({ length: LANES }, lane));
+  for (const ended of lanes) if (ended.status === 'rejected') throw ended.reason;
+  return left.length > SLICE;
+}
+
+export const importArchive: Job<{ id: string }> = {
+  name: 'import-archive',
+  async run(ctx, { id }) {
+    const running = await ctx.db
+      .selectFrom('archiveImports')
+      .select('userId')
+      .where('id', '=', id)
+      .where('status', '=', 'running')
+      .executeTakeFirst();
+    if (!running) return;
+    try {
+      const hasMore = await importSlice(ctx, id, running.userId);
+      await transact(ctx, (tx) =>
+        hasMore ? tx.jobs.enqueue(tx, importArchive, { id }) : finish(tx, id, null),
+      );
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      await transact(ctx, (tx) => finish(tx, id, error.message));
+    }
+  },
+};
+
+/** Streams the archive to storage, and refuses at once one that cannot be read at all. */
+export async function receiveArchive(
+  ctx: Ctx,
+  userId: string,
+  body: Readable,
+  filename: string,
+): Promise<ArchiveImport> {
+  await throttle(ctx, ARCHIVES, userId);
+  if ((await listImports(ctx, userId)).filter(({ status }) => status === 'running').length >= MAX_RUNNING)
+    throw conflict('imports_running', 'Wait until your other imports have finished.');
+  const id = uuid();
+  const key = archiveKey(id);
+  try {
+    await ctx.storage.put(key, Readable.from(upTo(body, IMPORT_LIMITS.archive, 'An archive')));
+    const { length: total } = await itemsOf(await openZip({ storage: ctx.storage, key }));
+    await transact(ctx, async (tx) => {
+      const name = titleOf(filename) || 'an archive';
+      await tx.db
+        .insertInto('archiveImports')
+        .values({ id, userId, name, total, status: 'running', createdAt: tx.now })
+        .execute();
+      await tx.jobs.enqueue(tx, importArchive, { id });
+    });
+  } catch (error) {
+    await ctx.storage.remove(key);
+    throw error;
+  }
+  return (await listImports(ctx, userId)).find((found) => found.id === id) as ArchiveImport;
+}
+
+export const sweepImports: Job<object> = {
+  name: 'sweep-archive-imports',
+  schedule: '41 3 * * *',
+  run: (ctx) =>
+    transact(ctx, async (tx) => {
+      const daysAgo = (days: number): Date => new Date(tx.now.getTime() - days * DAY_MS);
+      const stuck = await tx.db
+        .selectFrom('archiveImports')
+        .select('id')
+        .where('status', '=', 'running')
+        .where('createdAt', '<', daysAgo(2))
+        .execute();
+      for (const { id } of stuck)
+        await finish(
+          tx,
+          id,
+          'The import stopped. Import the archive again: what is here already is not doubled.',
+        );
+      await tx.db.deleteFrom('archiveImports').where('createdAt', '<', daysAgo(KEEP_DAYS)).execute();
+    }),
+};

@@ -1,0 +1,136 @@
+import { readdirSync } from 'node:fs';
+import { contract } from '@fieldday/core';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { activitiesOf, gpx, importFile, stravaList, tcx, zipOf } from '../../../../test/tracks';
+import { allPages, refusal, setUpWorld } from '../../../../test/world';
+
+const world = setUpWorld();
+const { imports } = contract;
+
+async function importArchive(person, files) {
+  const { id } = await person.call(imports.archive, {
+    query: { filename: 'export.zip' },
+    body: zipOf(files),
+  });
+  await expect
+    .poll(async () => (await person.call(imports.list)).items[0].status, { timeout: 20_000 })
+    .toBe('finished');
+  return {
+    ...(await person.call(imports.list)).items[0],
+    results: await allPages(person, imports.results, { params: { id } }),
+  };
+}
+
+test('a Strava export brings names, notes, sports, gear, photos and typed entries, with a result for each', async () => {
+  const ana = await world.member('Ana');
+  const photo = await sharp({ create: { width: 40, height: 30, channels: 3, background: 'teal' } })
+    .jpeg()
+    .toBuffer();
+  const { counts, total, results } = await importArchive(ana, {
+    'activities.csv': stravaList([
+      {
+        date: 'Feb 1, 2027, 7:00:00 AM',
+        name: 'Fog',
+        type: 'Hike',
+        notes: 'Cold,\nbut fine',
+        gear: 'Old boots',
+        file: 'activities/1.gpx.gz',
+        media: 'media/a.jpg',
+      },
+      { date: 'Feb 2, 2027, 7:00:00 PM', name: 'Typed', gear: 'Old boots' },
+      { date: 'Feb 3, 2027, 7:00:00 AM', name: 'Broken', file: 'activities/3.fit.gz' },
+      { date: 'someday', name: 'Lost' },
+    ]),
+    'activities/1.gpx.gz': gpx('2027-02-01T07:00:00Z'),
+    'activities/3.fit.gz': 'nonsense',
+    'routes/planned.gpx': gpx(undefined),
+    'media/a.jpg': photo,
+  });
+
+  expect([total, counts]).toEqual([4, { imported: 3, duplicate: 0, known: 0, refused: 1 }]);
+  expect(results.map(({ name, outcome, message }) => [name, outcome, message])).toEqual([
+    ['Fog', 'imported', ''],
+    ['Typed', 'imported', ''],
+    ['Broken', 'imported', expect.stringContaining('totals come from the list')],
+    ['Lost', 'refused', "Line 6 of activities.csv: “someday” isn't a date."],
+  ]);
+  expect(await ana.call(contract.activities.get, { params: { id: results[0].activityId } })).toMatchObject({
+    sport: 'hiking',
+    notes: 'Cold,\nbut fine',
+    photos: [{ width: 40 }],
+  });
+  expect((await activitiesOf(ana))[1]).toMatchObject({
+    startedAt: '2027-02-02T19:00:00.000Z',
+    durationSec: 2400,
+    distanceM: 7250,
+  });
+  expect((await ana.call(contract.gear.list)).items).toMatchObject([
+    { name: 'Old boots', kind: 'shoes', activityCount: 2 },
+  ]);
+  expect((await ana.call(contract.notifications.list)).items).toMatchObject([
+    { kind: 'import_finished', subjectTitle: 'export.zip' },
+  ]);
+  await world.jobsDone();
+  expect(readdirSync(`${world.server.config.dataDir}/imports`)).toEqual([]);
+});
+
+test('spaces before the XML declaration change nothing, gzipped inside an export', async () => {
+  const [ana, bo] = await world.members('Ana', 'Bo');
+  const file = tcx('2027-02-01T07:00:00Z');
+  const [plain] = (await importFile(ana, zipOf({ 'activities/1.tcx.gz': file }))).items;
+  const [spaced] = (await importFile(bo, zipOf({ 'activities/1.tcx.gz': `          ${file}` }))).items;
+  expect(spaced).toEqual({ ...plain, id: spaced.id, userId: bo.id });
+});
+
+test('an export in German is read by the places of its columns', async () => {
+  const ana = await world.member('Ana');
+  await importArchive(ana, {
+    'activities.csv': stravaList([{ date: '04.03.2026, 06:10:00', type: 'Lauf', km: '7,25' }], 'de'),
+  });
+  expect(await activitiesOf(ana)).toMatchObject([
+    { sport: 'running', distanceM: 7250, startedAt: '2026-03-04T06:10:00.000Z' },
+  ]);
+});
+
+test('importing a zip again with one more activity gives four, each counted once', async () => {
+  const ana = await world.member('Ana');
+  const files = (count) =>
+    Object.fromEntries(
+      Array.from({ length: count }, (_, n) => [`${n}.tcx`, tcx(`2027-02-0${n + 1}T07:00:00Z`)]),
+    );
+  await importArchive(ana, files(3));
+  expect((await importArchive(ana, files(4))).counts).toMatchObject({ imported: 1, known: 3 });
+  const { items } = await ana.call(contract.analysis.totals, {
+    query: { from: '2027-02-01', to: '2027-02-28' },
+  });
+  expect(items.map(({ distanceM }) => distanceM)).toEqual([3100, 3100, 3100, 3100]);
+});
+
+test('a long archive is imported to its end, over several runs', async () => {
+  const ana = await world.member('Ana');
+  const rows = Array.from({ length: 520 }, (_, day) => ({
+    date: new Date(Date.UTC(2024, 0, 1 + day)).toISOString(),
+  }));
+  expect((await importArchive(ana, { 'activities.csv': stravaList(rows) })).counts.imported).toBe(520);
+}, 60_000);
+
+test.each([
+  ['no zip', Buffer.from('PK nothing'), 400, 'damaged'],
+  ['a zip of other things', zipOf({ 'notes.txt': 'hello' }), 400, 'no FIT, GPX or TCX'],
+  ['a zip bomb', zipOf({ 'a.gpx': Buffer.alloc(30e6) }), 413, '200 times its size'],
+])('%s is refused at once, and nothing of it is kept', async (_, body, status, reason) => {
+  const ana = await world.member('Ana');
+  expect(await refusal(ana.call(imports.archive, { body }))).toMatchObject({
+    status,
+    message: expect.stringContaining(reason),
+  });
+  expect(readdirSync(`${world.server.config.dataDir}/imports`)).toEqual([]);
+});
+
+test("nobody else sees an import's results", async () => {
+  const [ana, bo] = await world.members('Ana', 'Bo');
+  const { id } = await importArchive(ana, { 'a.tcx': tcx('2027-02-01T07:00:00Z') });
+  expect(await refusal(bo.call(imports.results, { params: { id } }))).toMatchObject({ status: 404 });
+  expect((await bo.call(imports.list)).items).toEqual([]);
+});
