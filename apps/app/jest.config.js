@@ -20,7 +20,7 @@ module.exports = {
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', ...preset.moduleNameMapper },
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|supercluster|kdbush|react-error-boundary))',
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|supercluster|kdbush|d3-|internmap|react-error-boundary))',
     ],
   })),
 };

@@ -11,7 +11,7 @@ const ICONS =
   newspaper-variant pencil plus repeat share-variant shield-account signal-cellular-2 city-variant stadium storefront
   chart-timeline-variant swap-vertical account-plus account-search bell-off chevron-left comment-outline delete-outline dots-horizontal emoticon-outline file-document-outline flag-outline forum forum-outline gavel heart heart-outline image-outline send tray-arrow-up tune-variant video-outline
   shoe-sneaker tray-arrow-down play pause stop flag-checkered scale-bathroom watch map-marker-radius content-duplicate
-  checkbox-blank-circle-outline check-circle close-circle-outline calendar-arrow-right toolbox-outline undo
+  checkbox-blank-circle-outline check-circle close-circle-outline calendar-arrow-right toolbox-outline undo arrow-expand
   soccer soccer-field run run-fast bike bike-fast tennis tennis-ball racquetball basketball volleyball beach swim hiking walk
   carabiner badminton yoga meditation weight-lifter dumbbell table-tennis handball rugby cricket hockey-sticks hockey-puck
   basketball-hoop baseball football disc golf timer-outline medal rowing kayaking sail-boat surfing ski ski-cross-country

@@ -102,3 +102,6 @@ jest.mock('@maplibre/maplibre-react-native', () => ({
 jest.mock('@/platform/map/android/bundled-files', () => ({
   loadBundledFiles: async () => ({ folder: 'file:///map/', font: 'file:///font' }),
 }));
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+require('react-native-gesture-handler/jestSetup');

@@ -1,4 +1,5 @@
 import { contract } from '@fieldday/core';
+import { gpx, importFile, northward, zipOf } from '../../../server/test/tracks';
 import { account, hostEvent, launch, member, sees } from '../../test/launch';
 import { ADDRESSES } from './routes';
 import { SCREENS } from './screens';
@@ -30,7 +31,21 @@ const CONTENT = {
   NotificationSettings: 'Comments and mentions',
   Outbox: 'Everything is sent',
   Legal: 'How to behave',
-  Activity: 'No training here',
+  Activity: 'Round the lake',
+  NewActivity: 'How hard was it?',
+  ActivityDetail: 'Time in heart-rate zones',
+  EditActivity: 'Save activity',
+  PostActivity: 'Splits',
+  Duplicates: 'Nothing is doubled',
+  Import: 'export.zip',
+  ImportResults: 'run.gpx',
+  Record: 'Record my route with GPS',
+  FinishRecording: 'Nothing to save',
+  Gear: 'No gear yet',
+  NewSession: 'At a set time',
+  Session: 'Mark done',
+  EditSession: 'Save changes',
+  TrainingSettings: 'Add a zone',
   Market: 'Nothing for sale here',
   Profile: 'Five-a-side',
   NewEvent: 'Who can find it',
@@ -64,7 +79,15 @@ beforeAll(async () => {
     [player, host],
   ])
     await one.call(contract.follows.follow, { params: { id: other.id } });
-  const post = await host.call(contract.feed.create, { body: { text: 'Good game', eventId: id } });
+  const body = zipOf({ 'run.gpx': gpx('2026-05-01T07:00:00Z', [northward({ heartRate: 150 })]) });
+  const [run] = (await importFile(host, body)).items;
+  const archive = await host.call(contract.imports.archive, { query: { filename: 'export.zip' }, body });
+  const session = await host.call(contract.plan.create, {
+    body: { title: 'Hills', date: new Date().toISOString() },
+  });
+  const post = await host.call(contract.feed.create, {
+    body: { text: 'Good game', eventId: id, activityId: run.id, showRoute: true },
+  });
   await player.call(contract.feed.like, { params: { id: post.id } });
   await player.call(contract.feed.comment, { params: { id: post.id }, body: { text: 'Well played' } });
   const thread = await player.call(contract.chat.openDirect, { body: { userId: host.id } });
@@ -73,7 +96,15 @@ beforeAll(async () => {
     member: host,
     newcomer: await account(),
     token: url.split('/').at(-1),
-    ids: { events: id, people: player.id, posts: post.id, chats: thread.id },
+    ids: {
+      events: id,
+      people: player.id,
+      posts: post.id,
+      chats: thread.id,
+      activities: run.id,
+      import: archive.id,
+      plan: session.id,
+    },
   });
 });
 
@@ -81,7 +112,15 @@ test.each(Object.entries({ ...Tabs.screens, ...pushed }))('%s opens from its lin
   const path = address
     .replace(':page', 'terms')
     .replace(':token', world.token)
-    .replace(':id', world.ids[address.split('/')[0]]);
+    .replace(':id', world.ids[address.match(/([\w-]+)\/:id/)?.[1]]);
   launch(world[SCREENS[name]?.for ?? 'member'], path);
   await sees(CONTENT[name] ?? `an entry for ${name} in this test`);
+});
+
+test.each([
+  ['plan', 'Hills'],
+  ['analysis', 'Records · Running'],
+])('the %s view of Activity opens from its link', async (view, content) => {
+  launch(world.member, `activity?view=${view}`);
+  await sees(content);
 });

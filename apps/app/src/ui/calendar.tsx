@@ -122,7 +122,14 @@ const SEVENTH = '14.285%';
 const useStyles = themed((colors) => ({
   month: { gap: 0, alignItems: 'stretch', backgroundColor: colors.surface },
   heading: { width: SEVENTH, paddingVertical: SPACE.s },
-  day: { width: SEVENTH, padding: SPACE.xs, gap: 3, borderTopWidth: 1, borderColor: colors.rule },
+  day: {
+    width: SEVENTH,
+    padding: SPACE.xs,
+    gap: 3,
+    borderTopWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.rule,
+  },
   selected: { backgroundColor: colors.sunken },
   number: { alignSelf: 'center', minWidth: 24, borderRadius: RADIUS },
   today: { backgroundColor: colors.text },

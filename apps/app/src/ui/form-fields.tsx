@@ -109,7 +109,7 @@ export function WallTimeInput({ label, value, onChange, invalid }: Control<WallT
 }
 
 /** An ISO time on the person's own clock, which keeps its seconds until it is changed. Empty while half typed. */
-export function MomentInput({ value, onChange, ...control }: Control<string>): ReactNode {
+function MomentInput({ value, onChange, ...control }: Control<string>): ReactNode {
   const { local } = useFormat();
   const [wall, setWall] = useState(() => ({
     date: local(value).toISODate() ?? '',

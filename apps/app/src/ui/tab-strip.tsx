@@ -44,7 +44,7 @@ export function TabStrip<Value extends string>({ label, options, value, onChange
 
 const useStyles = themed((colors) => ({
   strip: { flexGrow: 0, flexShrink: 0, backgroundColor: colors.board },
-  tabs: { paddingHorizontal: SPACE.s },
+  tabs: { paddingHorizontal: SPACE.s, paddingBottom: SPACE.xs },
   tab: {
     minHeight: TARGET,
     minWidth: TARGET,

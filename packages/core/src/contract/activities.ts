@@ -30,7 +30,12 @@ const whole = (max: number): z.ZodNumber => amount(max).overwrite(Math.round);
 
 /** The limits of what an activity can hold, whether it is typed or imported. */
 export const activityFigures = {
-  durationSec: whole(MAX_ACTIVITY_SEC).min(1, 'Enter how long it took.').describe('Pauses left out'),
+  durationSec: z
+    .number('Enter how long it took.')
+    .overwrite(Math.round)
+    .min(1, 'Enter how long it took.')
+    .max(MAX_ACTIVITY_SEC, 'This can be at most 31 days.')
+    .describe('Pauses left out'),
   distanceM: amount(10_000_000).nullish(),
   ascentM: amount(200_000).nullish(),
   calories: amount(200_000).nullish(),

@@ -114,7 +114,7 @@ function FigureFields({ form }: { form: FormOf<typeof schema> }): ReactNode {
   );
 }
 
-export function EffortInput({
+function EffortInput({
   value,
   onChange,
 }: {

@@ -1,4 +1,4 @@
-import { contract, type Sport } from '@fieldday/core';
+import { type Activity, contract, type Sport } from '@fieldday/core';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useQueued } from '@/data/outbox';
@@ -19,8 +19,8 @@ const { activities } = contract;
 /** A shorter list needs no search. */
 const SEARCH_FROM = 10;
 
-export const useLatestActivityId = (): string | undefined =>
-  useList(activities.list, { query: {} }, KEPT).items?.[0]?.id;
+export const useLatestActivity = (): Activity | undefined =>
+  useList(activities.list, { query: {} }, KEPT).items?.[0];
 
 function Pending(): ReactNode {
   const navigation = useNavigation();

@@ -11,6 +11,7 @@ import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { useFormat } from '@/ui/use-format';
 import { ActivityForm, type ActivityValues } from './activity-form';
+import { useLatestActivity } from './activity-list';
 import { mirrorToHealth, queueActivity } from './save';
 
 const { activities } = contract;
@@ -18,10 +19,11 @@ const { activities } = contract;
 function NewActivity({ session }: { session?: ScheduledSession }): ReactNode {
   const format = useFormat();
   const sports = useMe().data?.profile?.sports ?? [];
+  const latest = useLatestActivity();
   const [id] = useState(randomUUID);
   const anHourAgo = Math.max(Date.now() - HOUR_MS, format.local(format.today()).toMillis());
   const start = {
-    sport: session?.sport ?? sports[0] ?? 'running',
+    sport: session?.sport ?? latest?.sport ?? sports[0] ?? 'running',
     startedAt:
       session && session.day < format.today()
         ? session.date

@@ -1,8 +1,8 @@
 export { ActivityForm } from './activity-form';
-export { ActivityList, useLatestActivityId } from './activity-list';
+export { ActivityList, useLatestActivity } from './activity-list';
 export { ActivityActions, ActivityDetailScreen, ActivityView } from './activity-screen';
 export { DuplicatesNotice, DuplicatesScreen } from './duplicates';
 export { EditActivityScreen, NewActivityScreen } from './form-screens';
-export { effortName, headlineFigures, oneLine, tempoName, titleOf } from './labels';
+export { effortName, headlineFigures, tempoName } from './labels';
 export { queueActivity } from './save';
 export { ActivityToShare, PostActivityScreen, SharedActivityCard, type Sharing } from './sharing';

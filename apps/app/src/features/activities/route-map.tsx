@@ -65,7 +65,7 @@ export function RouteMap(props: Props): ReactNode {
     <View style={{ height }}>
       <Fitted {...props} height={height} interactive={false} />
       <View style={{ position: 'absolute', top: SPACE.s, right: SPACE.s }}>
-        <IconButton floating icon="magnify" label="Explore the route" onPress={() => setOpen(true)} />
+        <IconButton floating icon="arrow-expand" label="Explore the route" onPress={() => setOpen(true)} />
       </View>
       {open && (
         <Sheet tall title="Route" onClose={() => setOpen(false)}>

@@ -22,7 +22,7 @@ const schema = saveWeight.body.extend(saveWeight.params.shape);
 const save = ({ day, kg }: Weight): Promise<unknown> =>
   api(saveWeight, { params: { day }, body: { kg } }).then(refreshTraining);
 
-export function WeightSheet({ onClose }: { onClose(): void }): ReactNode {
+function WeightSheet({ onClose }: { onClose(): void }): ReactNode {
   const format = useFormat();
   const form = useFormOf(schema, { day: format.today() });
   const latest = useRead(weights, {}).data?.items.slice(-5).reverse() ?? [];

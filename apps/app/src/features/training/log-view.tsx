@@ -5,7 +5,7 @@ import {
   ActivityList,
   ActivityView,
   DuplicatesNotice,
-  useLatestActivityId,
+  useLatestActivity,
 } from '@/features/activities';
 import { HealthBanner, HealthSummary, syncQuietly } from '@/features/health';
 import { RecordButton } from '@/features/recording';
@@ -23,7 +23,7 @@ interface Props {
 export function LogView({ selectedId, onSelect }: Props): ReactNode {
   const navigation = useNavigation();
   const isWide = useWide();
-  const latestId = useLatestActivityId();
+  const latestId = useLatestActivity()?.id;
   const shownId = isWide ? (selectedId ?? latestId) : undefined;
   return (
     <Beside

@@ -27,7 +27,7 @@ interface Props {
 
 const HEIGHT = 160;
 
-export const heightOf = ({ parts }: Pick<Bar, 'parts'>): number => sumOf(parts, ({ value }) => value);
+const heightOf = ({ parts }: Pick<Bar, 'parts'>): number => sumOf(parts, ({ value }) => value);
 
 export function BarChart({ bars, cursor, onCursor, atLeast = 3, ...frame }: Props): ReactNode {
   const colors = useColors();

@@ -52,7 +52,7 @@ export function ChartFrame({ label, height, axis, tick, marks, onPoint, children
             </Text>
           </View>
         ))}
-        {width > 0 && children(width)}
+        <View>{width > 0 && children(width)}</View>
         {marks.map(([share, text]) => (
           <Text
             key={share}

@@ -18,13 +18,16 @@ Events are run by their hosts, not by this service. You take part at your own ri
 It stays yours. You allow this service to store it and show it to the people you share it with, until you delete it.`;
 
 const PRIVACY = `# What is stored
-Your email address, a hash of your password, your profile and home city, your signed-in devices, and the events, posts, comments, messages, follows, blocks and reports that you make.
+Your email address, a hash of your password, your profile and home city, your signed-in devices, and the events, posts, comments, messages, follows, blocks and reports that you make. Your training is stored too: activities with their routes and heart rates, plans, goals, gear and body weight.
 
 # Who sees it
 Signed-in people see your name and photo. They also see your bio, sports and posts, unless your profile is private. Nobody else sees your address or home city. Messages are not end-to-end encrypted, and moderators see those that are reported.
 
 # Location
 The map sends the area that you look at to the server, which neither stores nor logs it. Photos and videos lose their location tags when they are uploaded.
+
+# Health data
+Once you connect Apple Health or Health Connect, Fieldday stores your daily steps, distance and calories, and your workouts with their routes and heart rates. Your training is private until you post it. It is never used for advertising.
 
 # Other services
 The map's provider sees which tiles your device loads. Push notifications pass through Expo, and Apple or Google. Mail passes through this service's mail provider.

@@ -47,6 +47,10 @@ export function readStravaList(bytes: Uint8Array): ListedActivity[] {
   const rows = table.rows
     .map(({ line, cells }) => ({ line, cells: cells.slice(first) }))
     .filter(({ cells }) => cells[COLUMN.date]);
+  if (rows.some(({ cells }) => !/^$|\.[a-z]+$/i.test(cells[COLUMN.file] ?? '')))
+    throw unreadable(
+      "Columns of the archive's activities.csv were moved or removed. Use the file as Strava wrote it.",
+    );
   const dates = readDates(
     rows.map(({ cells }) => cells[COLUMN.date] ?? ''),
     'utc',

@@ -118,6 +118,12 @@ test('a long archive is imported to its end, over several runs', async () => {
 test.each([
   ['no zip', Buffer.from('PK nothing'), 400, 'damaged'],
   ['a zip of other things', zipOf({ 'notes.txt': 'hello' }), 400, 'no FIT, GPX or TCX'],
+  [
+    'a list that lost a column',
+    zipOf({ 'activities.csv': stravaList([{ date: '2027-01-01' }]).replace(',,,2500.0', '70.5,,2500.0') }),
+    400,
+    'moved or removed',
+  ],
   ['a zip bomb', zipOf({ 'a.gpx': Buffer.alloc(30e6) }), 413, '200 times its size'],
 ])('%s is refused at once, and nothing of it is kept', async (_, body, status, reason) => {
   const ana = await world.member('Ana');

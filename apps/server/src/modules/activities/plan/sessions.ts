@@ -17,7 +17,7 @@ export type SessionRow = Selectable<ScheduledSessions>;
 
 export const MAX_SESSIONS_A_DAY = 20;
 
-export function presentSession(ctx: Ctx, zone: string, row: SessionRow): ScheduledSession {
+function presentSession(ctx: Ctx, zone: string, row: SessionRow): ScheduledSession {
   return {
     ...row,
     date: instantOf(zone, row.day, row.time ?? '12:00').toISOString(),
