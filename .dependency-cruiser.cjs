@@ -6,10 +6,13 @@ const LEVELS = [
   ['system', 'media', 'places'],
   ['accounts'],
   ['billing', 'payments', 'notifications'],
-  ['chat', 'clubs', 'activities'],
+  ['coach-links', 'chat'],
+  ['library', 'clubs'],
+  ['activities'],
   ['events', 'coaching'],
-  ['market'],
-  ['feed', 'map', 'search', 'matching'],
+  ['market', 'calendars'],
+  ['matching', 'week'],
+  ['feed', 'map', 'search'],
   ['moderation', 'privacy'],
 ];
 

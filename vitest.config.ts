@@ -8,7 +8,7 @@ const api = (database: string) => ({
   test: {
     name: database,
     include: ['apps/server/**/*.test.ts'],
-    exclude: database === 'postgres' ? [] : ['**/*.postgres.test.ts'],
+    exclude: ['**/*.servers.test.ts', ...(database === 'postgres' ? [] : ['**/*.postgres.test.ts'])],
     // Expo's SDK reads its address once, as it loads. A test puts a stand-in there.
     env: { TEST_DATABASE: database, EXPO_BASE_URL: `http://127.0.0.1:${pushPort}` },
     globalSetup: [`apps/server/test/setup-${database}.ts`],
@@ -35,6 +35,15 @@ export default defineConfig({
       },
       api('postgres'),
       api('embedded'),
+      {
+        test: {
+          ...api('postgres').test,
+          name: 'servers',
+          include: ['apps/server/**/*.servers.test.ts'],
+          exclude: [],
+          globalSetup: ['apps/server/test/setup-postgres.ts', 'apps/server/test/setup-s3.ts'],
+        },
+      },
     ],
   },
 });

@@ -1,8 +1,9 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { execFile, execFileSync, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
+import { promisify } from 'node:util';
 import getPort from 'get-port';
 
 const DEBIAN = '/usr/lib/postgresql';
@@ -68,6 +69,11 @@ export async function startPostgres(settings = {}) {
   );
   return {
     url: `postgres://fieldday:${password}@127.0.0.1:${port}/postgres`,
+    control: (...args) =>
+      promisify(execFile)(join(bin, 'pg_ctl'), [...args, '-D', 'data', '-l', 'log'], {
+        ...user,
+        cwd: folder,
+      }),
     stop() {
       run('pg_ctl', 'stop', '-D', 'data', '-m', 'immediate');
       rmSync(folder, { recursive: true, force: true });

@@ -7,6 +7,9 @@ import { ROOT, run } from './run.mjs';
 
 const SHARED = ['package-lock.json', 'packages/core/src', 'packages/gazetteer/src'];
 
+// The build tools are development packages, whatever NODE_ENV says. The rest undoes flags of an npm that runs this.
+const NPM_SETTINGS = { npm_config_include: 'dev', npm_config_global: 'false', npm_config_dry_run: 'false' };
+
 const STEPS = {
   packages: {
     does: 'Installing packages',
@@ -28,7 +31,7 @@ const STEPS = {
   server: {
     does: 'Building the server',
     command: 'npm run --silent build --workspace @fieldday/server',
-    inputs: [...SHARED, 'apps/server/src', 'apps/server/scripts'],
+    inputs: [...SHARED, 'packages/gazetteer/scripts', 'apps/server/src', 'apps/server/scripts'],
     output: 'apps/server/dist',
   },
   web: {
@@ -57,7 +60,7 @@ function fingerprint(inputs) {
 }
 
 /** Installs and builds whatever is missing or stale, up to and including the step `last`. */
-export function prepare(last = 'web') {
+export function prepare(last = 'web', { installed = false } = {}) {
   const [major, minor] = process.versions.node.split('.').map(Number);
   if (major < 20 || (major === 20 && minor < 19)) {
     console.error(`Fieldday needs Node 20.19 or later. This is ${process.versions.node}.`);
@@ -65,13 +68,13 @@ export function prepare(last = 'web') {
   }
   mkdirSync(join(ROOT, '.cache'), { recursive: true });
   for (const [name, { does, command, inputs, output }] of Object.entries(STEPS)) {
+    if (installed && name === 'packages') continue;
     const stamp = join(ROOT, '.cache', name);
     const wanted = fingerprint(inputs);
     if (!(existsSync(join(ROOT, output)) && existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted)) {
       console.log(`${does}…`);
       rmSync(stamp, { force: true });
-      // The build tools are development packages, whatever NODE_ENV says.
-      if (!run(command, { npm_config_include: 'dev' })) process.exit(1);
+      if (!run(command, NPM_SETTINGS)) process.exit(1);
       writeFileSync(stamp, wanted);
     }
     if (name === last) return;

@@ -7,13 +7,13 @@ import getPort from 'get-port';
 import { ROOT } from './run.mjs';
 
 /** Runs the shipped command on an empty data folder, for the app's tests. Gives a function that stops it. */
-export default async function startServer() {
+export default async function startServer({ command = join(ROOT, 'bin/fieldday.mjs') } = {}) {
   const env = {
     PORT: String(await getPort()),
     DATA_DIR: mkdtempSync(join(tmpdir(), 'fieldday-app-')),
     MAP_STYLE_URL: 'none',
   };
-  const server = spawn(process.execPath, [join(ROOT, 'bin/fieldday.mjs'), 'local'], {
+  const server = spawn(process.execPath, [command, 'local'], {
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
   });

@@ -5,6 +5,7 @@ prepare();
 // These need the installed packages.
 const { findChromium } = await import('./chromium.mjs');
 const { findPostgres } = await import('./postgres.mjs');
+const { findSeaweed } = await import('./seaweed.mjs');
 
 const CHECKS = [
   { name: 'Lint and format', command: 'biome ci --error-on-warnings .' },
@@ -23,6 +24,14 @@ const CHECKS = [
     command: 'vitest run --project postgres',
     lacks: !findPostgres() && 'Postgres with PostGIS is not installed',
   },
+  {
+    name: 'Several servers, with files in an S3 store',
+    command: 'vitest run --project servers',
+    lacks:
+      (!findPostgres() && 'Postgres with PostGIS is not installed') ||
+      (!findSeaweed() && "SeaweedFS's weed is not on PATH"),
+  },
+  { name: 'Writes under faults', command: 'npm run --silent faults -- --short' },
   { name: 'The app as iOS and Android', command: 'npm test --silent --workspace @fieldday/app' },
   {
     name: 'The app in a browser',

@@ -37,7 +37,14 @@ export function workerDatabase() {
   return shared;
 }
 
-const KEPT = ['installation', 'venues', 'spatial_ref_sys', 'kysely_migration', 'kysely_migration_lock'];
+const KEPT = [
+  'installation',
+  'venues',
+  'exercises',
+  'spatial_ref_sys',
+  'kysely_migration',
+  'kysely_migration_lock',
+];
 
 export async function emptyTables(db) {
   const { rows } = await sql`select tablename from pg_tables where schemaname = 'public'`.execute(db);
@@ -46,6 +53,7 @@ export async function emptyTables(db) {
     .map(({ tablename }) => `delete from ${tablename};`);
   await sql
     .raw(`begin; set local session_replication_role = replica; ${deletes.join('')}
-      delete from venues where source <> 'starter'; delete from pgboss.job; commit`)
+      delete from venues where source <> 'starter'; delete from exercises where owner_id is not null or archived;
+      delete from pgboss.job; commit`)
     .execute(db);
 }

@@ -1,5 +1,5 @@
 import { contract } from '@fieldday/core';
-import { BERLIN } from './world';
+import { BERLIN } from './berlin';
 
 export const eventBody = (world, fields = {}) => ({
   title: 'Five-a-side',

@@ -7,10 +7,12 @@ import { afterAll, afterEach, beforeAll, beforeEach, expect } from 'vitest';
 import { compose } from '../src/compose';
 import { readConfig } from '../src/platform/config';
 import { createLog } from '../src/platform/log';
+import { BERLIN } from './berlin';
 import { emptyTables, scratchFolder, workerDatabase } from './databases';
 
 const START = new Date('2027-03-01T12:00:00Z');
-export const BERLIN = { lat: 52.52, lng: 13.405 };
+
+export { BERLIN };
 export const PASSWORD = 'correct horse battery';
 
 /** A real server on loopback, over this worker's database. */
@@ -88,6 +90,12 @@ export function setUpWorld(options = () => ({})) {
     async jobsDone() {
       const pending = sql`select from pgboss.job where state in ('created', 'active') and start_after <= now() and name not like '\\_\\_pgboss%'`;
       await expect.poll(async () => (await pending.execute(world.db)).rows.length, { interval: 10 }).toBe(0);
+    },
+    /** Runs scheduled jobs now, and whatever they set off. */
+    async run(...names) {
+      const jobs = world.server.modules.flatMap((module) => module.jobs ?? []);
+      for (const name of names) await jobs.find((job) => job.name === name).run(world.server.context(), {});
+      await world.jobsDone();
     },
     /** Every mail to an address during this test, oldest first. */
     async mailsTo(address) {

@@ -63,9 +63,9 @@ function operation({ group, name, route }: NamedRoute): object {
   };
 }
 
-export function openApiDocument(version: string): object {
+export function openApiDocument(version: string, { sandbox } = { sandbox: true }): object {
   const paths: Record<string, Record<string, object>> = {};
-  for (const named of allRoutes()) {
+  for (const named of allRoutes().filter(({ route }) => sandbox || !route.sandboxOnly)) {
     const path = named.route.path.replace(/:(\w+)/g, '{$1}');
     paths[path] = { ...paths[path], [named.route.method.toLowerCase()]: operation(named) };
   }

@@ -6,8 +6,8 @@ let gazetteer: Gazetteer | undefined;
 
 /** Every town. Read once per process. */
 export function loadGazetteer(): Gazetteer {
-  // Found by package name, because a bundler moves this module away from its data.
-  const file = createRequire(import.meta.url).resolve('@fieldday/gazetteer/data/all-towns');
+  // A bundler moves this module away from its data, so the bundling package maps this name too.
+  const file = createRequire(import.meta.url).resolve('#all-towns');
   gazetteer ??= createGazetteer(JSON.parse(readFileSync(file, 'utf8')));
   return gazetteer;
 }

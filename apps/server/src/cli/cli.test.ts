@@ -1,36 +1,11 @@
-import { execFile, spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { contract, createClient } from '@fieldday/core';
+import { contract } from '@fieldday/core';
 import getPort from 'get-port';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
+import { fieldday, operatorCommand } from '../../test/command';
 import { newPostgresDatabase, onPostgres, scratchFolder } from '../../test/databases';
 import { PASSWORD } from '../../test/world';
-
-const COMMAND = fileURLToPath(new URL('../../../../bin/fieldday.mjs', import.meta.url));
-
-async function fieldday(command, env) {
-  const port = await getPort();
-  const url = `http://127.0.0.1:${port}`;
-  const child = spawn(process.execPath, [COMMAND, command], {
-    env: { PORT: String(port), HOST: '127.0.0.1', PUBLIC_URL: url, ...env },
-  });
-  onTestFinished(() => child.kill('SIGKILL'));
-  let output = '';
-  const exited = once(child, 'close').then(([code]) => ({ code, output }));
-  await new Promise((resolve) => {
-    exited.then(resolve);
-    for (const stream of [child.stdout, child.stderr]) {
-      stream.on('data', (chunk) => {
-        output += chunk;
-        if (output.includes('is ready')) resolve();
-      });
-    }
-  });
-  return { child, exited, call: (route, input, token) => createClient(url, () => token)(route, input) };
-}
 
 test('what was acknowledged survives kill -9, and the next start needs no clean-up', async () => {
   const env = { DATA_DIR: scratchFolder(), ...(onPostgres && { DATABASE_URL: await newPostgresDatabase() }) };
@@ -59,12 +34,7 @@ test('what was acknowledged survives kill -9, and the next start needs no clean-
 
 test('a moderator is added by verified address, while the server runs and while it does not', async () => {
   const env = { DATA_DIR: scratchFolder(), ...(onPostgres && { DATABASE_URL: await newPostgresDatabase() }) };
-  const operator = (...words) =>
-    new Promise((resolve) =>
-      execFile(process.execPath, [COMMAND, 'moderator', ...words], { env }, (error, out, err) =>
-        resolve(`${error?.code ?? 0} ${out}${err}`),
-      ),
-    );
+  const operator = (...words) => operatorCommand(env, 'moderator', ...words);
   const server = await fieldday('local', env);
   const { token } = await server.call(contract.auth.signUp, {
     body: { email: 'ada@example.org', password: PASSWORD },
@@ -74,6 +44,8 @@ test('a moderator is added by verified address, while the server runs and while 
 
   const folder = join(env.DATA_DIR, 'mail');
   await expect.poll(() => readdirSync(folder)[0]).toMatch(/txt$/);
+  const openToOthers = (name) => statSync(join(env.DATA_DIR, name)).mode & 0o077;
+  expect(readdirSync(env.DATA_DIR).filter(openToOthers), 'mailed links and data are private').toEqual([]);
   const link = readFileSync(join(folder, readdirSync(folder)[0]), 'utf8').match(/verify-email\/(\S+)/);
   await server.call(contract.auth.verifyEmail, { body: { token: link[1] } });
   expect(await operator('add', 'ADA@example.org')).toBe('0 ada@example.org is now a moderator.\n');
@@ -82,6 +54,27 @@ test('a moderator is added by verified address, while the server runs and while 
   server.child.kill('SIGTERM');
   await server.exited;
   expect(await operator('remove', 'ada@example.org')).toMatch(/^0 .*no longer/);
+}, 240_000);
+
+test('a plan is granted and revoked, while the server runs and while it does not', async () => {
+  const env = { DATA_DIR: scratchFolder(), ...(onPostgres && { DATABASE_URL: await newPostgresDatabase() }) };
+  const plan = (...words) => operatorCommand(env, 'plan', ...words);
+  const server = await fieldday('serve', env);
+  const { token, userId } = await server.call(contract.auth.signUp, {
+    body: { email: 'ada@example.org', password: PASSWORD },
+  });
+  expect(await plan('grant', 'ada@example.org', 'pro')).toMatch(/^1 .*not verified/);
+  expect(await plan('grant', userId, 'gold')).toMatch(/^1 .*pro, club/);
+  expect(await plan('grant', userId, 'pro', '--days', '0')).toMatch(/^1 .*whole number/);
+  expect(await plan('grant', userId, 'pro', '--days', '7')).toMatch(/^0 .* has Pro until/);
+  const { planExpiresAt } = await server.call(contract.people.me, {}, token);
+  expect((Date.parse(planExpiresAt) - Date.now()) / 86_400_000).toBeCloseTo(7);
+  expect(await plan('revoke', userId, 'pro')).toMatch(/^0 .*has ended/);
+  expect((await server.call(contract.people.me, {}, token)).plan).toBe('free');
+
+  server.child.kill('SIGTERM');
+  await server.exited;
+  expect(await plan('revoke', userId, 'pro')).toMatch(/^1 .*no running grant/);
 }, 240_000);
 
 if (onPostgres) {

@@ -5,6 +5,17 @@ import { events } from './003-events';
 import { social } from './004-social';
 import { seriesMoves } from './005-series-moves';
 import { training } from './006-training';
+import { billing } from './007-billing';
+import { coaching } from './008-coaching';
+import { venues } from './009-venues';
+import { clubs } from './010-clubs';
+import { clubPosts } from './011-club-posts';
+import { calendars } from './012-calendars';
+import { market } from './013-market';
+import { wishes } from './014-wishes';
+import { week } from './015-week';
+import { gearSales } from './016-gear-sales';
+import { mediaSizes } from './017-media-sizes';
 
 const script = (text: string): Migration => ({ up: async (db) => void (await sql.raw(text).execute(db)) });
 
@@ -16,4 +27,15 @@ export const migrations: Record<string, Migration> = {
   '004-social': script(social),
   '005-series-moves': script(seriesMoves),
   '006-training': script(training),
+  '007-billing': script(billing),
+  '008-coaching': script(coaching),
+  '009-venues': script(venues),
+  '010-clubs': script(clubs),
+  '011-club-posts': script(clubPosts),
+  '012-calendars': script(calendars),
+  '013-market': script(market),
+  '014-wishes': script(wishes),
+  '015-week': script(week),
+  '016-gear-sales': script(gearSales),
+  '017-media-sizes': script(mediaSizes),
 };

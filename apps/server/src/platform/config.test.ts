@@ -21,11 +21,13 @@ test('the demo keeps to its own folder and reaches no outside service', () => {
     DATA_DIR: '/srv/data',
     DATABASE_URL: 'postgres://real/db',
     SMTP_URL: 'smtp://real',
+    S3_BUCKET: 'real',
   });
   expect(config).toMatchObject({
     dataDir: '/srv/data/demo',
     databaseUrl: undefined,
     smtp: undefined,
+    s3: undefined,
     mapStyleUrl: null,
   });
 });
@@ -36,6 +38,13 @@ test.each([
   [{ PUBLIC_URL: 'https://example.org/sport' }, 'PUBLIC_URL: must have no path'],
   [{ SMTP_URL: 'smtp://mail' }, 'MAIL_FROM: is needed when SMTP_URL is set'],
   [{ APPLE_CLIENT_ID: 'org.example' }, 'APPLE_PRIVATE_KEY: is needed'],
+  [{ S3_ENDPOINT: 'https://s3.example.org' }, 'S3_BUCKET: is needed when S3_ENDPOINT is set'],
+  [{ S3_BUCKET: 's3://media' }, "S3_BUCKET: must be the bucket's name"],
+  [{ MEDIA_QUOTA_GB: '5GB' }, 'MEDIA_QUOTA_GB: must be a number'],
+  [{ MEDIA_QUOTA_GB: '0' }, 'MEDIA_QUOTA_GB: must be above 0'],
+  [{ TRUSTED_PROXIES: 'loopback, proxy.example.org' }, 'TRUSTED_PROXIES: must list addresses'],
+  [{ TRUSTED_PROXIES: '1' }, 'TRUSTED_PROXIES: must list addresses'],
+  [{ TRUSTED_PROXIES: '0.0.0.0/0' }, 'TRUSTED_PROXIES: must list addresses'],
   [{ MAP_STYLE_URL: 'off' }, 'MAP_STYLE_URL: must be "none"'],
 ])('a wrong setting is named: %j', (env, message) => {
   expect(() => readConfig('local', env)).toThrow(message);

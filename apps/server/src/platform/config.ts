@@ -1,7 +1,11 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { resolve } from 'node:path';
+import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
+import { S3_GROUP, S3_OPTIONS, type S3Config, s3Config, s3Settings } from './storage-config';
+import { STORE_GROUPS, type StoreConfig, storeConfig, storeSettings } from './store-config';
+import { STRIPE_GROUP, type StripeConfig, stripeConfig, stripeSettings } from './stripe-config';
 
 /** `local` and `demo` are sandboxes for trying and developing; `serve` is production. */
 export type Mode = 'local' | 'demo' | 'serve';
@@ -15,7 +19,7 @@ export interface AppleConfig {
   url: string;
 }
 
-export interface Config {
+export interface Config extends StoreConfig {
   mode: Mode;
   host: string;
   port: number;
@@ -25,11 +29,18 @@ export interface Config {
   trustedProxies: string[];
   dataDir: string;
   databaseUrl: string | undefined;
+  s3: S3Config | undefined;
+  /** For each person's photos and videos. */
+  mediaQuotaGb: number;
   mapStyleUrl: string | null;
   logLevel: string;
+  metricsToken: string | undefined;
+  shutdownDelaySec: number;
   smtp: { url: string; from: string } | undefined;
   apple: AppleConfig | undefined;
+  stripe: StripeConfig | undefined;
   expoAccessToken: string | undefined;
+  analytics: { key: string; host: string } | undefined;
   /** The entries of the operator's word filter. */
   bannedWords: string[];
   legal: {
@@ -51,6 +62,17 @@ const origin = webAddress
   .transform((url) => new URL(url).origin);
 const commaList = z.string().transform((list) => list.split(',').map((entry) => entry.trim()));
 
+const proxy = z
+  .string()
+  .refine(
+    (entry) =>
+      ['loopback', 'linklocal', 'uniquelocal'].includes(entry) ||
+      ipaddr.IPv4.isValidFourPartDecimal(entry) ||
+      ipaddr.IPv6.isValid(entry) ||
+      (ipaddr.isValidCIDR(entry) && !entry.endsWith('/0')),
+    'must list addresses, ranges such as 10.0.0.0/8, "loopback", "linklocal" or "uniquelocal"',
+  );
+
 const textFile = z
   .string()
   .refine(existsSync, { error: 'names a file that does not exist', abort: true })
@@ -59,6 +81,10 @@ const textFile = z
 const GROUPS = [
   ['SMTP_URL', 'MAIL_FROM'],
   ['APPLE_CLIENT_ID', 'APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'],
+  ['POSTHOG_KEY', 'POSTHOG_HOST'],
+  ...STORE_GROUPS,
+  STRIPE_GROUP,
+  S3_GROUP,
 ] as const;
 
 const settings = z
@@ -67,8 +93,9 @@ const settings = z
     HOST: z.string().optional(),
     PUBLIC_URL: origin.optional(),
     CORS_ORIGINS: commaList.pipe(z.array(origin)).default([]),
-    TRUSTED_PROXIES: commaList.default(['loopback']),
+    TRUSTED_PROXIES: commaList.pipe(z.array(proxy)).default(['loopback']),
     DATA_DIR: z.string().default('.data'),
+    MEDIA_QUOTA_GB: z.coerce.number('must be a number').positive('must be above 0').default(5),
     DATABASE_URL: z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
@@ -82,6 +109,11 @@ const settings = z
       .toLowerCase()
       .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))
       .optional(),
+    METRICS_TOKEN: z
+      .string()
+      .regex(/^[!-~]{24,200}$/, 'must be 24 to 200 characters, without spaces')
+      .optional(),
+    SHUTDOWN_DELAY_SEC: z.coerce.number('must be a number').min(0).max(300).default(0),
     SMTP_URL: z
       .string()
       .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://')
@@ -97,10 +129,21 @@ const settings = z
     APPLE_TEAM_ID: z.string().optional(),
     APPLE_KEY_ID: z.string().optional(),
     APPLE_PRIVATE_KEY: z.string().includes('PRIVATE KEY', 'must be the text of the .p8 file').optional(),
+    POSTHOG_KEY: z.string().startsWith('phc_', 'must be the project key, which starts with phc_').optional(),
+    POSTHOG_HOST: origin.optional(),
+    ...storeSettings.shape,
+    ...stripeSettings.shape,
+    ...s3Settings.shape,
   })
   .superRefine((values, context) => {
+    if (values.PRO_PRODUCT_ID === values.CLUB_PRODUCT_ID)
+      context.addIssue({
+        code: 'custom',
+        path: ['CLUB_PRODUCT_ID'],
+        message: 'must differ from PRO_PRODUCT_ID',
+      });
     for (const group of GROUPS) {
-      const given = group.find((name) => values[name]);
+      const given = [...group, ...(group === S3_GROUP ? S3_OPTIONS : [])].find((name) => values[name]);
       for (const name of group.filter((name) => given && !values[name])) {
         context.addIssue({ code: 'custom', path: [name], message: `is needed when ${given} is set` });
       }
@@ -121,7 +164,9 @@ export function hostNames(host: string): string[] {
   return [...own.map(({ address }) => address), ...loopback];
 }
 
-function outsideServices(env: Settings): Pick<Config, 'databaseUrl' | 'smtp' | 'apple' | 'expoAccessToken'> {
+function outsideServices(
+  env: Settings,
+): Pick<Config, 'databaseUrl' | 'smtp' | 'apple' | 'expoAccessToken' | 'analytics'> {
   const {
     APPLE_CLIENT_ID: clientId,
     APPLE_TEAM_ID: teamId,
@@ -131,6 +176,8 @@ function outsideServices(env: Settings): Pick<Config, 'databaseUrl' | 'smtp' | '
   return {
     databaseUrl: env.DATABASE_URL,
     expoAccessToken: env.EXPO_ACCESS_TOKEN,
+    analytics:
+      env.POSTHOG_KEY && env.POSTHOG_HOST ? { key: env.POSTHOG_KEY, host: env.POSTHOG_HOST } : undefined,
     smtp: env.SMTP_URL && env.MAIL_FROM ? { url: env.SMTP_URL, from: env.MAIL_FROM } : undefined,
     apple:
       clientId && teamId && keyId && key
@@ -148,7 +195,13 @@ function outsideServices(env: Settings): Pick<Config, 'databaseUrl' | 'smtp' | '
 export function readConfig(mode: Mode, environment: NodeJS.ProcessEnv): Config {
   const demo = mode === 'demo';
   const given = Object.entries(environment)
-    .filter(([name]) => !(demo && /^(DATABASE_URL|SMTP_URL|MAIL_FROM|APPLE_|EXPO_)/.test(name)))
+    .filter(
+      ([name]) =>
+        !(
+          demo &&
+          /^(DATABASE_URL|SMTP_URL|MAIL_FROM|APPLE_|APP_STORE_|PLAY_|POSTHOG_|STRIPE_|S3_|EXPO_)/.test(name)
+        ),
+    )
     .map(([name, value]) => [name, value?.trim() || undefined]);
   const parsed = settings.safeParse(Object.fromEntries(given));
   if (!parsed.success) {
@@ -170,8 +223,11 @@ export function readConfig(mode: Mode, environment: NodeJS.ProcessEnv): Config {
     corsOrigins: env.CORS_ORIGINS,
     trustedProxies: env.TRUSTED_PROXIES,
     dataDir: resolve(env.DATA_DIR, demo ? 'demo' : '.'),
+    mediaQuotaGb: env.MEDIA_QUOTA_GB,
     mapStyleUrl: mapStyle.toLowerCase() === 'none' ? null : mapStyle,
     logLevel: env.LOG_LEVEL ?? (mode === 'serve' ? 'info' : 'warn'),
+    metricsToken: env.METRICS_TOKEN,
+    shutdownDelaySec: env.SHUTDOWN_DELAY_SEC,
     bannedWords: env.WORD_FILTER_FILE?.replace(/^\s*#.*/gm, '').split(/[\r\n,;\t]/) ?? [],
     legal: {
       operator: env.OPERATOR_NAME,
@@ -180,5 +236,8 @@ export function readConfig(mode: Mode, environment: NodeJS.ProcessEnv): Config {
       privacy: env.PRIVACY_FILE,
     },
     ...outsideServices(env),
+    ...storeConfig(env),
+    stripe: stripeConfig(env),
+    s3: s3Config(env),
   };
 }

@@ -1,4 +1,5 @@
-import type { Kysely, Transaction } from 'kysely';
+import { ApiError } from '@fieldday/core';
+import { type Kysely, sql, type Transaction } from 'kysely';
 import type { Config } from './config';
 import type { DB } from './db/tables.generated';
 import type { JobQueue } from './jobs';
@@ -26,6 +27,19 @@ export interface Ctx {
 export interface Tx extends Ctx {
   db: Transaction<DB>;
   afterCommit(effect: () => void): void;
+}
+
+/** False, with nothing of it stored, when the work is refused. The transaction goes on. */
+export async function attempt({ db }: Tx, work: () => Promise<unknown>): Promise<boolean> {
+  await sql`savepoint attempt`.execute(db);
+  try {
+    await work();
+    return true;
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    await sql`rollback to savepoint attempt`.execute(db);
+    return false;
+  }
 }
 
 const DEADLOCK = '40P01';

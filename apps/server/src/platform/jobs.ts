@@ -1,7 +1,9 @@
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import type pg from 'pg';
 import PgBoss from 'pg-boss';
-import type { Ctx, Tx } from './context';
+import { type Ctx, type Tx, transact } from './context';
+import { takeTurn } from './db/lock';
+import { createLeases } from './job-leases';
 import type { Log } from './log';
 
 /** Background work. It runs at least once and is retried when it throws, so it must be safe to repeat. */
@@ -26,6 +28,21 @@ export interface JobRunner extends JobQueue {
   stop(): Promise<void>;
 }
 
+/** For a job with a batch: an item that fails gets a job of its own, so that retrying it repeats no other. */
+export async function eachOrRetry<Item>(
+  ctx: Ctx,
+  items: Item[],
+  work: (item: Item) => Promise<unknown>,
+  retry: (tx: Tx, item: Item) => Promise<void>,
+): Promise<void> {
+  for (const item of items) {
+    await work(item).catch((error: unknown) => {
+      if (items.length === 1) throw error;
+      return transact(ctx, (tx) => retry(tx, item));
+    });
+  }
+}
+
 /** Doubling from five seconds, this keeps trying for about a day. */
 const RETRIES = { retryLimit: 14, retryDelay: 5, retryBackoff: true };
 
@@ -46,8 +63,35 @@ function executorOn(pool: pg.Pool): PgBoss.Db {
   };
 }
 
+/** In turn, since two servers that create a queue at the same moment deadlock. */
+async function createQueues(tx: Tx, jobs: Job<object>[]): Promise<void> {
+  await takeTurn(tx, 'job queues');
+  for (const { name } of jobs)
+    await sql`select pgboss.create_queue(${name}, '{"policy":"standard"}')`.execute(tx.db);
+}
+
+/** How pg-boss's statements that complete or fail a job end. */
+const ENDS_JOB = /SELECT COUNT\(\*\) FROM results\s*$/;
+
+/**
+ * pg-boss does not await the statement that ends a job, so its failure would end the process.
+ * Here it ends no job instead, and that job runs again when its lease is over.
+ */
+function outlasting(db: PgBoss.Db, log: Log): PgBoss.Db {
+  return {
+    executeSql: (text, values) =>
+      db.executeSql(text, values).catch((err: unknown) => {
+        if (!ENDS_JOB.test(text)) throw err;
+        log.warn({ err }, "a job's end was not recorded");
+        return { rows: [{ count: 0 }] };
+      }),
+  };
+}
+
 export function createJobRunner(pool: pg.Pool, log: Log): JobRunner {
-  const boss = new PgBoss({ db: executorOn(pool), archiveCompletedAfterSeconds: 3600, deleteAfterDays: 1 });
+  const db = outlasting(executorOn(pool), log);
+  const boss = new PgBoss({ db, archiveCompletedAfterSeconds: 3600, deleteAfterDays: 1 });
+  const leases = createLeases(db, log, wake);
   boss.on('error', (err) => log.error({ err }, 'job queue failed'));
   const workers = new Map<string, string>();
 
@@ -57,7 +101,6 @@ export function createJobRunner(pool: pg.Pool, log: Log): JobRunner {
   }
 
   async function work(job: Job<object>, context: () => Ctx): Promise<void> {
-    await boss.createQueue(job.name);
     if (job.schedule) await boss.schedule(job.name, job.schedule);
     const worker = await boss.work<object>(
       job.name,
@@ -65,6 +108,7 @@ export function createJobRunner(pool: pg.Pool, log: Log): JobRunner {
       async (batch) => {
         // More may be waiting: look again at once instead of after the polling interval.
         wake(job.name);
+        const release = leases.hold(batch.map(({ id }) => id));
         try {
           const payloads = batch.map(({ data }) => data);
           for (const payload of job.merge ? [job.merge(payloads)] : payloads)
@@ -72,6 +116,8 @@ export function createJobRunner(pool: pg.Pool, log: Log): JobRunner {
         } catch (err) {
           log.error({ err, job: job.name }, 'job failed');
           throw err;
+        } finally {
+          release();
         }
       },
     );
@@ -89,11 +135,14 @@ export function createJobRunner(pool: pg.Pool, log: Log): JobRunner {
     },
     async start(jobs, context) {
       await boss.start();
+      await transact(context(), (tx) => createQueues(tx, jobs));
       for (const job of jobs) await work(job, context);
+      leases.start();
     },
     async stop() {
       workers.clear();
       await boss.stop({ timeout: 10_000 });
+      await leases.stop();
     },
   };
 }

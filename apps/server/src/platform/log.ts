@@ -26,3 +26,12 @@ export function createLog(level: string, destination?: DestinationStream): Log {
     destination,
   );
 }
+
+/** What an operator needs to trace a stolen account. It names the account by its id only. */
+export function logSecurity(
+  log: Log,
+  event: 'signed in' | 'wrong password' | 'password changed',
+  userId: string | undefined,
+): void {
+  log.info({ event, userId }, 'security');
+}

@@ -8,4 +8,6 @@ export interface Reportable {
   remove(tx: Tx, id: string): Promise<void>;
   /** For what enough reports hide until a moderator decides. True when that changed anything. */
   setHidden?(tx: Tx, id: string, hidden: boolean): Promise<boolean>;
+  /** For a record that tells its own people of a report and of the decision. */
+  record?(tx: Tx, id: string, event: 'reported' | 'reviewed', note: string): Promise<void>;
 }

@@ -3,11 +3,15 @@ import { createReadStream } from 'node:fs';
 import { mkdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
+import type { Config } from './config';
 import type { Job } from './jobs';
+import { s3Storage } from './storage-s3';
 
 /** Files by key. Keys come from the server, never from a caller. */
 export interface Storage {
-  /** Readers see the whole file or none of it, and it is on disk when this returns. */
+  /** Throws a `SetupError` that names the wrong setting when a remote store can't be used. */
+  check?(): Promise<void>;
+  /** Readers see the whole file or none of it, and it is stored when this returns. */
   put(key: string, bytes: Uint8Array | Readable): Promise<void>;
   size(key: string): Promise<number | undefined>;
   /** `end` is the last byte wanted. */
@@ -37,6 +41,9 @@ export function diskStorage(root: string): Storage {
     remove: (key) => rm(join(root, key), { force: true }),
   };
 }
+
+export const createStorage = ({ s3, dataDir }: Pick<Config, 's3' | 'dataDir'>): Storage =>
+  s3 ? s3Storage(s3) : diskStorage(dataDir);
 
 /** Files go after the commit that forgets them, so a rollback leaves nothing dangling. */
 export const removeStored: Job<{ keys: string[] }> = {

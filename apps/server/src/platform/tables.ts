@@ -1,5 +1,7 @@
 import { ApiError } from '@fieldday/core';
 import { CsvError, type Options, parse } from 'csv-parse/sync';
+import { decodeBuffer } from 'encoding-sniffer';
+import { tooLarge } from './http/bytes';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_ROWS = 20;
@@ -15,8 +17,8 @@ const OPTIONS: Options = {
 /** Blank cells at the end are a spreadsheet's padding. */
 const widthOf = (row: string[]): number => row.findLastIndex((cell) => cell.trim() !== '') + 1;
 
-/** The separator that gives the first rows the most cells. */
-function separatorOf(bytes: Buffer): string {
+/** The separator that gives the headings the most cells. */
+function separatorOf(bytes: Buffer, isHeading: (cells: string[]) => boolean): string {
   const cells = SEPARATORS.map((delimiter) => {
     const rows = parse(bytes.subarray(0, 1 << 16), {
       ...OPTIONS,
@@ -24,10 +26,21 @@ function separatorOf(bytes: Buffer): string {
       to: SAMPLE_ROWS,
       skip_records_with_error: true,
     });
-    // Headings hold no decimal commas, so they are the better witness.
-    return Math.max(0, ...rows.filter((row) => !row.some((cell) => /^\s*\d+\s*$/.test(cell))).map(widthOf));
+    // Headings hold neither decimal commas nor prose, so they are the better witness.
+    const headings = rows
+      .map((row) => row.map((cell) => cell.trim()))
+      .filter((row) => isHeading(row) && !row.some((cell) => /^\d+$/.test(cell)));
+    return Math.max(0, ...headings.map(widthOf));
   });
   return SEPARATORS[cells.indexOf(Math.max(...cells))] as string;
+}
+
+/** A file's text. Other encodings are refused, since they would garble names without a sign. */
+export function textOf(bytes: Uint8Array, advice = 'Save it as “CSV UTF-8”.'): string {
+  const text = decodeBuffer(Buffer.from(bytes), { defaultEncoding: 'utf8' });
+  if (text.includes('\ufffd'))
+    throw new ApiError(400, 'unreadable_file', `This file isn't UTF-8 text. ${advice}`);
+  return text;
 }
 
 export interface Table {
@@ -35,16 +48,26 @@ export interface Table {
   rows: { line: number; cells: string[] }[];
 }
 
+const tooLong = (maxRows: number): ApiError =>
+  tooLarge(`A file can have at most ${maxRows.toLocaleString('en')} rows.`);
+
 /** A CSV file as people save it: any usual separator, empty rows, and titles above the headings. */
-export function readTable(bytes: Uint8Array, isHeading: (cells: string[]) => boolean): Table | undefined {
+export function readTable(
+  bytes: Uint8Array,
+  isHeading: (cells: string[]) => boolean,
+  maxRows = Number.POSITIVE_INFINITY,
+): Table | undefined {
   const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
   const rows: Table['rows'] = [];
   try {
     parse(buffer, {
       ...OPTIONS,
-      delimiter: separatorOf(buffer),
-      on_record: (cells: string[], { lines }) =>
-        void rows.push({ line: lines, cells: cells.map((cell) => cell.trim()) }),
+      delimiter: separatorOf(buffer, isHeading),
+      on_record: (cells: string[], { lines }) => {
+        if (rows.length > maxRows + SAMPLE_ROWS) throw tooLong(maxRows);
+        rows.push({ line: lines, cells: cells.map((cell) => cell.trim()) });
+        return undefined;
+      },
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
@@ -54,12 +77,20 @@ export function readTable(bytes: Uint8Array, isHeading: (cells: string[]) => boo
       `This table has a quotation mark that is never closed, by line ${error.lines}.`,
     );
   }
+  return tableOf(rows, isHeading, maxRows);
+}
+
+/** The rows beneath the headings, which may follow a title and be repeated on each page. */
+export function tableOf(
+  rows: Table['rows'],
+  isHeading: (cells: string[]) => boolean,
+  maxRows: number,
+): Table | undefined {
   const first = rows.slice(0, SAMPLE_ROWS).findIndex(({ cells }) => isHeading(cells));
   const headings = rows[first]?.cells;
-  return (
-    headings && {
-      headings,
-      rows: rows.slice(first + 1).filter(({ cells }) => cells.join() !== headings.join()),
-    }
-  );
+  if (!headings) return undefined;
+  const repeated = headings.join();
+  const body = rows.slice(first + 1).filter(({ cells }) => cells.join() !== repeated);
+  if (body.length > maxRows) throw tooLong(maxRows);
+  return { headings, rows: body };
 }

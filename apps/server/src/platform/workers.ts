@@ -13,6 +13,7 @@ export type InWorker<Tasks extends Record<keyof Tasks, (task: never) => unknown>
 export function workerPool<Tasks extends Record<keyof Tasks, (task: never) => unknown>>(
   filename: string,
   megabytes: number,
+  timeLimitMs = TIME_LIMIT_MS,
 ): InWorker<Tasks> {
   const pool = new Tinypool({
     filename,
@@ -22,5 +23,5 @@ export function workerPool<Tasks extends Record<keyof Tasks, (task: never) => un
     execArgv: [],
     resourceLimits: { maxOldGenerationSizeMb: megabytes, maxYoungGenerationSizeMb: 16 },
   });
-  return (name, task) => pool.run(task, { name, signal: AbortSignal.timeout(TIME_LIMIT_MS) });
+  return (name, task) => pool.run(task, { name, signal: AbortSignal.timeout(timeLimitMs) });
 }

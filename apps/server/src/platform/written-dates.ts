@@ -70,12 +70,16 @@ function split(written: string): Written | undefined {
 
 /**
  * Reads a column of dates as programs and people of many languages write them. Whether 03/04 is in March
- * is settled by the rest of the column. Each result is a time, or a sentence on why there is none.
+ * is settled by the rest of the column, or by `order`. Each result is a time, or a sentence on why there is none.
  */
-export function readDates(column: string[], zone: string): (DateTime | string)[] {
+export function readDates(
+  column: string[],
+  zone: string,
+  order?: 'dayFirst' | 'monthFirst',
+): (DateTime | string)[] {
   const dates = column.map(split);
-  const isDayFirst = dates.some((date) => (date?.either?.[0] ?? 0) > 12);
-  const isMonthFirst = dates.some((date) => (date?.either?.[1] ?? 0) > 12);
+  const isDayFirst = order ? order === 'dayFirst' : dates.some((date) => (date?.either?.[0] ?? 0) > 12);
+  const isMonthFirst = order ? !isDayFirst : dates.some((date) => (date?.either?.[1] ?? 0) > 12);
   return dates.map((date, row) => {
     const quoted = `“${column[row]?.slice(0, 40)}”`;
     if (!date) return `${quoted} isn't a date.`;

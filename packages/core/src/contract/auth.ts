@@ -1,13 +1,6 @@
 import { z } from 'zod';
-import { byId, done, line, listOf, paging, time, token } from './fields';
+import { byId, done, email, line, listOf, paging, time, token } from './fields';
 import { route } from './route';
-
-const email = z
-  .string()
-  .max(254)
-  .trim()
-  .toLowerCase()
-  .regex(z.regexes.html5Email, 'Enter an email address such as name@example.org.');
 
 const anyPassword = z.string().min(1, 'Enter your password.').max(256, 'Use at most 256 characters.');
 const newPassword = z.string().min(8, 'Use at least 8 characters.').max(256, 'Use at most 256 characters.');

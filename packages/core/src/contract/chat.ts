@@ -19,9 +19,9 @@ const message = z.object({
   createdAt: time,
 });
 
-const thread = z.object({
+export const thread = z.object({
   id: z.string(),
-  kind: z.enum(['direct', 'event']),
+  kind: z.enum(['direct', 'coach', 'event', 'team', 'listing']),
   /** What a group's thread is about, such as its event. */
   subjectId: z.string().nullable(),
   title: z.string(),
@@ -126,3 +126,5 @@ export const chat = {
     reply: done,
   }),
 };
+
+export const isPair = (kind: ThreadKind): boolean => kind !== 'event' && kind !== 'team';

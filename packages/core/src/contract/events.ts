@@ -1,8 +1,10 @@
 import { z } from 'zod';
+import { clubBadge } from './club-badge';
 import {
   byId,
   calendarDay,
   done,
+  id,
   instant,
   lat,
   line,
@@ -22,10 +24,15 @@ import { route } from './route';
 export const MAX_EVENT_SPORTS = 5;
 export const MIN_CAPACITY = 2;
 export const MAX_CAPACITY = 500;
+export const MAX_REPLY_HOURS = 14 * 24;
+
+/** Room for everyone who is invited, and for some who join later. */
+export const sessionCapacity = (invited: number): number =>
+  Math.min(MAX_CAPACITY, Math.ceil(invited / 10) * 10 + 20);
 
 export const level = z.enum(['any', 'beginner', 'intermediate', 'advanced']);
 export const wanted = z.enum(['teammates', 'opponents', 'training_partners']);
-const visibility = z.enum(['public', 'link']);
+const visibility = z.enum(['public', 'link', 'club']);
 const seatStatus = z.enum(['host', 'joined', 'waitlist', 'left']);
 const scope = z.enum(['this', 'later']).describe('`later` is this date and all later ones of its series');
 
@@ -49,10 +56,30 @@ export const eventFields = z.object({
   lng,
   placeName,
   capacity: z.int(capacityRange).min(MIN_CAPACITY, capacityRange).max(MAX_CAPACITY, capacityRange),
+  minimum: z
+    .int('Enter a whole number.')
+    .min(MIN_CAPACITY, capacityRange)
+    .max(MAX_CAPACITY, capacityRange)
+    .nullable()
+    .describe('With fewer at the decision time, it is called off'),
+  decideHours: z
+    .int()
+    .min(1)
+    .max(MAX_REPLY_HOURS)
+    .describe('The decision time is this long before the start; 3 by default'),
   level,
   wanted: setOf(wanted).max(wanted.options.length),
   priceNote: line(0, 80).nullable(),
+  isPro: z.boolean().describe('Stands out on the map (Pro)'),
   visibility,
+  teamId: id.nullable().describe("A club session's team. Without one, the whole club is invited"),
+  coachId: id.nullable().describe('The roster entry of whoever leads the session'),
+  replyHours: z
+    .int()
+    .min(0)
+    .max(MAX_REPLY_HOURS)
+    .nullable()
+    .describe('Replies close this long before the start'),
 });
 
 const repeat = z.object({
@@ -63,13 +90,31 @@ const repeat = z.object({
     .optional()
     .describe("Monday is 1. By default, the first date's"),
   until: calendarDay.describe('The last day, at the place'),
+  skip: z
+    .array(z.object({ from: calendarDay, to: calendarDay }))
+    .max(30)
+    .optional()
+    .describe('Holidays, both days included'),
 });
 
-const newEvent = eventFields.partial({ description: true, wanted: true, priceNote: true }).extend({
-  level: level.default('any'),
-  visibility: visibility.default('public'),
-  repeat: repeat.optional(),
-});
+const newEvent = eventFields
+  .partial({
+    description: true,
+    minimum: true,
+    decideHours: true,
+    wanted: true,
+    priceNote: true,
+    isPro: true,
+    teamId: true,
+    coachId: true,
+    replyHours: true,
+  })
+  .extend({
+    level: level.default('any'),
+    visibility: visibility.optional().describe('By default `public`, and `club` for a session'),
+    clubId: id.optional().describe('Makes it a session of this club (staff)'),
+    repeat: repeat.optional(),
+  });
 
 const eventChanges = eventFields.partial().extend({ scope: scope.default('this') });
 
@@ -77,7 +122,7 @@ export type NewEvent = z.output<typeof newEvent>;
 export type EventChanges = z.output<typeof eventChanges>;
 
 /** What anyone with the link may know: it names nobody. */
-const eventFacts = z.object({
+export const eventFacts = z.object({
   id: z.string(),
   title: z.string(),
   sports: z.array(sport),
@@ -101,20 +146,56 @@ const eventFacts = z.object({
 export const eventSummary = eventFacts.extend({
   hostId: z.string(),
   host: person,
+  /** Promoted, by a host whose plan is running. */
+  isPro: z.boolean(),
   myStatus: seatStatus.nullable(),
+  /** A club's session is hosted by its owner, who holds no seat. */
+  club: clubBadge.nullable(),
 });
 
-const event = eventSummary.extend({
+export const sessionReply = z.enum(['going', 'waitlist', 'not_going', 'unanswered']);
+
+const sessionDetails = z.object({
+  teamId: z.string().nullable(),
+  teamName: z.string().nullable(),
+  coachId: z.string().nullable(),
+  coachName: z.string().nullable(),
+  replyHours: z.int().nullable(),
+  replyBy: time.nullable(),
+  canManage: z.boolean(),
+  /** The club's plan has ended. */
+  readOnly: z.boolean(),
+  /** The entries that the viewer answers for. */
+  mine: z.array(
+    z.object({
+      memberId: z.string(),
+      name: z.string(),
+      isJunior: z.boolean(),
+      invited: z.boolean(),
+      reply: sessionReply,
+    }),
+  ),
+});
+
+export const event = eventSummary.extend({
   description: z.string(),
+  minimum: z.int().nullable(),
+  decideHours: z.int(),
+  /** The decision time has come. Unless it is cancelled, it is on. */
+  decided: z.boolean(),
   /** The first few who joined, without the host. */
   players: z.array(person),
   /** The viewer's place in the queue, from 1. */
   waitlistPosition: z.int().nullable(),
+  /** For members of the club whose session it is. */
+  session: sessionDetails.nullable(),
 });
 
 const sharedEvent = eventFacts.extend({ description: z.string() });
 const participant = person.extend({ status: z.enum(['joined', 'waitlist']) });
 
+export type SessionReply = z.output<typeof sessionReply>;
+export type SessionDetails = z.output<typeof sessionDetails>;
 export type EventFacts = z.output<typeof eventFacts>;
 export type EventSummary = z.output<typeof eventSummary>;
 export type EventDetail = z.output<typeof event>;
@@ -145,7 +226,7 @@ export const events = {
   edit: route({
     method: 'PATCH',
     path: '/events/:id',
-    summary: 'Change an event (host only)',
+    summary: 'Change an event (its host, or its club’s staff)',
     access: 'member',
     params: byId,
     body: eventChanges,
@@ -155,7 +236,7 @@ export const events = {
   cancel: route({
     method: 'POST',
     path: '/events/:id/cancel',
-    summary: 'Cancel an event (host only)',
+    summary: 'Cancel an event (its host, or its club’s staff)',
     access: 'member',
     params: byId,
     body: z.object({ scope: scope.default('this') }),

@@ -1,5 +1,6 @@
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
+import { CURRENCIES, MAX_PRICE_CENTS } from '../rules/money';
 import { SPORTS } from '../rules/sports';
 import { visibleLength } from '../rules/text';
 
@@ -39,6 +40,13 @@ export const token = z
   .max(200)
   .regex(/^[\w.-]+$/, 'This is not a valid token.');
 
+export const email = z
+  .string()
+  .max(254)
+  .trim()
+  .toLowerCase()
+  .regex(z.regexes.html5Email, 'Enter an email address such as name@example.org.');
+
 export const instant = z.iso
   .datetime({ offset: true, error: 'Use an ISO time with a zone, such as 2027-05-04T18:30:00Z.' })
   .max(40)
@@ -49,8 +57,11 @@ export const calendarDay = z.iso
   .max(10)
   .regex(/^(19|2\d)/, 'Use a year from 1900 to 2999.');
 
-export const lat = z.number().min(-90).max(90);
-export const lng = z.number().min(-180).max(180);
+/** Postgres refuses to calculate with numbers that are all but zero. */
+const flushed = (degrees: number): number => (Math.abs(degrees) < 1e-12 ? 0 : degrees);
+
+export const lat = z.number().min(-90).max(90).overwrite(flushed);
+export const lng = z.number().min(-180).max(180).overwrite(flushed);
 
 export const timeZone = z
   .string()
@@ -58,6 +69,19 @@ export const timeZone = z
   .refine((zone) => IANAZone.isValidZone(zone), 'Use a time zone such as Europe/Berlin.');
 
 export const sport = z.enum(SPORTS, 'Use a sport id such as football or table_tennis.');
+
+export const currency = z
+  .string()
+  .max(3)
+  .toUpperCase()
+  .pipe(z.enum(CURRENCIES, 'Use a currency code such as EUR or USD.'));
+
+/** An amount in its currency's minor unit. */
+export const cents = z
+  .number('Enter an amount.')
+  .int('This has more decimals than its currency.')
+  .min(0, "It can't be below zero.")
+  .max(MAX_PRICE_CENTS, 'This is above the highest amount that can be charged.');
 
 /** A list in which a repeated entry counts once. */
 export const setOf = <Item extends z.ZodType>(item: Item): z.ZodArray<Item> =>

@@ -21,6 +21,19 @@ const newGear = z.object({
 
 const gearChanges = newGear.partial();
 
+/** All that a buyer learns of a piece of gear: totals in whole kilometres and months, over every owner. */
+export const gearHistory = z.object({
+  kind,
+  /** From recordings, watches and files. */
+  recordedM: z.number(),
+  /** From typed and corrected activities, and the starting distance. */
+  declaredM: z.number(),
+  ageMonths: z.int(),
+  /** How much of its age recordings bear out. The rest is self-declared. */
+  recordedMonths: z.int(),
+  owners: z.int(),
+});
+
 const gearItem = z.object({
   id: z.string(),
   kind,
@@ -30,14 +43,21 @@ const gearItem = z.object({
   earlierDistanceM: z.number(),
   wearLimitM: z.number().nullable(),
   retired: z.boolean(),
-  /** With the earlier distance. */
+  /** Sold gear is retired, and its history has gone to the buyer. */
+  sold: z.boolean(),
+  /** With the earlier and the inherited distance. */
   distanceM: z.number(),
   activityCount: z.int(),
+  /** What it came with, if it was bought in the market. */
+  inherited: gearHistory.nullable(),
+  /** What a listing of it would show. */
+  history: gearHistory,
 });
 
 export type NewGear = z.output<typeof newGear>;
 export type GearChanges = z.output<typeof gearChanges>;
 export type Gear = z.output<typeof gearItem>;
+export type GearHistory = z.output<typeof gearHistory>;
 export type GearKind = Gear['kind'];
 
 export const gear = {

@@ -38,7 +38,7 @@ const archiveImport = z.object({
 const imported = z.object({
   items: z.array(activity),
   duplicates: z.array(duplicate),
-  /** Of a zip, the files that could not be read. */
+  /** Of a zip, the files that could not be read, and the activities whose photos did not fit. */
   refused: z.array(z.object({ name: z.string(), message: z.string() })),
 });
 

@@ -1,23 +1,38 @@
 import { activities } from './activities';
 import { analysis } from './analysis';
 import { auth } from './auth';
+import { billing } from './billing';
+import { calendars } from './calendars';
 import { chat } from './chat';
+import { clubPosts } from './club-posts';
+import { clubSessions } from './club-sessions';
+import { clubs } from './clubs';
+import { coaching } from './coaching';
 import { events } from './events';
 import { feed } from './feed';
+import { followUps } from './follow-ups';
 import { follows, search } from './follows';
 import { gear } from './gear';
 import { goals } from './goals';
 import { imports } from './imports';
+import { library } from './library';
+import { listings } from './listings';
 import { map } from './map';
 import { media } from './media';
 import { moderation } from './moderation';
 import { notifications } from './notifications';
+import { fees, orders, payments } from './orders';
 import { people } from './people';
 import { places } from './places';
 import { plan } from './plan';
 import { privacy } from './privacy';
+import { programmes } from './programmes';
+import { rosterFiles } from './roster-files';
 import type { Route } from './route';
 import { system } from './system';
+import { week } from './week';
+import { wishes } from './wishes';
+import { workouts } from './workouts';
 
 export const contract = {
   system,
@@ -25,9 +40,11 @@ export const contract = {
   people,
   follows,
   search,
+  billing,
   media,
   places,
   events,
+  wishes,
   map,
   activities,
   imports,
@@ -35,6 +52,21 @@ export const contract = {
   goals,
   gear,
   plan,
+  week,
+  library,
+  workouts,
+  coaching,
+  programmes,
+  followUps,
+  clubs,
+  clubSessions,
+  rosterFiles,
+  calendars,
+  clubPosts,
+  listings,
+  orders,
+  payments,
+  fees,
   feed,
   chat,
   notifications,

@@ -1,16 +1,25 @@
 import { z } from 'zod';
 import { LOCAL_RADIUS_M } from '../rules/geo';
 import { SPORTS } from '../rules/sports';
+import { clubSummary } from './clubs';
+import { coachPin } from './coaching';
 import { eventSummary, level, wanted } from './events';
-import { instant, lat, lng, sport } from './fields';
+import { instant, lat, line, lng, sport } from './fields';
 import { venue } from './places';
 import { route } from './route';
+import { wishArea } from './wishes';
 
 /** Half the way round the Earth, rounded up. */
 const MAX_RADIUS_M = 20_100_000;
 
 /** One list for each kind of pin, nearest to the centre first. */
-const pins = z.object({ events: z.array(eventSummary), venues: z.array(venue) });
+const pins = z.object({
+  events: z.array(eventSummary),
+  clubs: z.array(clubSummary),
+  coaches: z.array(coachPin),
+  wishes: z.array(wishArea),
+  venues: z.array(venue),
+});
 
 const pinKind = pins.keyof();
 
@@ -26,6 +35,15 @@ const filter = z.object({
   level: level.optional().describe('Events of this level, and those open to any'),
   wanted: z.array(wanted).max(wanted.options.length).optional().describe('Any of these'),
 });
+
+/** An event this close to a venue's pin counts as held there. */
+export const AT_VENUE_M = 200;
+
+const venueDetail = venue.extend({
+  events: z.array(eventSummary).describe(`The next public events within ${AT_VENUE_M} m, soonest first`),
+});
+
+export type VenueDetail = z.output<typeof venueDetail>;
 
 export type MapPins = z.output<typeof pins>;
 export type PinKind = z.output<typeof pinKind>;
@@ -47,6 +65,14 @@ export const map = {
       kinds: z.array(pinKind).max(pinKind.options.length).default(['events']),
     }),
     reply: pins.extend({ clusters }),
+  }),
+  venue: route({
+    method: 'GET',
+    path: '/venues/:id',
+    summary: 'A venue with its sports, its credit and its coming events',
+    access: 'account',
+    params: z.object({ id: line(1, 200) }),
+    reply: venueDetail,
   }),
   eventsNear: route({
     method: 'GET',

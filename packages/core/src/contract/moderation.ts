@@ -4,7 +4,17 @@ import { mediaRef } from './media';
 import { person } from './people';
 import { route } from './route';
 
-const targetType = z.enum(['post', 'comment', 'message', 'event', 'user']);
+const targetType = z.enum([
+  'post',
+  'comment',
+  'message',
+  'event',
+  'club',
+  'listing',
+  'order',
+  'review',
+  'user',
+]);
 const verdict = z.enum(['restore', 'remove', 'suspend']);
 const target = { targetType, targetId: id };
 

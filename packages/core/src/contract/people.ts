@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { SPORTS } from '../rules/sports';
+import { heldPlans } from './billing';
 import {
   byId,
   done,
@@ -39,7 +40,20 @@ export const profile = personToFollow.extend({
   followingCount: z.int(),
 });
 
-const topic = z.enum(['events', 'reminders', 'messages', 'comments', 'likes', 'follows', 'training']);
+const topic = z.enum([
+  'events',
+  'reminders',
+  'messages',
+  'comments',
+  'likes',
+  'follows',
+  'training',
+  'coaching',
+  'clubs',
+  'market',
+  'wishes',
+  'invitations',
+]);
 
 /** `auto` follows the device. */
 const preferences = z.object({
@@ -74,6 +88,7 @@ const me = z.object({
   emailVerified: z.boolean(),
   hasPassword: z.boolean(),
   isModerator: z.boolean(),
+  ...heldPlans.shape,
   /** Null until onboarding is done. */
   profile: ownProfile.nullable(),
 });

@@ -2,9 +2,14 @@ import { z } from 'zod';
 import { lat, line, listOf, lng, setOf, sport } from './fields';
 import { route } from './route';
 
+export const OSM_CREDIT = '© OpenStreetMap contributors';
+export const OSM_LICENCE_URL = 'https://www.openstreetmap.org/copyright';
+
+const credit = z.string().nullish().describe('For an imported venue: show it wherever the venue is shown');
+
 const place = z.object({
   id: z.string(),
-  kind: z.enum(['town', 'venue']),
+  kind: z.enum(['town', 'venue', 'club']),
   name: z.string(),
   city: z.string(),
   /** A state or province, which tells towns of one name apart. */
@@ -14,6 +19,7 @@ const place = z.object({
   lon: z.number(),
   /** Higher is better. Comparable between the server's results and the app's bundled ones. */
   rank: z.number(),
+  credit,
 });
 
 export type Place = z.output<typeof place>;
@@ -26,6 +32,7 @@ export const venue = z.object({
   lat: z.number(),
   lng: z.number(),
   sports: z.array(sport),
+  credit,
 });
 
 export type Venue = z.output<typeof venue>;
@@ -36,7 +43,7 @@ export const places = {
   search: route({
     method: 'GET',
     path: '/places',
-    summary: 'Find towns and venues by the start of their name',
+    summary: 'Find towns, venues and clubs by the start of their name',
     access: 'account',
     query: z.object({
       q: line(0, 100),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { activityFigures, athlete } from './activities';
 import { daySpan } from './analysis';
 import { byId, calendarDay, done, id, instant, line, listOf, paragraphs, setOf, sport, time } from './fields';
+import { prescription } from './library';
 import { route } from './route';
 
 const sessionFields = z.object({
@@ -17,7 +18,9 @@ const sessionFields = z.object({
   sport: sport.nullish(),
   durationSec: activityFigures.durationSec.nullish(),
   distanceM: activityFigures.distanceM,
+  effort: z.int().min(1).max(10).nullish().describe('How hard it should feel'),
   notes: paragraphs(2000).optional(),
+  trainingId: id.nullish().describe("One's own training, whose exercises it gets"),
 });
 
 const newSession = sessionFields.extend({
@@ -50,7 +53,10 @@ export const scheduledSession = z.object({
   dueAt: time,
   durationSec: z.int().nullable(),
   distanceM: z.number().nullable(),
+  effort: z.int().nullable(),
   notes: z.string(),
+  trainingId: z.string().nullable(),
+  items: z.array(prescription),
   status: z.enum(['planned', 'done', 'missed']),
   /** A missed session has one when it was made up for late. */
   completedAt: time.nullable(),

@@ -26,6 +26,8 @@ export interface Route {
   screened?: readonly string[];
   /** The request or reply holds a secret, so neither is stored for retries. */
   secret?: true;
+  /** In production it is neither mounted nor described. */
+  sandboxOnly?: true;
 }
 
 export const route = <const R extends Route>(entry: R): R => entry;

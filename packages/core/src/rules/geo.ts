@@ -1,3 +1,4 @@
+import { roundTo } from './numbers';
 export interface LatLng {
   lat: number;
   lng: number;
@@ -62,4 +63,13 @@ export function splitBox(box: Box): Box[] {
 
 export function boxWidth({ west, east }: Box): number {
   return west <= east ? east - west : east - west + 360;
+}
+
+/** The middle of the square that holds a point, about a kilometre wide by default. What is stored so cannot give a home away. */
+export function coarsen({ lat, lng }: LatLng, kilometres = 1): LatLng {
+  const side = kilometres / 100;
+  const middle = (degrees: number, step: number): number => (Math.floor(degrees / step) + 0.5) * step;
+  const row = middle(Math.min(lat, 90 - side / 2), side);
+  const columns = Math.ceil((360 * Math.cos(row * RADIANS)) / side);
+  return { lat: roundTo(row, 5), lng: roundTo(wrapLng(middle(lng + 180, 360 / columns) - 180), 5) };
 }

@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 import type { FieldErrors } from '../errors';
+import type { DaySpan } from './days';
 import { latestStart, type Span } from './event-times';
 
 export interface Repeat {
@@ -8,6 +9,8 @@ export interface Repeat {
   weekdays: number[];
   /** The last calendar day at the place, as YYYY-MM-DD. */
   until: string;
+  /** Holidays, on which no date falls. */
+  skip?: DaySpan[] | undefined;
 }
 
 export interface ZonedSpan extends Span {
@@ -36,12 +39,20 @@ function onDay(day: DateTime, model: ZonedSpan): Span {
   return { startsAt: new Date(startsAt), endsAt: new Date(startsAt + length) };
 }
 
+function isSkipped(day: DateTime, { skip = [] }: Repeat): boolean {
+  const date = day.toISODate() ?? '';
+  return skip.some(({ from, to }) => from <= date && date <= to);
+}
+
 export function repeatErrors(first: ZonedSpan, repeat: Repeat, now: Date): FieldErrors | undefined {
   const firstDay = dayOf(localStart(first));
   const until = DateTime.fromISO(repeat.until, { zone: 'utc' });
   if (!repeat.weekdays.includes(firstDay.weekday)) {
     return { 'repeat.weekdays': 'Include the weekday of the first date.' };
   }
+  if (repeat.skip?.some(({ from, to }) => to < from))
+    return { 'repeat.skip': 'A holiday cannot end before it starts.' };
+  if (isSkipped(firstDay, repeat)) return { 'repeat.skip': 'The first date falls in a holiday.' };
   if (until <= firstDay) return { 'repeat.until': 'The last day must be after the first date.' };
   if (until > dayOf(DateTime.fromJSDate(latestStart(now), { zone: first.timeZone }))) {
     return { 'repeat.until': 'The last day can be at most one year ahead.' };
@@ -61,7 +72,7 @@ export function repeatDates(first: ZonedSpan, repeat: Repeat, now: Date): Span[]
   for (let offset = 1; firstDay.plus({ days: offset }) <= until; offset++) {
     const day = firstDay.plus({ days: offset });
     const week = Math.floor((firstDay.weekday - 1 + offset) / 7);
-    if (week % repeat.everyWeeks === 0 && repeat.weekdays.includes(day.weekday))
+    if (week % repeat.everyWeeks === 0 && repeat.weekdays.includes(day.weekday) && !isSkipped(day, repeat))
       dates.push(onDay(day, first));
   }
   return dates.filter(({ startsAt }) => startsAt <= limit);

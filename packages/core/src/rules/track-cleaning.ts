@@ -44,9 +44,9 @@ function speedLimit(fixes: Placed[], topSpeed: number): number {
   return Math.max(topSpeed, 3 * (speeds[(speeds.length - 1) >> 1] ?? 0));
 }
 
-/** Too fast out and too fast back, to nearly where it left. */
+/** Too fast out and too fast back, to nearly where it left. At either end, one step that is too fast is enough. */
 function isSpike(before: Placed | undefined, fix: Placed, after: Placed | undefined, limit: number): boolean {
-  if (!before || !after) return false;
+  if (!before || !after) return speedBetween(before ?? fix, after ?? fix) > limit;
   return (
     speedBetween(before, fix) > limit &&
     speedBetween(fix, after) > limit &&

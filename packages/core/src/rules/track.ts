@@ -30,6 +30,8 @@ const MOVING_WINDOW_SEC = 8;
 /** A device that paused by itself leaves a gap at least this long, with next to no distance. */
 const PAUSE_GAP_SEC = 60;
 const PAUSE_DRIFT_SPEED = 0.2;
+const PAUSE_WALK_SPEED = 1;
+const LONG_PAUSE_SEC = 600;
 
 /** The mean of the altitudes within a few seconds of each point. */
 function smoothAltitudes(segment: Segment): Map<TrackPoint, number> {
@@ -103,9 +105,12 @@ export function measureTrack(sport: Sport, recorded: Segment[]): MeasuredTrack {
           ? distanceM(last.fix, fix)
           : 0;
       const seconds = Math.max(0, (sec ?? 0) - (last.sec ?? sec ?? 0));
-      metres += step;
-      if (seconds < PAUSE_GAP_SEC || metres - metresWhenTimed >= PAUSE_DRIFT_SPEED * seconds)
-        activeSec += seconds;
+      const isPause =
+        seconds >= PAUSE_GAP_SEC && metres + step - metresWhenTimed < PAUSE_DRIFT_SPEED * seconds;
+      const covered = isPause && seconds >= LONG_PAUSE_SEC ? 0 : step;
+      metres += covered;
+      // The few metres of a short stop were walked, and took their time.
+      activeSec += isPause ? Math.min(seconds, covered / PAUSE_WALK_SPEED) : seconds;
       if (point.sec !== undefined) metresWhenTimed = metres;
       samples.push({ point, activeSec, metres, altitude: altitudes.get(point) });
       last = { fix: fix ?? last.fix, sec, odometer };

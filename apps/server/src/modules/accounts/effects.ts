@@ -1,4 +1,10 @@
-import type { Tx } from '../../platform/context';
+import type { HeldPlans } from '@fieldday/core';
+import type { Ctx, Tx } from '../../platform/context';
+
+/** What billing knows about an account. */
+export interface AccountPlans {
+  plansOf(ctx: Ctx, userId: string): Promise<HeldPlans>;
+}
 
 /** What higher modules do about a change to an account, in its transaction. */
 export interface AccountEffects {

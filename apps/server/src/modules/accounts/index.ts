@@ -1,7 +1,7 @@
 import type { Module } from '../../platform/module';
 import { revokeAppleToken } from './apple';
-import type { AccountEffects } from './effects';
-import { mailResetLink, mailVerificationLink } from './mails';
+import type { AccountEffects, AccountPlans } from './effects';
+import { mailPasswordChanged, mailResetLink, mailVerificationLink } from './mails';
 import { personalData } from './personal-data';
 import { indexNames } from './profiles';
 import { authEndpoints, peopleEndpoints } from './routes';
@@ -9,9 +9,11 @@ import { sweepCredentials } from './sweep';
 
 export { deleteUser } from './delete-user';
 export { followeesOf, follows } from './follows';
+export { keepAccount, provenAccount } from './lookup';
 export { confirmPassword } from './passwords';
 export {
   directory,
+  homeOf,
   listPeople,
   loadPeople,
   myFollow,
@@ -20,16 +22,17 @@ export {
   recipients,
   timeZoneOf,
   timeZones,
+  verifiedAccounts,
 } from './people';
 export { getProfile } from './profiles';
-export { authenticate } from './sessions';
+export { authenticate, holderOfSession } from './sessions';
 export { isSuspended, reportableProfiles, setModerator, setSuspended } from './standing';
 export { hiddenFrom, openTo, visibleTo } from './visibility';
 
-export function accountsModule(effects: AccountEffects): Module {
+export function accountsModule(effects: AccountEffects & AccountPlans): Module {
   return {
     endpoints: [...authEndpoints, ...peopleEndpoints(effects)],
-    jobs: [mailResetLink, mailVerificationLink, revokeAppleToken, sweepCredentials],
+    jobs: [mailPasswordChanged, mailResetLink, mailVerificationLink, revokeAppleToken, sweepCredentials],
     personalData,
     prepare: indexNames,
   };

@@ -40,3 +40,16 @@ export const mailResetLink: Job<{ email: string }> = {
     });
   },
 };
+
+export const mailPasswordChanged: Job<{ userId: string }> = {
+  name: 'mail-password-changed',
+  async run(ctx, { userId }) {
+    const to = await addressOf(ctx, userId);
+    if (!to) return;
+    await ctx.mailer?.send({
+      to,
+      subject: 'Your Fieldday password was changed',
+      text: `Your password was just changed, and your other devices were signed out.\n\nIf that wasn't you, set a new one now:\n\n${ctx.config.publicUrl}/app/forgot-password`,
+    });
+  },
+};

@@ -80,3 +80,26 @@ test('changing the password needs the current one, and keeps only this device si
   expect((await refusal(other.call(people.me))).status).toBe(401);
   expect((await signIn(ada.email, 'a new password')).userId).toBe(ada.id);
 });
+
+test('a common password is refused in a change and in a reset, whose link stays good', async () => {
+  const ada = await world.account('Ada');
+  const [token, password] = [await resetToken(ada.email), 'iloveyou'];
+  const refused = { status: 400, fields: { password: expect.stringContaining('too easy to guess') } };
+  expect(
+    await refusal(ada.call(auth.changePassword, { body: { currentPassword: PASSWORD, password } })),
+  ).toMatchObject(refused);
+  expect(await refusal(world.anyone(auth.resetPassword, { body: { token, password } }))).toMatchObject(
+    refused,
+  );
+  expect((await reset(token)).userId).toBe(ada.id);
+});
+
+test('the owner is told by mail of a change and of a reset', async () => {
+  const ada = await world.account('Ada');
+  const notices = async () =>
+    (await world.mailsTo(ada.email)).filter((mail) => mail.includes('password was changed'));
+  await ada.call(auth.changePassword, { body: { currentPassword: PASSWORD, password: 'a new password' } });
+  expect(await notices()).toHaveLength(1);
+  await reset(await resetToken(ada.email));
+  expect(await notices()).toHaveLength(2);
+});

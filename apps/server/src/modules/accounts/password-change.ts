@@ -1,10 +1,11 @@
 import { conflict, type SignedIn } from '@fieldday/core';
 import { type Ctx, type Tx, transact } from '../../platform/context';
 import type { Viewer } from '../../platform/http/endpoint';
+import { logSecurity } from '../../platform/log';
 import { type Limit, throttle } from '../../platform/throttle';
-import { mailResetLink, requireMail } from './mails';
+import { mailPasswordChanged, mailResetLink, requireMail } from './mails';
 import { spendMailedLink } from './one-time-tokens';
-import { confirmPassword, hashPassword } from './passwords';
+import { confirmPassword, hashNewPassword } from './passwords';
 import { endAllSessions, startSession } from './sessions';
 
 const RESET_MAILS: Limit = { name: 'reset mails', max: 5, minutes: 60 };
@@ -36,6 +37,8 @@ async function replacePassword(
     .where('purpose', '=', 'reset-password')
     .execute();
   await endAllSessions(tx, userId, keepSessionId);
+  if (tx.mailer) await tx.jobs.enqueue(tx, mailPasswordChanged, { userId });
+  tx.afterCommit(() => logSecurity(tx.log, 'password changed', userId));
 }
 
 export async function resetPassword(
@@ -44,7 +47,7 @@ export async function resetPassword(
   address: string | undefined,
 ): Promise<SignedIn> {
   await throttle(ctx, FROM_NETWORK, address);
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashNewPassword(password);
   return transact(ctx, async (tx) => {
     const userId = await spendMailedLink(tx, 'reset-password', token);
     await replacePassword(tx, userId, passwordHash);
@@ -60,6 +63,6 @@ export async function changePassword(
   if (!(await confirmPassword(ctx, viewer.id, currentPassword, 'currentPassword'))) {
     throw conflict('no_password', 'This account has no password yet. Set one with a reset link.');
   }
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashNewPassword(password);
   await transact(ctx, (tx) => replacePassword(tx, viewer.id, passwordHash, viewer.sessionId));
 }

@@ -1,8 +1,10 @@
 import { invalid } from '@fieldday/core';
 import { hash, verify } from '@node-rs/argon2';
 import type { Ctx } from '../../platform/context';
+import { logSecurity } from '../../platform/log';
 import { randomToken } from '../../platform/signer';
 import { type Limit, resetThrottle, throttle } from '../../platform/throttle';
+import { isCommon } from './common-passwords';
 
 /** OWASP's argon2id settings; argon2id is the library's default variant. */
 const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
@@ -12,9 +14,13 @@ const CONFIRMATIONS: Limit = { name: 'wrong passwords', max: 10, minutes: 15 };
 /** One password can be typed as different code points on different keyboards. */
 const canonical = (password: string): string => password.normalize('NFKC');
 
-export const hashPassword = (password: string): Promise<string> => hash(canonical(password), COST);
+export async function hashNewPassword(password: string): Promise<string> {
+  if (isCommon(canonical(password)))
+    throw invalid({ password: 'This password is too easy to guess. Try a few unrelated words.' });
+  return hash(canonical(password), COST);
+}
 
-const decoyHash = hashPassword(randomToken());
+const decoyHash = hash(randomToken(), COST);
 
 /** Takes as long without a hash as with one, so that timing tells nobody which addresses have accounts. */
 export async function matchesHash(
@@ -38,7 +44,10 @@ export async function confirmPassword(
     .executeTakeFirstOrThrow();
   if (passwordHash === null) return false;
   await throttle(ctx, CONFIRMATIONS, userId);
-  if (!(await matchesHash(passwordHash, password))) throw invalid({ [field]: "That isn't your password." });
+  if (!(await matchesHash(passwordHash, password))) {
+    logSecurity(ctx.log, 'wrong password', userId);
+    throw invalid({ [field]: "That isn't your password." });
+  }
   await resetThrottle(ctx, CONFIRMATIONS, userId);
   return true;
 }

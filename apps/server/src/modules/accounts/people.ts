@@ -1,4 +1,4 @@
-import type { Page, Person, PersonToFollow, Sport, Topic } from '@fieldday/core';
+import type { LatLng, Page, Person, PersonToFollow, Sport, Topic } from '@fieldday/core';
 import { type AliasedRawBuilder, type Expression, type RawBuilder, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
@@ -95,3 +95,16 @@ export async function timeZoneOf({ db }: Ctx, userId: string): Promise<string> {
     .executeTakeFirst();
   return profile?.timeZone ?? 'utc';
 }
+
+export const homeOf = ({ db }: Ctx, userId: string): Promise<LatLng> =>
+  db
+    .selectFrom('profiles')
+    .select(['homeLat as lat', 'homeLng as lng'])
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+
+/** Anything granted by address needs that address verified. */
+export const verifiedAccounts = sql<{
+  id: string;
+  email: string;
+}>`(select id, email from users where email_verified_at is not null)`.as('account');

@@ -1,13 +1,13 @@
 import type { PersonalData } from '../../platform/module';
 import { revokeAppleToken } from './apple';
-import { getMe } from './profiles';
+import { getAccount } from './profiles';
 import { endAllSessions } from './sessions';
 
 export const personalData: PersonalData = {
   tables: ['profiles', 'sessions', 'oneTimeTokens', 'blocks', 'follows'],
 
   export: async (ctx, userId) => ({
-    account: await getMe(ctx, userId),
+    account: await getAccount(ctx, userId),
     following: await ctx.db
       .selectFrom('follows')
       .select(['followeeId', 'approved', 'createdAt'])

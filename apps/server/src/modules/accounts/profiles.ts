@@ -1,4 +1,5 @@
 import {
+  type HeldPlans,
   type Me,
   notFound,
   type OwnProfile,
@@ -11,7 +12,7 @@ import {
 import { type RawBuilder, sql } from 'kysely';
 import type { Ctx, Tx } from '../../platform/context';
 import { attachMedia, deleteMedia } from '../media';
-import type { AccountEffects } from './effects';
+import type { AccountEffects, AccountPlans } from './effects';
 import { approve, followeesOf } from './follows';
 import { myFollow, presentPerson } from './people';
 import { visibleTo } from './visibility';
@@ -74,7 +75,7 @@ export async function getProfile(ctx: Ctx, viewerId: string, userId: string): Pr
   };
 }
 
-export async function getMe(ctx: Ctx, userId: string): Promise<Me> {
+export async function getAccount(ctx: Ctx, userId: string): Promise<Omit<Me, keyof HeldPlans>> {
   const user = await ctx.db
     .selectFrom('users')
     .select(['email', 'emailVerifiedAt', 'passwordHash', 'isModerator'])
@@ -88,6 +89,10 @@ export async function getMe(ctx: Ctx, userId: string): Promise<Me> {
     isModerator: user.isModerator,
     profile: (await findProfile(ctx, userId, userId)) ?? null,
   };
+}
+
+export async function getMe(ctx: Ctx, userId: string, { plansOf }: AccountPlans): Promise<Me> {
+  return { ...(await getAccount(ctx, userId)), ...(await plansOf(ctx, userId)) };
 }
 
 async function replaceAvatar(
@@ -105,7 +110,7 @@ export async function saveProfile(
   tx: Tx,
   userId: string,
   { ageConfirmed, avatarKey, ...fields }: ProfileInput,
-  effects: AccountEffects,
+  effects: AccountEffects & AccountPlans,
 ): Promise<Me> {
   const values = {
     ...fields,
@@ -121,20 +126,20 @@ export async function saveProfile(
   if (avatarKey !== undefined && avatarKey !== saved.avatarKey)
     await replaceAvatar(tx, userId, saved.avatarKey, avatarKey);
   await effects.onTimeZone(tx, userId, fields.timeZone);
-  return getMe(tx, userId);
+  return getMe(tx, userId, effects);
 }
 
 export async function saveSettings(
   tx: Tx,
   userId: string,
   changes: SettingChanges,
-  effects: AccountEffects,
+  effects: AccountEffects & AccountPlans,
 ): Promise<Me> {
   if (Object.keys(changes).length > 0)
     await tx.db.updateTable('profiles').set(changes).where('userId', '=', userId).execute();
   if (changes.timeZone) await effects.onTimeZone(tx, userId, changes.timeZone);
   if (changes.isPrivate === false) await approve(tx, effects, userId);
-  return getMe(tx, userId);
+  return getMe(tx, userId, effects);
 }
 
 /** Search keys are made in JavaScript, so a migration that needs new ones empties them for this to fill. */

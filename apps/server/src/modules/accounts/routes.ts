@@ -2,7 +2,7 @@ import { contract } from '@fieldday/core';
 import { type Endpoint, ok, read, write, writeDirect } from '../../platform/http/endpoint';
 import { issueAppleNonce, signInWithApple } from './apple';
 import { block, listBlocked, unblock } from './blocks';
-import type { AccountEffects } from './effects';
+import type { AccountEffects, AccountPlans } from './effects';
 import { approve, endFollow, follow, listFollows, listRequests } from './follows';
 import { changePassword, requestPasswordReset, resetPassword } from './password-change';
 import { getMe, getProfile, saveProfile, saveSettings } from './profiles';
@@ -29,8 +29,8 @@ export const authEndpoints = [
   write(auth.endSession, (tx, { viewer, params }) => endSession(tx, viewer.id, params.id).then(ok)),
 ];
 
-export const peopleEndpoints = (effects: AccountEffects): Endpoint[] => [
-  read(people.me, (ctx, { viewer }) => getMe(ctx, viewer.id)),
+export const peopleEndpoints = (effects: AccountEffects & AccountPlans): Endpoint[] => [
+  read(people.me, (ctx, { viewer }) => getMe(ctx, viewer.id, effects)),
   write(people.saveProfile, (tx, { viewer, body }) => saveProfile(tx, viewer.id, body, effects)),
   read(people.get, (ctx, { viewer, params }) => getProfile(ctx, viewer.id, params.id)),
   write(people.block, (tx, { viewer, params }) => block(tx, viewer.id, params.id, effects).then(ok)),

@@ -3,6 +3,7 @@ import { v7 as uuid } from 'uuid';
 import type { Ctx, Tx } from '../../platform/context';
 import { idCursor, type Paging, pageOf, readCursor } from '../../platform/db/paging';
 import type { Viewer } from '../../platform/http/endpoint';
+import { logSecurity } from '../../platform/log';
 import { broadcast } from '../../platform/realtime/bus';
 import { digest, randomToken } from '../../platform/signer';
 
@@ -36,6 +37,7 @@ export async function startSession(tx: Tx, userId: string, deviceName = 'Unknown
       lastSeenAt: tx.now,
     })
     .execute();
+  tx.afterCommit(() => logSecurity(tx.log, 'signed in', userId));
   return { token: `${secret}.${tx.signer.sign('session', secret)}`, userId };
 }
 
@@ -59,6 +61,11 @@ export async function authenticate(ctx: Ctx, token: string): Promise<Viewer | un
     hasProfile: session.profileId !== null,
     isModerator: session.isModerator,
   };
+}
+
+export async function holderOfSession({ db }: Ctx, sessionId: string): Promise<string | undefined> {
+  return (await db.selectFrom('sessions').select('userId').where('id', '=', sessionId).executeTakeFirst())
+    ?.userId;
 }
 
 export async function listSessions(ctx: Ctx, viewer: Viewer, paging: Paging): Promise<Page<Session>> {

@@ -30,6 +30,37 @@ test('a short password and a malformed address are refused beside their fields',
   expect(Object.keys(fields)).toEqual(['email', 'password']);
 });
 
+test('a password that a guesser would try first is refused, however it is typed', async () => {
+  const common = [
+    'password',
+    'Football1',
+    'ｐａｓｓｗｏｒｄ',
+    '12345678',
+    '87654321',
+    'aaaaaaaa',
+    'Fieldday2027!',
+  ];
+  for (const password of common) {
+    const signUp = world.anyone(auth.signUp, { body: { email: 'ada@example.org', password } });
+    expect((await refusal(signUp)).fields).toEqual({
+      password: expect.stringContaining('too easy to guess'),
+    });
+  }
+});
+
+test('the log names the account in sign-ins, wrong passwords and refusals, and in no other request', async () => {
+  const ada = await world.account('Ada');
+  await refusal(signIn(ada.email, 'not the password'));
+  await ada.call(people.me);
+  await refusal(ada.call(contract.imports.list));
+  const named = () =>
+    world.server.logs.filter((line) => line.includes(ada.id)).map((line) => JSON.parse(line));
+  await expect
+    .poll(named)
+    .toMatchObject([{ event: 'signed in' }, { event: 'wrong password' }, { status: 403, userId: ada.id }]);
+  expect(world.server.logs.join('')).not.toContain('not the password');
+});
+
 test('a password matches however its accents were typed', async () => {
   await world.anyone(auth.signUp, { body: { email: 'zoe@example.org', password: 'cafe\u0301 au lait' } });
   expect(await signIn('zoe@example.org', 'caf\u00e9 au lait')).toHaveProperty('token');

@@ -1,9 +1,10 @@
 import { ApiError, conflict, type SignedIn } from '@fieldday/core';
 import { v7 as uuid } from 'uuid';
 import { type Ctx, transact } from '../../platform/context';
+import { logSecurity } from '../../platform/log';
 import { type Limit, resetThrottle, throttle } from '../../platform/throttle';
 import { mailVerificationLink } from './mails';
-import { hashPassword, matchesHash } from './passwords';
+import { hashNewPassword, matchesHash } from './passwords';
 import { startSession } from './sessions';
 
 interface Credentials {
@@ -29,7 +30,7 @@ export async function signUp(
   address: string | undefined,
 ): Promise<SignedIn> {
   await throttle(ctx, SIGN_UPS, address);
-  const passwordHash = await hashPassword(password);
+  const passwordHash = await hashNewPassword(password);
   return transact(ctx, async (tx) => {
     const user = await tx.db
       .insertInto('users')
@@ -60,7 +61,10 @@ export async function signIn(
     .select(['id', 'passwordHash'])
     .where('email', '=', email)
     .executeTakeFirst();
-  if (!(await matchesHash(user?.passwordHash, password)) || !user) throw wrongCredentials();
+  if (!(await matchesHash(user?.passwordHash, password)) || !user) {
+    logSecurity(ctx.log, 'wrong password', user?.id);
+    throw wrongCredentials();
+  }
 
   return transact(ctx, async (tx) => {
     // A reset that committed during the slow check above must not leave this session alive.

@@ -1,16 +1,11 @@
-import { type DaySpan, daysBetween, forbidden, invalid, MAX_SPAN_DAYS, notFound } from '@fieldday/core';
+import { type DaySpan, daysBetween, invalid, MAX_SPAN_DAYS, notFound } from '@fieldday/core';
 import type { Selectable } from 'kysely';
 import type { Ctx, Tx } from '../../platform/context';
 import { takeTurn } from '../../platform/db/lock';
 import type { Activities } from '../../platform/db/tables.generated';
+import { mayFollow } from '../coach-links';
 
 export type ActivityRow = Selectable<Activities>;
-
-/** Whose training a request is about. */
-export async function athleteFor(_ctx: Ctx, viewerId: string, userId: string = viewerId): Promise<string> {
-  if (userId !== viewerId) throw forbidden();
-  return userId;
-}
 
 /** One person's activities change in turn, so that two copies of an outing cannot miss each other. */
 export const lockActivities = (tx: Tx, userId: string): Promise<void> =>
@@ -27,9 +22,9 @@ export async function ownActivity({ db }: Ctx, userId: string, id: string): Prom
   return row;
 }
 
-export async function maySeeActivity({ db }: Ctx, viewerId: string, id: string): Promise<boolean> {
-  const row = await db.selectFrom('activities').select('userId').where('id', '=', id).executeTakeFirst();
-  return row?.userId === viewerId;
+export async function maySeeActivity(ctx: Ctx, viewerId: string, id: string): Promise<boolean> {
+  const row = await ctx.db.selectFrom('activities').select('userId').where('id', '=', id).executeTakeFirst();
+  return row !== undefined && mayFollow(ctx, viewerId, row.userId);
 }
 
 export function checkSpan({ from, to }: DaySpan): void {

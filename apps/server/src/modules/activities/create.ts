@@ -2,7 +2,7 @@ import { type Activity, invalid, latestStart, type NewActivity } from '@fieldday
 import type { Ctx, Tx } from '../../platform/context';
 import { type Limit, throttle } from '../../platform/throttle';
 import { attachMedia } from '../media';
-import { completeWith } from './plan/completion';
+import type { ActivityEffects } from './effects';
 import { loadActivity } from './queries';
 import { type Entry, storeActivity } from './store';
 import { prepareTrack } from './tracks/prepare';
@@ -49,18 +49,24 @@ export async function entryOf({ route = [], resumedAt = [], sport, ...sent }: Ne
   };
 }
 
-export async function createActivity(tx: Tx, userId: string, sent: NewActivity): Promise<Activity> {
+export async function createActivity(
+  tx: Tx,
+  effects: ActivityEffects,
+  userId: string,
+  sent: NewActivity,
+): Promise<Activity> {
   checkStart(tx, new Date(sent.startedAt));
   await throttle(tx, ACTIVITIES, userId);
-  const { id, outcome } = await storeActivity(tx, userId, await entryOf(sent));
+  const entry = { ...(await entryOf(sent)), scheduledSessionId: sent.scheduledSessionId };
+  const { id, outcome } = await storeActivity(tx, effects, userId, entry);
   const activity = await loadActivity(tx, id);
   if (outcome === 'known') return activity;
   await attachMedia(tx, {
     ownerId: userId,
     keys: sent.photoKeys ?? [],
     field: 'photoKeys',
+    orOneVideo: true,
     record: { type: 'activity', id },
   });
-  if (sent.scheduledSessionId) await completeWith(tx, sent.scheduledSessionId, activity);
   return activity;
 }

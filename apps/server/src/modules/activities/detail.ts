@@ -1,9 +1,9 @@
-import { type ActivityDetail, notFound, sumOf, ZONE_FLOORS } from '@fieldday/core';
+import { type ActivityDetail, notFound, sumOf, type TrackView, ZONE_FLOORS } from '@fieldday/core';
 import { sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
 import { loadMedia } from '../media';
 import { maySeeActivity } from './access';
-import { presentActivity, selectActivities } from './queries';
+import { presentFor, selectActivities } from './queries';
 import { maxHeartRateOf } from './settings';
 
 function zoneSecOf(heartRateSec: [number, number][], maxHr: number): number[] {
@@ -14,6 +14,12 @@ function zoneSecOf(heartRateSec: [number, number][], maxHr: number): number[] {
     Math.round(sumOf(heartRateSec, ([rate, sec]) => (zoneOf(rate) === zone ? sec : 0))),
   );
 }
+
+const withoutPlaces = (view: TrackView): TrackView => ({
+  ...view,
+  lines: [],
+  series: { ...view.series, lat: [], lng: [] },
+});
 
 export async function getActivity(ctx: Ctx, viewerId: string, id: string): Promise<ActivityDetail> {
   const row =
@@ -42,13 +48,13 @@ export async function getActivity(ctx: Ctx, viewerId: string, id: string): Promi
     maxHeartRateOf(ctx, row.userId),
   ]);
   return {
-    ...presentActivity(row),
+    ...presentFor(viewerId, row),
     notes: row.notes,
     sharesRoute: row.sharesRoute,
     photos: photosOf(id),
-    track: track?.view ?? null,
+    track: track ? (row.userId === viewerId ? track.view : withoutPlaces(track.view)) : null,
     zoneSec: zoneSecOf(track?.heartRateSec ?? [], maxHr),
     bestEfforts: bestEfforts.map((effort) => ({ ...effort, isRecord: effort.isRecord && !row.duplicateOf })),
-    copies: copies.map(presentActivity),
+    copies: copies.map((copy) => presentFor(viewerId, copy)),
   };
 }

@@ -1,6 +1,7 @@
 import { type Activity, MAX_ACTIVITY_SEC, type Sport, traitsOf } from '@fieldday/core';
 import type { Tx } from '../../platform/context';
 import { type ActivityRow, lockActivities, ownActivity } from './access';
+import type { ActivityEffects } from './effects';
 import { remindOfWear } from './gear';
 import { loadActivity } from './queries';
 
@@ -41,23 +42,42 @@ export async function originalOf({ db }: Tx, userId: string, outing: Outing): Pr
   return near.find((other) => isSameOuting(outing, other))?.id;
 }
 
-export async function keepBoth(tx: Tx, userId: string, id: string): Promise<Activity> {
+/** Tells the effects of a change to those of these activities that count. */
+export async function reconsider(
+  tx: Tx,
+  effects: ActivityEffects,
+  userId: string,
+  ids: (string | null | undefined)[],
+): Promise<void> {
+  for (const id of new Set(ids)) {
+    const activity = id && (await ownActivity(tx, userId, id));
+    if (activity && !activity.duplicateOf) await effects.onChange(tx, userId, activity, false);
+  }
+}
+
+export async function keepBoth(
+  tx: Tx,
+  effects: ActivityEffects,
+  userId: string,
+  id: string,
+): Promise<Activity> {
   await lockActivities(tx, userId);
-  const { gearId } = await ownActivity(tx, userId, id);
+  const { gearId, duplicateOf } = await ownActivity(tx, userId, id);
   await tx.db.updateTable('activities').set({ duplicateOf: null }).where('id', '=', id).execute();
   await remindOfWear(tx, gearId);
+  if (duplicateOf) await reconsider(tx, effects, userId, [duplicateOf, id]);
   return loadActivity(tx, id);
 }
 
 /** Before an activity goes, another recording of the outing takes its place, and its planned session. */
-export async function promoteCopy({ db }: Tx, id: string): Promise<void> {
+export async function promoteCopy({ db }: Tx, id: string): Promise<string | undefined> {
   const copy = await db
     .selectFrom('activities')
     .select('id')
     .where('duplicateOf', '=', id)
     .orderBy('createdAt')
     .executeTakeFirst();
-  if (!copy) return;
+  if (!copy) return undefined;
   await db.updateTable('activities').set({ duplicateOf: null }).where('id', '=', copy.id).execute();
   await db.updateTable('activities').set({ duplicateOf: copy.id }).where('duplicateOf', '=', id).execute();
   await db
@@ -65,4 +85,5 @@ export async function promoteCopy({ db }: Tx, id: string): Promise<void> {
     .set({ activityId: copy.id })
     .where('activityId', '=', id)
     .execute();
+  return copy.id;
 }

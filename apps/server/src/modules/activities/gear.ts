@@ -1,8 +1,10 @@
 import {
   conflict,
+  DAY_MS,
   dayIn,
   type Gear,
   type GearChanges,
+  type GearHistory,
   invalid,
   type NewGear,
   notFound,
@@ -16,18 +18,66 @@ import { timeZoneOf } from '../accounts';
 import { notify, retract } from '../notifications';
 import { lockActivities } from './access';
 
-const MAX_GEAR = 200;
+export const MAX_GEAR = 200;
 
 const used = sql`from activities where gear_id = gear.id and duplicate_of is null`;
-const distance = sql<number>`earlier_distance_m + (select coalesce(sum(distance_m), 0) ${used})`;
+const distance = sql<number>`earlier_distance_m + (select coalesce(sum(distance_m), 0) ${used})
+  + coalesce((inherited->>'recordedM')::float8 + (inherited->>'declaredM')::float8, 0)`;
+const recorded = sql`${used} and source <> 'manual' and not distance_edited`;
+const isRetired = sql<boolean>`(retired or sold)`;
 
-export function listGear({ db }: Ctx, userId: string, id?: string): Promise<Gear[]> {
+const MONTH_MS = (365 / 12) * DAY_MS;
+
+interface Use extends Pick<Gear, 'kind' | 'since' | 'distanceM' | 'inherited'> {
+  recordedM: number;
+  firstRecordedAt: Date | null;
+}
+
+function historyOf(
+  { kind, since, distanceM, inherited, recordedM, firstRecordedAt }: Use,
+  now: Date,
+): GearHistory {
+  const monthsSince = (start: Date | null): number =>
+    start ? Math.max(0, Math.floor((now.getTime() - start.getTime()) / MONTH_MS)) : 0;
+  const wholeKm = (metres: number): number => 1000 * Math.round(Math.max(0, metres) / 1000);
+  const [allRecordedM, ownMonths] = [recordedM + (inherited?.recordedM ?? 0), monthsSince(firstRecordedAt)];
+  return {
+    kind,
+    recordedM: wholeKm(allRecordedM),
+    declaredM: wholeKm(distanceM - allRecordedM),
+    ageMonths: Math.max(monthsSince(new Date(since)), ownMonths) + (inherited?.ageMonths ?? 0),
+    recordedMonths: ownMonths + (inherited?.recordedMonths ?? 0),
+    owners: 1 + (inherited?.owners ?? 0),
+  };
+}
+
+export async function listGear({ db, now }: Ctx, userId: string, id?: string): Promise<Gear[]> {
   const query = db
     .selectFrom('gear')
-    .select(['id', 'kind', 'name', 'defaultFor', 'since', 'earlierDistanceM', 'wearLimitM', 'retired'])
-    .select([distance.as('distanceM'), sql<number>`(select count(*) ${used})`.as('activityCount')])
+    .select([
+      'id',
+      'kind',
+      'name',
+      'defaultFor',
+      'since',
+      'earlierDistanceM',
+      'wearLimitM',
+      'sold',
+      'inherited',
+    ])
+    .select([
+      isRetired.as('retired'),
+      distance.as('distanceM'),
+      sql<number>`(select count(*) ${used})`.as('activityCount'),
+      sql<number>`(select coalesce(sum(distance_m), 0) ${recorded})`.as('recordedM'),
+      sql<Date | null>`(select min(started_at) ${recorded})`.as('firstRecordedAt'),
+    ])
     .where('userId', '=', userId);
-  return (id ? query.where('id', '=', id) : query).orderBy('retired').orderBy('id', 'desc').execute();
+  const rows = await (id ? query.where('id', '=', id) : query)
+    .orderBy(isRetired)
+    .orderBy('id', 'desc')
+    .execute();
+  return rows.map((row) => ({ ...row, history: historyOf(row, now) }));
 }
 
 async function owns({ db }: Ctx, userId: string, id: string): Promise<boolean> {
@@ -50,7 +100,7 @@ export async function defaultGear(
     .selectFrom('gear')
     .select(['id', 'since'])
     .where('userId', '=', userId)
-    .where('retired', '=', false)
+    .where(isRetired, '=', false)
     .where(sql<boolean>`${sport} = any(default_for)`)
     .executeTakeFirst();
   return gear && gear.since <= dayIn(await timeZoneOf(ctx, userId), startedAt) ? gear.id : null;
@@ -64,7 +114,7 @@ export async function remindOfWear(tx: Tx, gearId: string | null): Promise<void>
     .set({ reminded: true })
     .where('id', '=', gearId)
     .where(
-      sql<boolean>`not reminded and not retired and wear_limit_m is not null and wear_limit_m <= ${distance}`,
+      sql<boolean>`not reminded and not ${isRetired} and wear_limit_m is not null and wear_limit_m <= ${distance}`,
     )
     .returning(['userId', 'name'])
     .executeTakeFirst();
@@ -88,7 +138,12 @@ export async function editGear(tx: Tx, userId: string, id: string, changes: Gear
   const isNewLimit = changes.wearLimitM !== undefined && changes.wearLimitM !== before.wearLimitM;
   await tx.db
     .updateTable('gear')
-    .set({ ...changes, id, ...(isNewLimit && { reminded: false }) })
+    .set({
+      ...changes,
+      id,
+      ...(isNewLimit && { reminded: false }),
+      ...(before.sold && { retired: undefined }),
+    })
     .where('id', '=', id)
     .execute();
   await remindOfWear(tx, id);

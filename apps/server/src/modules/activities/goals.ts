@@ -2,6 +2,7 @@ import {
   addDays,
   conflict,
   dayIn,
+  forbidden,
   type Goal,
   type GoalChanges,
   type GoalMetric,
@@ -17,7 +18,8 @@ import { v7 as uuid } from 'uuid';
 import type { Ctx, Tx } from '../../platform/context';
 import type { Goals } from '../../platform/db/tables.generated';
 import { timeZoneOf } from '../accounts';
-import { athleteFor } from './access';
+import { athleteFor, mayFollow } from '../coach-links';
+import { notify } from '../notifications';
 
 type GoalRow = Selectable<Goals>;
 
@@ -59,6 +61,7 @@ async function present(ctx: Ctx, userId: string, rows: GoalRow[]): Promise<Goal[
       select count(*) as sessions, coalesce(sum(distance_m), 0) as distance, coalesce(sum(duration_sec), 0) as duration
       from activities a where user_id = ${userId} and duplicate_of is null
         and started_at >= starts and started_at < ends and (goal.sport is null or a.sport = goal.sport)
+        and a.id not in (select id from activities where user_id = ${userId} and skips_goals)
     ) as sums order by position`.execute(ctx.db);
   return rows.map((row, index) => {
     const figures = measured[index] as Measured;
@@ -97,7 +100,7 @@ export async function createGoal(
   viewerId: string,
   { userId: wanted, ...fields }: NewGoal,
 ): Promise<Goal> {
-  const userId = await athleteFor(tx, viewerId, wanted);
+  const userId = await athleteFor(tx, viewerId, wanted, 'write');
   const existing = await tx.db.selectFrom('goals').select('id').where('userId', '=', userId).execute();
   if (existing.length >= MAX_GOALS)
     throw conflict('too_many_goals', `There can be at most ${MAX_GOALS} goals. Delete an old one.`);
@@ -114,18 +117,16 @@ export async function createGoal(
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+  await notify(tx, [{ userId, kind: 'goal_set', actorId: viewerId, subject: { id: row.id } }]);
   return presentOne(tx, row);
 }
 
-async function lockGoal({ db }: Tx, viewerId: string, id: string): Promise<GoalRow> {
-  const row = await db
-    .selectFrom('goals')
-    .selectAll()
-    .where('id', '=', id)
-    .where('userId', '=', viewerId)
-    .forUpdate()
-    .executeTakeFirst();
-  if (!row) throw notFound('goal');
+/** A goal is its athlete's to change, and also the coach's who set it. */
+async function lockGoal(tx: Tx, viewerId: string, id: string): Promise<GoalRow> {
+  const row = await tx.db.selectFrom('goals').selectAll().where('id', '=', id).forUpdate().executeTakeFirst();
+  if (!row || !(await mayFollow(tx, viewerId, row.userId))) throw notFound('goal');
+  if (viewerId !== row.userId && viewerId !== row.setById) throw forbidden();
+  await athleteFor(tx, viewerId, row.userId, 'write');
   return row;
 }
 

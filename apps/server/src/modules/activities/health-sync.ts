@@ -4,24 +4,40 @@ import { anyOf } from '../../platform/db/any';
 import { throttle } from '../../platform/throttle';
 import { lockActivities } from './access';
 import { ACTIVITIES, entryOf } from './create';
+import { reconsider } from './duplicates';
 import { removeActivity } from './edit';
+import type { ActivityEffects } from './effects';
 import { type Entry, type Stored, storeActivity, storeTrack } from './store';
 
 /** A watch hands over its route some time after the workout itself. */
-async function addLateRoute(tx: Tx, userId: string, id: string, { track }: Entry): Promise<void> {
+async function addLateRoute(
+  tx: Tx,
+  effects: ActivityEffects,
+  userId: string,
+  id: string,
+  { track, distanceM, ascentM, movingSec }: Entry,
+): Promise<void> {
   const bare = await tx.db
     .selectFrom('activities')
-    .select('sport')
+    .select(['sport', 'distanceM', 'ascentM', 'duplicateOf'])
     .where('id', '=', id)
     .where(({ not, exists, selectFrom }) =>
       not(exists(selectFrom('tracks').select('activityId').where('activityId', '=', id))),
     )
     .executeTakeFirst();
-  if (track && bare) await storeTrack(tx, { id, userId, sport: bare.sport }, track);
+  if (!track || !bare) return;
+  await storeTrack(tx, { id, userId, sport: bare.sport }, track);
+  await tx.db
+    .updateTable('activities')
+    .set({ distanceM: bare.distanceM || distanceM, ascentM: bare.ascentM || ascentM, movingSec })
+    .where('id', '=', id)
+    .execute();
+  await reconsider(tx, effects, userId, [bare.duplicateOf ?? id]);
 }
 
 export async function syncHealth(
   tx: Tx,
+  effects: ActivityEffects,
   userId: string,
   { workouts, deletedUuids, days }: HealthSync,
 ): Promise<{ added: number; duplicates: number }> {
@@ -33,7 +49,7 @@ export async function syncHealth(
     .where('userId', '=', userId)
     .where('healthUuid', '=', anyOf(deletedUuids))
     .execute();
-  for (const { id } of deleted) await removeActivity(tx, id);
+  for (const { id } of deleted) await removeActivity(tx, effects, userId, id);
 
   const dismissed = await tx.db
     .selectFrom('dismissedWorkouts')
@@ -45,8 +61,8 @@ export async function syncHealth(
   for (const workout of workouts) {
     if (dismissed.some(({ healthUuid }) => healthUuid === workout.healthUuid)) continue;
     const entry = await entryOf(workout);
-    const { id, outcome } = await storeActivity(tx, userId, entry);
-    if (outcome === 'known') await addLateRoute(tx, userId, id, entry);
+    const { id, outcome } = await storeActivity(tx, effects, userId, entry);
+    if (outcome === 'known') await addLateRoute(tx, effects, userId, id, entry);
     outcomes.push(outcome);
   }
 

@@ -1,5 +1,6 @@
 import type { PersonalData } from '../../platform/module';
 import { removeStored } from '../../platform/storage';
+import { exportTracks } from './export';
 import { archiveKey } from './imports/archive';
 
 const EXPORTED = [
@@ -7,6 +8,7 @@ const EXPORTED = [
   'goals',
   'weights',
   'healthDays',
+  'loggedExercises',
   'activities',
   'gear',
   'privacyZones',
@@ -22,6 +24,7 @@ export const personalData: PersonalData = {
       data[table] = await db.selectFrom(table).selectAll().where('userId', '=', userId).execute();
     return data;
   },
+  files: exportTracks,
   async erase(tx, userId) {
     const imports = await tx.db
       .deleteFrom('archiveImports')

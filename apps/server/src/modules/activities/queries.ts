@@ -12,6 +12,7 @@ import { anyOf } from '../../platform/db/any';
 import { pageOf, readCursor, timeCursor } from '../../platform/db/paging';
 import type { DB } from '../../platform/db/tables.generated';
 import { timeZoneOf } from '../accounts';
+import { athleteFor } from '../coach-links';
 
 type Row = Omit<Activity, 'startedAt' | 'sketch'> & { startedAt: Date; sketch: Lines | null };
 
@@ -34,11 +35,15 @@ export function selectActivities({ db }: Ctx): SelectQueryBuilder<DB, 'activitie
     .select(sql<Lines | null>`(select sketch from tracks where activity_id = activities.id)`.as('sketch'));
 }
 
-export const presentActivity = (row: Row): Activity => ({
+const presentActivity = (row: Row): Activity => ({
   ...row,
   startedAt: row.startedAt.toISOString(),
   sketch: row.sketch ?? [],
 });
+
+/** A coach sees what a client did, and never where. */
+export const presentFor = (viewerId: string, row: Row): Activity =>
+  presentActivity(row.userId === viewerId ? row : { ...row, sketch: null });
 
 export async function loadActivities(ctx: Ctx, ids: string[]): Promise<Activity[]> {
   const rows = await selectActivities(ctx).where('id', '=', anyOf(ids)).orderBy('startedAt').execute();
@@ -51,9 +56,10 @@ export async function loadActivity(ctx: Ctx, id: string): Promise<Activity> {
 
 export async function listActivities(
   ctx: Ctx,
-  userId: string,
+  viewerId: string,
   filter: ActivityFilter,
 ): Promise<Page<Activity>> {
+  const userId = await athleteFor(ctx, viewerId, filter.userId);
   const { sport, q, from, to, gearId, only } = filter;
   const before = readCursor(filter, timeCursor);
   const zone = from || to ? await timeZoneOf(ctx, userId) : 'utc';
@@ -71,5 +77,10 @@ export async function listActivities(
     .orderBy('id', 'desc')
     .limit(filter.limit + 1)
     .execute();
-  return pageOf(rows, filter, ({ startedAt, id }) => [startedAt, id], presentActivity);
+  return pageOf(
+    rows,
+    filter,
+    ({ startedAt, id }) => [startedAt, id],
+    (row) => presentFor(viewerId, row),
+  );
 }

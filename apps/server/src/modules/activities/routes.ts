@@ -1,11 +1,12 @@
 import { contract } from '@fieldday/core';
 import { wholeList } from '../../platform/db/paging';
-import { ok, read, write, writeDirect } from '../../platform/http/endpoint';
-import { athleteFor } from './access';
+import { type Endpoint, ok, read, write, writeDirect } from '../../platform/http/endpoint';
+import { athleteFor } from '../coach-links';
 import { createActivity } from './create';
 import { getActivity } from './detail';
 import { keepBoth } from './duplicates';
 import { deleteActivity, editActivity } from './edit';
+import type { ActivityEffects } from './effects';
 import { exportCsv, exportGpx } from './export';
 import { addGear, deleteGear, editGear, listGear } from './gear';
 import { createGoal, deleteGoal, editGoal, listGoals } from './goals';
@@ -21,25 +22,47 @@ import { personalRecords } from './records';
 import { addPrivacyZone, getSettings, removePrivacyZone, setMaxHeartRate } from './settings';
 import { daySummaries, dayTotals } from './totals';
 import { deleteWeight, listWeights, saveWeight } from './weights';
+import { importWorkouts } from './workouts/import';
+import { correctSets, getSets, logWorkout } from './workouts/log';
+import { exerciseHistory, exerciseProgress } from './workouts/progress';
 
-const { activities, imports, analysis, goals, gear, plan } = contract;
+const { activities, imports, analysis, goals, gear, plan, workouts } = contract;
 
-export const endpoints = [
-  read(activities.list, async (ctx, { viewer, query }) =>
-    listActivities(ctx, await athleteFor(ctx, viewer.id, query.userId), query),
-  ),
+export const endpoints = (effects: ActivityEffects): Endpoint[] => [
+  read(activities.list, (ctx, { viewer, query }) => listActivities(ctx, viewer.id, query)),
   read(activities.get, (ctx, { viewer, params }) => getActivity(ctx, viewer.id, params.id)),
-  write(activities.create, (tx, { viewer, body }) => createActivity(tx, viewer.id, body)),
-  write(activities.edit, (tx, { viewer, params, body }) => editActivity(tx, viewer.id, params.id, body)),
-  write(activities.delete, (tx, { viewer, params }) => deleteActivity(tx, viewer.id, params.id).then(ok)),
-  write(activities.keepBoth, (tx, { viewer, params }) => keepBoth(tx, viewer.id, params.id)),
-  write(activities.syncHealth, (tx, { viewer, body }) => syncHealth(tx, viewer.id, body)),
+  write(activities.create, (tx, { viewer, body }) => createActivity(tx, effects, viewer.id, body)),
+  write(activities.edit, (tx, { viewer, params, body }) =>
+    editActivity(tx, effects, viewer.id, params.id, body),
+  ),
+  write(activities.delete, (tx, { viewer, params }) =>
+    deleteActivity(tx, effects, viewer.id, params.id).then(ok),
+  ),
+  write(activities.keepBoth, (tx, { viewer, params }) => keepBoth(tx, effects, viewer.id, params.id)),
+  write(activities.syncHealth, (tx, { viewer, body }) => syncHealth(tx, effects, viewer.id, body)),
   read(activities.gpx, (ctx, { viewer, params }) => exportGpx(ctx, viewer.id, params.id)),
   read(activities.csv, (ctx, { viewer }) => exportCsv(ctx, viewer.id)),
 
-  writeDirect(imports.file, (ctx, { viewer, query, body }) => importFile(ctx, viewer.id, body, query)),
+  write(workouts.log, (tx, { viewer, body }) => logWorkout(tx, effects, viewer.id, body)),
+  read(workouts.get, (ctx, { viewer, params }) => getSets(ctx, viewer.id, params.id).then(wholeList)),
+  write(workouts.correct, (tx, { viewer, params, body }) =>
+    correctSets(tx, viewer.id, params.id, body.exercises).then(wholeList),
+  ),
+  writeDirect(workouts.import, (ctx, { viewer, query, body }) =>
+    importWorkouts(ctx, effects, viewer.id, body, query.units),
+  ),
+  read(workouts.progress, async (ctx, { viewer, query }) =>
+    wholeList(await exerciseProgress(ctx, await athleteFor(ctx, viewer.id, query.userId))),
+  ),
+  read(workouts.history, async (ctx, { viewer, params, query }) =>
+    wholeList(await exerciseHistory(ctx, await athleteFor(ctx, viewer.id, query.userId), params.id)),
+  ),
+
+  writeDirect(imports.file, (ctx, { viewer, query, body }) =>
+    importFile(ctx, effects, viewer.id, body, query),
+  ),
   writeDirect(imports.archive, (ctx, { viewer, query, body }) =>
-    receiveArchive(ctx, viewer.id, body, query.filename),
+    receiveArchive(ctx, effects, viewer.id, body, query.filename),
   ),
   read(imports.list, (ctx, { viewer }) => listImports(ctx, viewer.id).then(wholeList)),
   read(imports.results, (ctx, { viewer, params, query }) => listResults(ctx, viewer.id, params.id, query)),

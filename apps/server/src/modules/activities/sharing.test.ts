@@ -104,3 +104,21 @@ test("a post's activity is closed to whoever may not see the post, and goes with
   await ana.call(activities.delete, { params: { id: post.activity.id } });
   expect((await ana.call(feed.get, { params: { id: post.id } })).activity).toBeNull();
 });
+
+test.each([
+  [
+    'six stale fixes far away come first',
+    [],
+    (points) => [...northward({ metres: 15, every: 1, lat: 46.955, sec: -8 }), ...points],
+  ],
+  ['it lies at the rim of a zone', [100, 200, 250, 330], (points) => points],
+])('a start stays hidden by 200 m when %s', async (_, offsets, changed) => {
+  for (const [n, offset] of (offsets.length > 0 ? offsets : [undefined]).entries()) {
+    const ana = await world.member(`Ana${n}`);
+    if (offset)
+      await ana.call(analysis.addZone, {
+        body: { name: 'Home', lat: 47 - offset / DEGREE_M, lng: 8, radiusM: 200 },
+      });
+    expect(nearest(await seenBy(ana, await share(ana, changed(sixKm()))), HOME)).toBeGreaterThan(199);
+  }
+});

@@ -1,24 +1,15 @@
-import { ApiError, type RoutePoint, segmentsOf } from '@fieldday/core';
+import { type BestEffort, type RoutePoint, type Sport, segmentsOf } from '@fieldday/core';
+import { type Refusable, refusable } from '../../platform/refusals';
 import { type ActivityFile, type ReadActivity, readActivities } from './files/read';
 import { type ListedActivity, readStravaList } from './files/strava-list';
+import { readWorkoutHistory } from './files/workout-history';
+import { unpackTrack } from './tracks/codec';
 import { prepareTrack, type Recording } from './tracks/prepare';
 
 // Work that grows with the length of a track or a file, and so stays off the event loop.
 
 export { writeGpx } from './tracks/gpx-writer';
 export { shareTrack } from './tracks/hiding';
-
-/** An error loses its fields on the way out of a worker. */
-export type Refusable<Result> = { result: Result } | { refusal: ConstructorParameters<typeof ApiError> };
-
-async function refusable<Result>(work: () => Result | Promise<Result>): Promise<Refusable<Result>> {
-  try {
-    return { result: await work() };
-  } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
-    return { refusal: [error.status, error.code, error.message, error.fields] };
-  }
-}
 
 export const readFile = (file: ActivityFile): Promise<Refusable<ReadActivity[]>> =>
   refusable(() => readActivities(file));
@@ -34,4 +25,22 @@ export function prepareRoute({
   typeof prepareTrack
 > {
   return prepareTrack({ ...recording, segments: segmentsOf(route, resumedAt) });
+}
+
+export const readWorkouts = (
+  file: Parameters<typeof readWorkoutHistory>[0],
+): Promise<Refusable<ReturnType<typeof readWorkoutHistory>>> => refusable(() => readWorkoutHistory(file));
+
+export function effortsAs({
+  points,
+  sport,
+  distanceM,
+}: {
+  points: Uint8Array;
+  sport: Sport;
+  distanceM: number | null;
+}): BestEffort[] {
+  return (
+    prepareTrack({ sport, segments: unpackTrack(points), totals: { distanceM } }).track?.bestEfforts ?? []
+  );
 }

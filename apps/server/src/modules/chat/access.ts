@@ -3,10 +3,10 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
 import { hiddenFrom, visibleTo } from '../accounts';
 
-/** The viewer's threads as `threads`, with their membership as `me`. A direct one goes when its partner is hidden. */
+/** The viewer's threads as `threads`, with their membership as `me`. One between two people goes when its partner is hidden. */
 export function myThreads(viewerId: string): RawBuilder<unknown> {
   return sql`threads join thread_members me on me.thread_id = threads.id and me.user_id = ${viewerId} and not (
-    threads.kind = 'direct' and exists (select from thread_members o where o.thread_id = threads.id and o.user_id in ${hiddenFrom(viewerId)})
+    threads.kind not in ('event', 'team') and exists (select from thread_members o where o.thread_id = threads.id and o.user_id in ${hiddenFrom(viewerId)})
   )`;
 }
 

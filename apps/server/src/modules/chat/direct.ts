@@ -8,26 +8,36 @@ import { followeesOf, loadPeople } from '../accounts';
 import { markSubjectRead } from '../notifications';
 import { audienceOf, requireMembership } from './access';
 
-const NEW_CHATS: Limit = { name: 'new chats', max: 200, minutes: 24 * 60 };
+export const NEW_CHATS: Limit = { name: 'new chats', max: 200, minutes: 24 * 60 };
 
-/** Gives the id of the one thread that two people share. Nobody sees it listed until it has a message. */
-export async function openDirect(tx: Tx, viewerId: string, partnerId: string): Promise<string> {
-  if (viewerId === partnerId) throw invalid({ userId: "You can't message yourself." });
-  if (!(await loadPeople(tx, viewerId, [partnerId])).has(partnerId)) throw notFound('profile');
-  const [fresh, pair] = [uuid(), [viewerId, partnerId].sort().join(' ')];
+export const pairOf = (oneId: string, otherId: string): string => [oneId, otherId].sort().join(' ');
+
+/** The one thread that two people share. Nobody sees it listed until it has a message. */
+export async function threadOfPair(
+  tx: Tx,
+  oneId: string,
+  otherId: string,
+): Promise<{ id: string; isNew: boolean }> {
+  const [fresh, pair] = [uuid(), pairOf(oneId, otherId)];
   const { id } = await tx.db
     .insertInto('threads')
     .values({ id: fresh, kind: 'direct', pair, title: '' })
     .onConflict((existing) => existing.column('pair').doUpdateSet({ pair }))
     .returning('id')
     .executeTakeFirstOrThrow();
-  if (id === fresh) {
-    await throttle(tx, NEW_CHATS, viewerId);
+  if (id === fresh)
     await tx.db
       .insertInto('threadMembers')
-      .values([viewerId, partnerId].map((userId) => ({ threadId: id, userId, state: 'active' })))
+      .values([oneId, otherId].map((userId) => ({ threadId: id, userId, state: 'active' })))
       .execute();
-  }
+  return { id, isNew: id === fresh };
+}
+
+export async function openDirect(tx: Tx, viewerId: string, partnerId: string): Promise<string> {
+  if (viewerId === partnerId) throw invalid({ userId: "You can't message yourself." });
+  if (!(await loadPeople(tx, viewerId, [partnerId])).has(partnerId)) throw notFound('profile');
+  const { id, isNew } = await threadOfPair(tx, viewerId, partnerId);
+  if (isNew) await throttle(tx, NEW_CHATS, viewerId);
   return id;
 }
 

@@ -1,4 +1,5 @@
 import type { ThreadKind } from '@fieldday/core';
+import { sql } from 'kysely';
 import { v7 as uuid } from 'uuid';
 import type { Tx } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
@@ -13,6 +14,9 @@ export interface Group {
   title: string;
   memberIds: string[];
 }
+
+/** Ids of the subjects whose thread has been opened. */
+export const groupSubjects = sql<string>`(select subject_id from threads)`;
 
 export async function hasGroup({ db }: Tx, subjectId: string): Promise<boolean> {
   return (

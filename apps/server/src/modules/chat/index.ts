@@ -3,8 +3,10 @@ import { personalData } from './personal-data';
 import { relayTyping } from './presence';
 import { endpoints } from './routes';
 
-export { deleteGroups, type Group, hasGroup, openGroup, setGroupMembers } from './groups';
+export { NEW_CHATS } from './direct';
+export { deleteGroups, type Group, groupSubjects, hasGroup, openGroup, setGroupMembers } from './groups';
 export { maySeeMessage, reportableMessages } from './removal';
+export { sendMessage } from './send';
 export { getThread } from './threads';
 
 export const chatModule: Module = {
@@ -14,3 +16,4 @@ export const chatModule: Module = {
     if (message.type === 'typing') await relayTyping(ctx, viewerId, message.threadId);
   },
 };
+export { closeCoachThread, openCoachThread, threadWith } from './coach-threads';

@@ -18,12 +18,12 @@ export const personalData: PersonalData = {
     await db
       .updateTable('threads')
       .set({ pair: null, title: 'Deleted account' })
-      .where('kind', '=', 'direct')
+      .where('subjectId', 'is', null)
       .where('id', 'in', db.selectFrom('threadMembers').select('threadId').where('userId', '=', userId))
       .execute();
     await db
       .deleteFrom('threads')
-      .where('kind', '=', 'direct')
+      .where('subjectId', 'is', null)
       .where('id', 'in', db.selectFrom('threadMembers').select('threadId').where('userId', '=', userId))
       .where(({ not, exists }) =>
         not(exists(db.selectFrom('messages').select('seq').where(sql<boolean>`thread_id = threads.id`))),

@@ -1,3 +1,4 @@
+import { isPair } from '@fieldday/core';
 import type { Ctx, Tx } from '../../platform/context';
 import { deliver } from '../../platform/realtime/bus';
 import { loadPeople } from '../accounts';
@@ -22,7 +23,7 @@ export async function markRead(tx: Tx, viewerId: string, threadId: string, seq: 
 
   // In a group, only whoever wrote last is waiting to see it read.
   const last =
-    kind !== 'direct' &&
+    !isPair(kind) &&
     (await tx.db
       .selectFrom('messages')
       .select('senderId')
@@ -32,8 +33,7 @@ export async function markRead(tx: Tx, viewerId: string, threadId: string, seq: 
   const audience = await audienceOf(tx, threadId, viewerId);
   const waiting = audience.filter(
     ({ userId }) =>
-      userId === viewerId ||
-      (state === 'active' && (kind === 'direct' || (last && last.senderId === userId))),
+      userId === viewerId || (state === 'active' && (isPair(kind) || (last && last.senderId === userId))),
   );
   await deliver(
     tx,

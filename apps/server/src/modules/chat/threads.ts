@@ -30,7 +30,7 @@ async function loadThreads(
     select threads.id, kind, subject_id, title, me.state, me.muted, last_message_at,
       (select count(*) from (${unread(viewerId)} limit ${sql.lit(COUNT_UP_TO)}) as unread) as unread_count,
       (select coalesce(max(o.read_seq), 0) from ${others} and o.state = 'active' and ${visibleTo(viewerId, 'o.userId')}) as seen_up_to,
-      case when kind = 'direct' then (select o.user_id from ${others}) end as partner_id,
+      case when kind not in ('event', 'team') then (select o.user_id from ${others}) end as partner_id,
       last.sender_id, last.text
     from ${myThreads(viewerId)}
     left join lateral (
@@ -47,7 +47,9 @@ async function loadThreads(
     const [partner = null, sender] = [people.get(partnerId ?? ''), people.get(senderId ?? '')];
     return {
       ...thread,
-      title: partner?.displayName ?? thread.title,
+      title: [partner?.displayName, (!partner || thread.kind === 'listing') && thread.title]
+        .filter(Boolean)
+        .join(' · '),
       partner,
       isRequest: state !== 'active',
       lastMessage: sender

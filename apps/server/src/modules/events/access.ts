@@ -3,16 +3,17 @@ import { type RawBuilder, type Selectable, sql } from 'kysely';
 import type { Ctx, Tx } from '../../platform/context';
 import type { Events } from '../../platform/db/tables.generated';
 import { visibleTo } from '../accounts';
+import { clubsOf, findClub, requireRole, requireRunning } from '../clubs';
 
 export type EventRow = Selectable<Events>;
 
-/** Who may see a row of `events`: anyone if it is public, else those who hold its link or a place in it. */
+/** Who may see a row of `events`: anyone if it is public, else its club's members, or those who hold its link or a place in it. */
 export function eventVisibleTo(viewerId: string): RawBuilder<boolean> {
-  return sql`${visibleTo(viewerId, 'events.hostId')} and (
+  return sql`((events.club_id is not null and events.club_id in ${clubsOf(viewerId)}) or (${visibleTo(viewerId, 'events.hostId')} and (
     events.visibility = 'public'
-    or exists (select from event_participants p where p.event_id = events.id and p.user_id = ${viewerId})
+    or (events.club_id is null and exists (select from event_participants p where p.event_id = events.id and p.user_id = ${viewerId}))
     or exists (select from event_link_holders h where h.event_id = events.id and h.user_id = ${viewerId})
-  )`;
+  )))`;
 }
 
 export async function findEvent(ctx: Ctx, viewerId: string, eventId: string): Promise<EventRow> {
@@ -33,8 +34,19 @@ export async function lockEvent(tx: Tx, viewerId: string, eventId: string): Prom
   return findEvent(tx, viewerId, eventId);
 }
 
-export function requireHost(event: EventRow, viewerId: string): void {
-  if (event.hostId !== viewerId) throw forbidden();
+/** A session is in the hands of its club's staff, who can still call it off once the plan has ended. */
+export async function requireOrganiser(
+  ctx: Ctx,
+  event: EventRow,
+  viewerId: string,
+  to: 'change' | 'stop',
+): Promise<void> {
+  if (!event.clubId) {
+    if (event.hostId !== viewerId) throw forbidden();
+    return;
+  }
+  const club = requireRole(await findClub(ctx, viewerId, event.clubId), 'staff');
+  if (to === 'change') requireRunning(club);
 }
 
 export function requireScheduled(event: EventRow, now: Date): void {

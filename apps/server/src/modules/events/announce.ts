@@ -3,18 +3,22 @@ import type { Tx } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
 import { type Notice, notify } from '../notifications';
 import type { EventRow } from './access';
+import { tellClub } from './sessions/news';
 
-/** Tells everyone who joined or waits for any of these dates, once, naming the first that is theirs. */
+/** Tells everyone who joined or waits for any of these dates, once, naming the first that is theirs. Of a session, all who are invited hear too. */
 export async function announce(
   tx: Tx,
   kind: NotificationKind,
   dates: EventRow[],
   actorId?: string,
 ): Promise<void> {
+  const clubId = dates[0]?.clubId;
+  if (clubId) return tellClub(tx, clubId, { kind, eventIds: dates.map(({ id }) => id), actorId });
   const places = await tx.db
     .selectFrom('eventParticipants')
     .innerJoin('events', 'events.id', 'eventId')
     .select(['userId', 'id', 'title', 'startsAt'])
+    .$narrowType<{ userId: string }>()
     .where('eventId', '=', anyOf(dates.map(({ id }) => id)))
     .where('status', 'in', ['joined', 'waitlist'])
     .orderBy('startsAt')

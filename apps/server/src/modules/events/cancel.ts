@@ -11,6 +11,7 @@ export async function cancelEvent(
   hostId: string,
   eventId: string,
   { scope }: { scope: EditScope },
+  { quietly = false } = {},
 ): Promise<void> {
   const { event, later } = await lockDates(tx, hostId, eventId, scope);
   // Cancelling twice is harmless, and tells nobody twice.
@@ -21,6 +22,6 @@ export async function cancelEvent(
     .set({ cancelledAt: tx.now, revision: sql`revision + 1` })
     .where('id', '=', anyOf(dates.map(({ id }) => id)))
     .execute();
-  await announce(tx, 'event_cancelled', dates, hostId);
+  if (!quietly) await announce(tx, 'event_cancelled', dates, hostId);
   if (event.seriesId) await linkDates(tx, event.seriesId);
 }

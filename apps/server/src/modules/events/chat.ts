@@ -7,6 +7,7 @@ async function groupOf({ db }: Tx, { id, title }: EventRow): Promise<Group> {
   const seated = await db
     .selectFrom('eventParticipants')
     .select('userId')
+    .$narrowType<{ userId: string }>()
     .where('eventId', '=', id)
     .where('status', 'in', ['host', 'joined'])
     .execute();
@@ -15,7 +16,10 @@ async function groupOf({ db }: Tx, { id, title }: EventRow): Promise<Group> {
 
 /** The thread is made when someone first opens it, since most dates of a series never need one. */
 export async function openEventThread(tx: Tx, viewerId: string, eventId: string): Promise<string> {
-  const group = await groupOf(tx, await lockEvent(tx, viewerId, eventId));
+  const event = await lockEvent(tx, viewerId, eventId);
+  // It would show tasters who the members are.
+  if (event.clubId) throw new ApiError(403, 'forbidden', "A session has no chat of its own. Use the team's.");
+  const group = await groupOf(tx, event);
   if (!group.memberIds.includes(viewerId))
     throw new ApiError(403, 'not_joined', 'Join the event to see its chat.');
   return openGroup(tx, 'event', group);

@@ -1,6 +1,8 @@
 import {
+  DECIDE_HOURS,
   eventTimeErrors,
   invalid,
+  minimumErrors,
   type NewEvent,
   type Repeat,
   repeatDates,
@@ -10,8 +12,12 @@ import {
 import { v7 as uuid } from 'uuid';
 import type { Tx } from '../../platform/context';
 import { type Limit, throttle } from '../../platform/throttle';
+import { requirePlan } from '../billing';
+import { lockToManage } from '../clubs';
 import { timeZoneAt } from '../places';
 import { linkDates } from './series';
+import { checkClubFields } from './sessions/details';
+import { tellClub } from './sessions/news';
 
 /** Each date of a series counts. */
 const NEW_DATES: Limit = { name: 'new event dates', max: 5000, minutes: 24 * 60 };
@@ -19,9 +25,13 @@ const NEW_DATES: Limit = { name: 'new event dates', max: 5000, minutes: 24 * 60 
 /** Creates the event, or every date of its series, and gives the id of the first. */
 export async function createEvent(
   tx: Tx,
-  hostId: string,
+  creatorId: string,
   { repeat: asked, ...fields }: NewEvent,
+  { quietly = false } = {},
 ): Promise<string> {
+  const club = fields.clubId && (await lockToManage(tx, creatorId, fields.clubId));
+  await checkClubFields(tx, creatorId, fields.clubId, fields);
+  const hostId = club ? club.ownerId : creatorId;
   const first = {
     startsAt: new Date(fields.startsAt),
     endsAt: new Date(fields.endsAt),
@@ -31,11 +41,21 @@ export async function createEvent(
     ...asked,
     weekdays: asked.weekdays?.toSorted() ?? [startWeekday(first)],
   };
-  const errors = eventTimeErrors(first, tx.now) ?? (repeat && repeatErrors(first, repeat, tx.now));
+  const quorum = {
+    ...first,
+    capacity: fields.capacity,
+    minimum: fields.minimum ?? null,
+    decideHours: fields.decideHours ?? DECIDE_HOURS,
+  };
+  const errors =
+    eventTimeErrors(first, tx.now) ??
+    minimumErrors(quorum, tx.now) ??
+    (repeat && repeatErrors(first, repeat, tx.now));
   if (errors) throw invalid(errors);
+  if (fields.isPro) await requirePlan(tx, hostId, 'pro', 'write');
 
   const dates = repeat ? repeatDates(first, repeat, tx.now) : [first];
-  await throttle(tx, NEW_DATES, hostId, dates.length);
+  await throttle(tx, NEW_DATES, creatorId, dates.length);
 
   const firstId = uuid();
   const events = dates.map(({ startsAt, endsAt }, index) => ({
@@ -48,17 +68,25 @@ export async function createEvent(
     description: fields.description ?? '',
     wanted: fields.wanted ?? [],
     priceNote: fields.priceNote || null,
-    joinedCount: 1,
+    visibility: fields.visibility ?? (club ? 'club' : 'public'),
+    joinedCount: club ? 0 : 1,
     seriesId: repeat ? firstId : null,
     repeatWeeks: repeat?.everyWeeks ?? null,
     repeatWeekdays: repeat?.weekdays ?? null,
     createdAt: tx.now,
   }));
   await tx.db.insertInto('events').values(events).execute();
-  await tx.db
-    .insertInto('eventParticipants')
-    .values(events.map(({ id }) => ({ eventId: id, userId: hostId, status: 'host', joinedAt: tx.now })))
-    .execute();
+  if (club && !quietly)
+    await tellClub(tx, club.id, {
+      kind: 'session_added',
+      eventIds: events.map(({ id }) => id),
+      actorId: creatorId,
+    });
+  if (!club)
+    await tx.db
+      .insertInto('eventParticipants')
+      .values(events.map(({ id }) => ({ eventId: id, userId: hostId, status: 'host', joinedAt: tx.now })))
+      .execute();
   if (repeat) await linkDates(tx, firstId);
   return firstId;
 }

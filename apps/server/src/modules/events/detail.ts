@@ -5,15 +5,18 @@ import type { Ctx } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
 import { type Paging, pageOf, readCursor } from '../../platform/db/paging';
 import { people, presentPerson, visibleTo } from '../accounts';
+import { clubsOf } from '../clubs';
 import { eventVisibleTo, findEvent } from './access';
 import { presentSummary, selectSummaries } from './queries';
+import { sessionDetails } from './sessions/details';
 
 const FACES = 8;
 
+/** Only members learn who is at a club's session. */
 async function inTurn(
   ctx: Ctx,
   viewerId: string,
-  eventId: string,
+  { id: eventId, clubId }: { id: string; clubId: string | null },
   statuses: Participant['status'][],
   paging: Paging,
 ): Promise<Page<Participant>> {
@@ -27,6 +30,7 @@ async function inTurn(
     .where('status', '=', anyOf(statuses))
     .where('turn', '>', readCursor(paging, z.int()) ?? 0)
     .where(visibleTo(viewerId, 'userId'))
+    .$if(clubId !== null, (query) => query.where(sql<boolean>`${clubId} in ${clubsOf(viewerId)}`))
     .orderBy('turn')
     .limit(paging.limit + 1)
     .execute();
@@ -44,8 +48,7 @@ export async function listParticipants(
   eventId: string,
   paging: Paging,
 ): Promise<Page<Participant>> {
-  await findEvent(ctx, viewerId, eventId);
-  return inTurn(ctx, viewerId, eventId, ['joined', 'waitlist'], paging);
+  return inTurn(ctx, viewerId, await findEvent(ctx, viewerId, eventId), ['joined', 'waitlist'], paging);
 }
 
 const waitlistPosition = sql<number | null>`case when mine.status = 'waitlist' then (
@@ -55,16 +58,30 @@ const waitlistPosition = sql<number | null>`case when mine.status = 'waitlist' t
 
 export async function getEvent(ctx: Ctx, viewerId: string, eventId: string): Promise<EventDetail> {
   const row = await selectSummaries(ctx, viewerId)
-    .select(['description', waitlistPosition.as('waitlistPosition')])
+    .select([
+      'description',
+      'minimum',
+      'decideHours',
+      'decidedAt',
+      'clubId',
+      'teamId',
+      'coachId',
+      'replyHours',
+      waitlistPosition.as('waitlistPosition'),
+    ])
     .where('events.id', '=', eventId)
     .where(eventVisibleTo(viewerId))
     .executeTakeFirst();
   if (!row) throw notFound('event');
-  const players = await inTurn(ctx, viewerId, eventId, ['joined'], { limit: FACES });
+  const players = await inTurn(ctx, viewerId, row, ['joined'], { limit: FACES });
   return {
     ...presentSummary(ctx, row),
     description: row.description,
+    minimum: row.minimum,
+    decideHours: row.decideHours,
+    decided: row.decidedAt !== null,
     waitlistPosition: row.waitlistPosition,
     players: players.items,
+    session: row.clubId ? await sessionDetails(ctx, viewerId, row.clubId, row) : null,
   };
 }

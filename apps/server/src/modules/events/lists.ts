@@ -3,6 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
 import { type Paging, pageOf, readCursor, timeCursor } from '../../platform/db/paging';
+import { clubsOf } from '../clubs';
 import { eventVisibleTo, findEvent } from './access';
 import { presentSummary, selectSummaries } from './queries';
 
@@ -76,7 +77,7 @@ export function playedWith(viewerId: string): RawBuilder<{ id: string; title: st
   return sql`(
     select distinct on (other.user_id) other.user_id as id, title
     from (select event_id from event_participants where user_id = ${viewerId} and status in ('host', 'joined') order by turn desc limit 30) as mine
-    join events on events.id = mine.event_id and ${eventVisibleTo(viewerId)}
+    join events on events.id = mine.event_id and ${eventVisibleTo(viewerId)} and (club_id is null or club_id in ${clubsOf(viewerId)})
     join event_participants other on other.event_id = mine.event_id and other.status in ('host', 'joined')
     order by other.user_id, starts_at
   )`;

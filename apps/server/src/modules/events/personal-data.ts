@@ -1,4 +1,5 @@
 import type { PersonalData } from '../../platform/module';
+import { roster } from '../clubs';
 import { presentFacts } from './queries';
 import { deleteEvents, vacateSeats } from './removal';
 
@@ -14,7 +15,17 @@ export const personalData: PersonalData = {
       .where('userId', '=', userId)
       .orderBy('startsAt')
       .execute();
+    const attendance = await db
+      .selectFrom(roster)
+      .innerJoin('sessionMarks', 'memberId', 'entry.id')
+      .innerJoin('events', 'events.id', 'eventId')
+      .select(['entry.name', 'title', 'startsAt', 'present'])
+      .where('entry.userId', '=', userId)
+      .where('present', 'is not', null)
+      .orderBy('startsAt')
+      .execute();
     return {
+      attendance,
       events: rows.map(({ myStatus, joinedAt, ...event }) =>
         myStatus === 'host'
           ? { ...presentFacts(event, now), description: event.description, myStatus }

@@ -1,8 +1,10 @@
 import { type EventFacts, type EventSummary, eventStatus, type SeatStatus } from '@fieldday/core';
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
 import type { DB } from '../../platform/db/tables.generated';
 import { people, presentPerson } from '../accounts';
+import { holdsPlan } from '../billing';
+import { type BadgeRow, badgeOf, presentBadge } from '../clubs';
 import type { EventRow } from './access';
 
 const FACTS = [
@@ -31,28 +33,39 @@ type FactsRow = Pick<EventRow, (typeof FACTS)[number]>;
 
 interface SummaryRow extends FactsRow {
   hostId: string;
+  isPro: boolean;
   displayName: string;
   avatarKey: string | null;
   myStatus: SeatStatus | null;
+  club: BadgeRow | null;
 }
 
 type Tables = DB & { mine: DB['eventParticipants'] };
 
 /** Events with their host, and the viewer's place in each as `mine`. The caller adds who may see them. */
 export function selectSummaries(
-  { db }: Ctx,
+  ctx: Ctx,
   viewerId: string,
 ): SelectQueryBuilder<Tables, 'events' | 'mine', SummaryRow> {
-  return db
+  return ctx.db
     .selectFrom('events')
     .innerJoin(people('host'), 'host.id', 'hostId')
     .leftJoin('eventParticipants as mine', (join) =>
       join.onRef('mine.eventId', '=', 'events.id').on('mine.userId', '=', viewerId),
     )
     .select(FACTS.map((column) => `events.${column}` as const))
-    .select(['hostId', 'displayName', 'avatarKey', 'mine.status as myStatus']) as unknown as ReturnType<
-    typeof selectSummaries
-  >;
+    .select(
+      sql<boolean>`case when is_pro then ${holdsPlan(ctx, 'pro', 'events.hostId')} else false end`.as(
+        'isPro',
+      ),
+    )
+    .select([
+      'hostId',
+      'displayName',
+      'avatarKey',
+      'mine.status as myStatus',
+      badgeOf('events.clubId').as('club'),
+    ]) as unknown as ReturnType<typeof selectSummaries>;
 }
 
 export function presentFacts(row: FactsRow, now: Date): EventFacts {
@@ -82,7 +95,13 @@ export function presentFacts(row: FactsRow, now: Date): EventFacts {
 }
 
 export function presentSummary(ctx: Ctx, row: SummaryRow): EventSummary {
-  const { hostId, displayName, avatarKey, myStatus } = row;
+  const { hostId, displayName, avatarKey, myStatus, isPro } = row;
   const host = presentPerson(ctx, { id: hostId, displayName, avatarKey });
-  return Object.assign(presentFacts(row, ctx.now), { hostId, host, myStatus });
+  return Object.assign(presentFacts(row, ctx.now), {
+    hostId,
+    host,
+    myStatus,
+    isPro,
+    club: row.club && presentBadge(ctx, row.club),
+  });
 }

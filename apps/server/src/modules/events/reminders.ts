@@ -21,7 +21,7 @@ export const remindPlayers: Job<object> = {
           ) returning id, title, starts_at
         )
         select user_id, due.* from due join event_participants on event_id = due.id
-        where status in ('host', 'joined') and joined_at < starts_at - ${AHEAD_MS} * interval '1 millisecond'`.execute(
+        where user_id is not null and status in ('host', 'joined') and joined_at < starts_at - ${AHEAD_MS} * interval '1 millisecond'`.execute(
         tx.db,
       );
       await notify(

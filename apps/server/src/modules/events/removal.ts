@@ -1,4 +1,5 @@
 import { eventStatus } from '@fieldday/core';
+import { sql } from 'kysely';
 import type { Tx } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
 import type { Reportable } from '../../platform/reportable';
@@ -13,7 +14,7 @@ async function callOff(tx: Tx, events: EventRow[]): Promise<void> {
   const coming = events.filter((event) => eventStatus(event, tx.now) === 'scheduled');
   await tx.db
     .updateTable('events')
-    .set({ cancelledAt: tx.now })
+    .set({ cancelledAt: tx.now, revision: sql`revision + 1` })
     .where('id', '=', anyOf(coming.map(({ id }) => id)))
     .execute();
   for (const seriesId of new Set(coming.map((event) => event.seriesId ?? event.id))) {
@@ -45,8 +46,8 @@ export async function vacateSeats(tx: Tx, userId: string, which: 'all' | 'coming
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
-  for (const event of events) if (event.hostId !== userId) await giveUpPlace(tx, event.id, userId);
-  return events.filter((event) => event.hostId === userId);
+  for (const event of events) await giveUpPlace(tx, event.id, { userId });
+  return events.filter((event) => event.hostId === userId && !event.clubId);
 }
 
 /** Nobody should travel to a game whose host was suspended. */

@@ -1,6 +1,6 @@
 import { contract, type EventDetail } from '@fieldday/core';
 import type { Tx } from '../../platform/context';
-import { ok, read, write } from '../../platform/http/endpoint';
+import { type Endpoint, ok, read, write } from '../../platform/http/endpoint';
 import { webPage } from '../../platform/http/web-app';
 import { getThread } from '../chat';
 import { calendarFile } from './calendar';
@@ -29,11 +29,27 @@ function thenShow<Body>(change: Change<Body>) {
   };
 }
 
-export const endpoints = [
-  write(events.create, async (tx, { viewer, body }) =>
-    getEvent(tx, viewer.id, await createEvent(tx, viewer.id, body)),
+/** What higher modules do about an event, in the same transaction. */
+export interface EventEffects {
+  /** It was created, or changed in what it is, when, where or for whom. */
+  onListed(tx: Tx, eventId: string): Promise<void>;
+}
+
+const LISTED_BY = ['sports', 'level', 'startsAt', 'lat', 'lng', 'visibility'];
+
+export const endpoints = (effects: EventEffects): Endpoint[] => [
+  write(events.create, async (tx, { viewer, body }) => {
+    const id = await createEvent(tx, viewer.id, body);
+    await effects.onListed(tx, id);
+    return getEvent(tx, viewer.id, id);
+  }),
+  write(
+    events.edit,
+    thenShow(async (tx, viewerId, id, changes) => {
+      await editEvent(tx, viewerId, id, changes);
+      if (LISTED_BY.some((field) => field in changes)) await effects.onListed(tx, id);
+    }),
   ),
-  write(events.edit, thenShow(editEvent)),
   write(events.cancel, thenShow(cancelEvent)),
   write(events.join, thenShow(joinEvent)),
   write(events.leave, thenShow(leaveEvent)),

@@ -1,10 +1,10 @@
 import { type EditScope, eventStatus } from '@fieldday/core';
 import { sql } from 'kysely';
 import type { Tx } from '../../platform/context';
-import { type EventRow, findEvent, requireHost } from './access';
+import { type EventRow, findEvent, requireOrganiser } from './access';
 
 /**
- * Locks the event's whole series for its host, and gives the event with the other dates that the
+ * Locks the event's whole series for its organiser, and gives the event with the other dates that the
  * scope reaches. Rows are always locked in id order, so two changes cannot wait for each other.
  */
 export async function lockDates(
@@ -12,9 +12,10 @@ export async function lockDates(
   hostId: string,
   eventId: string,
   scope: EditScope,
+  to: 'change' | 'stop' = 'stop',
 ): Promise<{ event: EventRow; later: EventRow[]; all: EventRow[] }> {
   const found = await findEvent(tx, hostId, eventId);
-  requireHost(found, hostId);
+  await requireOrganiser(tx, found, hostId, to);
   const dates = await tx.db
     .selectFrom('events')
     .selectAll()

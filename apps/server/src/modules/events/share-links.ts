@@ -12,7 +12,8 @@ const TOKEN_BYTES = 16;
 /** Anyone may pass on a public event. Who hears of a link-only one is up to its host. */
 export async function shareLink(tx: Tx, viewerId: string, eventId: string): Promise<string> {
   const event = await findEvent(tx, viewerId, eventId);
-  if (event.visibility !== 'public' && event.hostId !== viewerId) throw forbidden();
+  if (event.visibility === 'club' || (event.visibility === 'link' && event.hostId !== viewerId))
+    throw forbidden();
   const { shareToken } = await tx.db
     .updateTable('events')
     .set({ shareToken: sql`coalesce(share_token, ${randomToken(TOKEN_BYTES)})` })
@@ -32,6 +33,7 @@ export async function revokeShareLink(tx: Tx, hostId: string, eventId: string): 
     event.visibility === 'link' ? all.filter(({ visibility }) => visibility === 'link') : [event];
   const ids = anyOf(closed.map(({ id }) => id));
   await tx.db.updateTable('events').set({ shareToken: null }).where('id', '=', ids).execute();
+  if (event.clubId) return;
   await tx.db
     .deleteFrom('eventLinkHolders')
     .where((held) => held('linkEventId', '=', ids).or('eventId', '=', ids))

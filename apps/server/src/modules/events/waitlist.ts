@@ -2,6 +2,7 @@ import { eventStatus } from '@fieldday/core';
 import type { Tx } from '../../platform/context';
 import { notify } from '../notifications';
 import type { EventRow } from './access';
+import { tellClub } from './sessions/news';
 
 /** Gives every free seat to whoever has waited longest, and tells them. The event must be locked. */
 export async function promoteFromWaitlist(tx: Tx, event: EventRow): Promise<void> {
@@ -10,7 +11,7 @@ export async function promoteFromWaitlist(tx: Tx, event: EventRow): Promise<void
 
   const longestWaiting = tx.db
     .selectFrom('eventParticipants')
-    .select('userId')
+    .select('turn')
     .where('eventId', '=', event.id)
     .where('status', '=', 'waitlist')
     .orderBy('turn')
@@ -19,16 +20,20 @@ export async function promoteFromWaitlist(tx: Tx, event: EventRow): Promise<void
     .updateTable('eventParticipants')
     .set({ status: 'joined' })
     .where('eventId', '=', event.id)
-    .where('userId', 'in', longestWaiting)
-    .returning('userId')
+    .where('turn', 'in', longestWaiting)
+    .returning(['userId', 'memberId'])
     .execute();
   await tx.db
     .updateTable('events')
     .set({ joinedCount: event.joinedCount + seats, waitlistCount: event.waitlistCount - seats })
     .where('id', '=', event.id)
     .execute();
+  const kind = 'waitlist_promoted' as const;
   await notify(
     tx,
-    promoted.map(({ userId }) => ({ userId, kind: 'waitlist_promoted', subject: event })),
+    promoted.flatMap(({ userId }) => (userId ? { userId, kind, subject: event } : [])),
   );
+  const memberIds = promoted.flatMap(({ memberId }) => memberId ?? []);
+  if (event.clubId && memberIds.length > 0)
+    await tellClub(tx, event.clubId, { kind, eventIds: [event.id], to: { memberIds } });
 }

@@ -2,12 +2,16 @@ import { notFound } from '@fieldday/core';
 import { type RawBuilder, type Selectable, sql } from 'kysely';
 import type { Ctx, Tx } from '../../platform/context';
 import type { Posts } from '../../platform/db/tables.generated';
-import { openTo } from '../accounts';
+import { openTo, visibleTo } from '../accounts';
+import { clubsOf, findClub, holdsRole } from '../clubs';
 
 export type PostRow = Selectable<Posts>;
 
 export function postVisibleTo(viewerId: string): RawBuilder<boolean> {
-  return sql`${openTo(viewerId, 'posts.authorId')} and (posts.hidden_at is null or posts.author_id = ${viewerId})`;
+  // What a club says does not depend on its writer's profile being public.
+  return sql`case when posts.club_id is null then ${openTo(viewerId, 'posts.authorId')}
+    else ${visibleTo(viewerId, 'posts.authorId')} and (not posts.members_only or posts.club_id in ${clubsOf(viewerId)}) end
+    and (posts.hidden_at is null or posts.author_id = ${viewerId})`;
 }
 
 export function findPost({ db }: Ctx, viewerId: string, id: string): Promise<PostRow | undefined> {
@@ -36,6 +40,17 @@ export async function lockPost({ db }: Tx, viewerId: string, id: string): Promis
     .executeTakeFirst();
   if (!post) throw notFound('post');
   return post;
+}
+
+/** Whether the viewer may delete the post and its comments: its author, and its club's staff. */
+export async function looksAfter(
+  ctx: Ctx,
+  viewerId: string,
+  { authorId, clubId }: PostRow,
+): Promise<boolean> {
+  return (
+    authorId === viewerId || (clubId !== null && holdsRole(await findClub(ctx, viewerId, clubId), 'staff'))
+  );
 }
 
 export async function adjustCount(

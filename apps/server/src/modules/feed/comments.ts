@@ -8,8 +8,8 @@ import type { Reportable } from '../../platform/reportable';
 import { type Limit, throttle } from '../../platform/throttle';
 import { visibleTo } from '../accounts';
 import { notify, requote, retract } from '../notifications';
-import { adjustCount, findPost, lockPost, requirePost } from './access';
-import { mentionNotices, realMentions } from './mentions';
+import { adjustCount, findPost, lockPost, looksAfter, type PostRow, requirePost } from './access';
+import { authorNotice, mentionNotices, realMentions } from './mentions';
 import { peopleIn, presentWritten } from './present';
 
 type CommentRow = Selectable<Comments>;
@@ -34,7 +34,7 @@ async function findComment(
   ctx: Ctx,
   viewerId: string,
   id: string,
-): Promise<(CommentRow & { postAuthorId: string }) | undefined> {
+): Promise<(CommentRow & { post: PostRow }) | undefined> {
   const comment = await ctx.db
     .selectFrom('comments')
     .selectAll()
@@ -42,7 +42,7 @@ async function findComment(
     .where(visibleTo(viewerId, 'authorId'))
     .executeTakeFirst();
   const post = comment && (await findPost(ctx, viewerId, comment.postId));
-  return comment && post && { ...comment, postAuthorId: post.authorId };
+  return comment && post && { ...comment, post };
 }
 
 export async function listComments(
@@ -90,13 +90,7 @@ export async function addComment(
   await tx.db.insertInto('comments').values(comment).execute();
   await adjustCount(tx, postId, 'commentCount', 1);
   await notify(tx, [
-    {
-      userId: post.authorId,
-      kind: 'post_commented',
-      actorId: authorId,
-      subject: { id: postId },
-      source: comment,
-    },
+    ...(await authorNotice(tx, post, { kind: 'post_commented', actorId: authorId, source: comment })),
     ...(await mentionNotices(
       tx,
       postId,
@@ -152,6 +146,6 @@ export const reportableComments: Reportable = {
 export async function deleteComment(tx: Tx, viewerId: string, id: string): Promise<void> {
   const comment = await findComment(tx, viewerId, id);
   if (!comment) throw notFound('comment');
-  if (viewerId !== comment.authorId && viewerId !== comment.postAuthorId) throw forbidden();
+  if (viewerId !== comment.authorId && !(await looksAfter(tx, viewerId, comment.post))) throw forbidden();
   await reportableComments.remove(tx, id);
 }

@@ -4,6 +4,7 @@ import type { Paging } from '../../platform/db/paging';
 import { listPeople } from '../accounts';
 import { notify } from '../notifications';
 import { adjustCount, lockPost, requirePost } from './access';
+import { authorNotice } from './mentions';
 import { getPost } from './present';
 
 export async function setLike(tx: Tx, userId: string, postId: string, liked: boolean): Promise<Post> {
@@ -23,9 +24,7 @@ export async function setLike(tx: Tx, userId: string, postId: string, liked: boo
         .execute());
   if (changed.length > 0) await adjustCount(tx, postId, 'likeCount', liked ? 1 : -1);
   if (changed.length > 0 && liked)
-    await notify(tx, [
-      { userId: post.authorId, kind: 'post_liked', actorId: userId, subject: { id: postId }, source: post },
-    ]);
+    await notify(tx, await authorNotice(tx, post, { kind: 'post_liked', actorId: userId, source: post }));
   return getPost(tx, userId, postId);
 }
 

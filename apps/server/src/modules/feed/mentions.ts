@@ -1,7 +1,7 @@
 import type { Tx } from '../../platform/context';
 import { loadPeople } from '../accounts';
 import type { Notice } from '../notifications';
-import { findPost } from './access';
+import { findPost, type PostRow } from './access';
 
 /** Only people whose "@name" really is in the text, and whom its writer can see. */
 export async function realMentions(
@@ -28,4 +28,14 @@ export async function mentionNotices(
       notices.push({ userId, kind: 'mentioned', actorId: source.authorId, subject: { id: postId }, source });
   }
   return notices;
+}
+
+/** Whoever wrote a post for a club's members hears no more of it after leaving the club. */
+export async function authorNotice(
+  tx: Tx,
+  post: PostRow,
+  notice: Omit<Notice, 'userId' | 'subject'>,
+): Promise<Notice[]> {
+  if (post.membersOnly && !(await findPost(tx, post.authorId, post.id))) return [];
+  return [{ ...notice, userId: post.authorId, subject: { id: post.id } }];
 }

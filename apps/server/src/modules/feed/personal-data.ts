@@ -3,7 +3,7 @@ import type { PersonalData } from '../../platform/module';
 import { retract } from '../notifications';
 
 export const personalData: PersonalData = {
-  tables: ['posts', 'comments', 'postLikes'],
+  tables: ['posts', 'comments', 'postLikes', 'pollVotes'],
   export: async ({ db }, userId) => ({
     posts: await db
       .selectFrom('posts')
@@ -15,9 +15,15 @@ export const personalData: PersonalData = {
       .select(['postId', 'text', 'createdAt'])
       .where('authorId', '=', userId)
       .execute(),
+    votes: await db
+      .selectFrom('pollVotes')
+      .select(['postId', 'choice'])
+      .where('userId', '=', userId)
+      .execute(),
     likes: await db.selectFrom('postLikes').select('postId').where('userId', '=', userId).execute(),
   }),
   async erase(tx, userId) {
+    await tx.db.deleteFrom('pollVotes').where('userId', '=', userId).execute();
     const posts = await tx.db.deleteFrom('posts').where('authorId', '=', userId).returning('id').execute();
     await retract(
       tx,

@@ -5,36 +5,41 @@ import type { Reportable } from '../../platform/reportable';
 import { type Limit, throttle } from '../../platform/throttle';
 import { shareActivity } from '../activities';
 import { loadEvents } from '../events';
+import { loadListings } from '../market';
 import { attachMedia, deleteMediaOf } from '../media';
 import { notify, requote, retract } from '../notifications';
-import { findPost, lockPost } from './access';
+import { findPost, lockPost, looksAfter } from './access';
+import { asClubPost, requireEditor } from './club-posts';
 import { mentionNotices, realMentions } from './mentions';
 import { getPost } from './present';
 
 const POSTS: Limit = { name: 'posts', max: 500, minutes: 60 };
 
 function refuseEmpty(post: Post): Post {
-  if (!post.text && !post.mood && !post.event && !post.activity && post.media.length === 0)
+  if (!post.text && !post.mood && !post.event && !post.activity && !post.listing && post.media.length === 0)
     throw invalid({ text: 'Write something, or add a photo.' });
   return post;
 }
 
-export async function createPost(
-  tx: Tx,
-  authorId: string,
-  { mediaKeys, eventId, activityId, showRoute, ...fields }: NewPost,
-): Promise<Post> {
+export async function createPost(tx: Tx, authorId: string, fields: NewPost): Promise<Post> {
+  const { mediaKeys, eventId, listingId, activityId, showRoute } = fields;
+  const id = uuid();
+  const ofClub = await asClubPost(tx, authorId, id, fields);
   await throttle(tx, POSTS, authorId);
   if (eventId && (await loadEvents(tx, authorId, [eventId])).size === 0)
     throw invalid({ eventId: "This event isn't available." });
+  if (listingId && (await loadListings(tx, authorId, [listingId])).size === 0)
+    throw invalid({ listingId: "This listing isn't available." });
   if (activityId) await shareActivity(tx, authorId, activityId, showRoute);
   const post = {
-    id: uuid(),
+    ...ofClub,
+    id,
     authorId,
     text: fields.text,
     mood: fields.mood || null,
     mentionIds: await realMentions(tx, authorId, fields),
     eventId,
+    listingId,
     activityId,
     createdAt: tx.now,
   };
@@ -57,7 +62,7 @@ export async function editPost(
   { text, mood, mentionIds: asked }: PostChanges,
 ): Promise<Post> {
   const before = await lockPost(tx, viewerId, id);
-  if (before.authorId !== viewerId) throw forbidden();
+  await requireEditor(tx, viewerId, before);
   await throttle(tx, POSTS, viewerId);
   await requote(tx, id, { id, text });
   const mentionIds = await realMentions(tx, viewerId, { text, mentionIds: [...before.mentionIds, ...asked] });
@@ -78,10 +83,15 @@ export async function editPost(
   return refuseEmpty(await getPost(tx, viewerId, id));
 }
 
-export const reportablePosts: Required<Reportable> = {
+export const reportablePosts: Reportable = {
   async inspect(ctx, reporterId, id) {
     const post = await findPost(ctx, reporterId, id);
-    return post && { authorId: post.authorId, text: [post.mood, post.text].filter(Boolean).join('\n') };
+    return (
+      post && {
+        authorId: post.authorId,
+        text: [post.mood, post.text, ...(post.pollOptions ?? [])].filter(Boolean).join('\n'),
+      }
+    );
   },
   async remove(tx, id) {
     await tx.db.deleteFrom('posts').where('id', '=', id).execute();
@@ -102,7 +112,7 @@ export const reportablePosts: Required<Reportable> = {
 };
 
 export async function deletePost(tx: Tx, viewerId: string, id: string): Promise<void> {
-  if ((await lockPost(tx, viewerId, id)).authorId !== viewerId) throw forbidden();
+  if (!(await looksAfter(tx, viewerId, await lockPost(tx, viewerId, id)))) throw forbidden();
   await reportablePosts.remove(tx, id);
 }
 

@@ -5,8 +5,10 @@ import { anyOf } from '../../platform/db/any';
 import { hiddenFrom, loadPeople } from '../accounts';
 import { loadSharedActivities } from '../activities';
 import { loadEvents } from '../events';
+import { loadListings } from '../market';
 import { loadMedia } from '../media';
 import { requirePost } from './access';
+import { loadClubParts, PERSONAL } from './present-clubs';
 
 interface Written {
   id: string;
@@ -68,6 +70,8 @@ export async function loadPosts(ctx: Ctx, viewerId: string, ids: string[]): Prom
       'mentionIds',
       'eventId',
       'activityId',
+      'clubId',
+      'listingId',
       'createdAt',
       'editedAt',
       'hiddenAt',
@@ -82,7 +86,17 @@ export async function loadPosts(ctx: Ctx, viewerId: string, ids: string[]): Prom
     .where('id', '=', anyOf(ids))
     .orderBy('id', 'desc');
   const [rows, mediaOf] = await Promise.all([posts.execute(), loadMedia(ctx, viewerId, ids)]);
-  const [people, events, activities] = await Promise.all([
+  const [listings, clubParts, people, events, activities] = await Promise.all([
+    loadListings(
+      ctx,
+      viewerId,
+      rows.flatMap(({ listingId }) => listingId ?? []),
+    ),
+    loadClubParts(
+      ctx,
+      viewerId,
+      rows.flatMap(({ id, clubId }) => (clubId ? id : [])),
+    ),
     peopleIn(ctx, viewerId, rows),
     loadEvents(
       ctx,
@@ -100,12 +114,14 @@ export async function loadPosts(ctx: Ctx, viewerId: string, ids: string[]): Prom
     return written
       ? {
           ...written,
+          ...(clubParts.get(row.id) ?? PERSONAL),
           mood,
           likeCount,
           commentCount,
           liked,
           media: mediaOf(row.id),
           event: events.get(row.eventId ?? '') ?? null,
+          listing: listings.get(row.listingId ?? '') ?? null,
           activity: activities.get(row.activityId ?? '') ?? null,
           hidden: row.hiddenAt !== null,
         }

@@ -2,13 +2,15 @@ import { contract } from '@fieldday/core';
 import { ok, read, write } from '../../platform/http/endpoint';
 import { getSharedActivity } from '../activities';
 import { requirePost } from './access';
+import { manageClubPost } from './club-posts';
 import { addComment, deleteComment, editComment, listComments } from './comments';
 import { listLikers, setLike } from './likes';
+import { listVoters, vote } from './polls';
 import { createPost, deletePost, editPost } from './posts';
 import { getPost } from './present';
-import { homeFeed, postsBy } from './timelines';
+import { homeFeed, postsBy, postsOfClub } from './timelines';
 
-const { feed } = contract;
+const { feed, clubPosts } = contract;
 
 export const endpoints = [
   read(feed.home, (ctx, { viewer, query }) => homeFeed(ctx, viewer.id, query)),
@@ -27,4 +29,8 @@ export const endpoints = [
   write(feed.comment, (tx, { viewer, params, body }) => addComment(tx, viewer.id, params.id, body)),
   write(feed.editComment, (tx, { viewer, params, body }) => editComment(tx, viewer.id, params.id, body)),
   write(feed.deleteComment, (tx, { viewer, params }) => deleteComment(tx, viewer.id, params.id).then(ok)),
+  read(clubPosts.list, (ctx, { viewer, params, query }) => postsOfClub(ctx, viewer.id, params.id, query)),
+  write(clubPosts.manage, (tx, { viewer, params, body }) => manageClubPost(tx, viewer.id, params.id, body)),
+  write(clubPosts.vote, (tx, { viewer, params, body }) => vote(tx, viewer.id, params.id, body.choices)),
+  read(clubPosts.voters, (ctx, { viewer, params, query }) => listVoters(ctx, viewer.id, params.id, query)),
 ];

@@ -4,6 +4,7 @@ import { NIL as FIRST_UUID, MAX as LAST_UUID } from 'uuid';
 import type { Ctx } from '../../platform/context';
 import { idCursor, type Paging, pageOf, readCursor } from '../../platform/db/paging';
 import { followeesOf, follows, getProfile, visibleTo } from '../accounts';
+import { clubsFollowedBy, clubsOf, findClub } from '../clubs';
 import { postVisibleTo } from './access';
 import { loadPosts } from './present';
 
@@ -30,7 +31,7 @@ async function pageOfPosts(ctx: Ctx, viewerId: string, ids: string[], paging: Pa
 export async function homeFeed(ctx: Ctx, viewerId: string, paging: Paging): Promise<Page<Post>> {
   const before = readCursor(paging, idCursor) ?? LAST_UUID;
   const wanted = paging.limit + 1;
-  const shown = sql`(hidden_at is null or author_id = ${viewerId})`;
+  const shown = sql`(club_id is null and (hidden_at is null or author_id = ${viewerId}))`;
   const byAuthor = sql`select id from posts where author_id = author.id and id < ${before} and ${shown}`;
 
   // `recent` is tried for those who follow many. Postgres runs the rest only when that gives no full page.
@@ -39,7 +40,7 @@ export async function homeFeed(ctx: Ctx, viewerId: string, paging: Paging): Prom
     ctx,
     sql`
       with recent as materialized (
-        select id from (select id, author_id, hidden_at from posts where id < ${before} order by id desc limit ${sql.lit(NEWEST)}) as newest
+        select id from (select id, author_id, club_id, hidden_at from posts where id < ${before} order by id desc limit ${sql.lit(NEWEST)}) as newest
         where exists (select from ${followeesOf(viewerId)} as followees offset ${sql.lit(MANY_FOLLOWEES)})
           and (author_id = ${viewerId} or ${follows(viewerId, 'newest.authorId')}) and ${shown} and ${visibleTo(viewerId, 'authorId')}
         order by id desc limit ${wanted}
@@ -55,6 +56,10 @@ export async function homeFeed(ctx: Ctx, viewerId: string, paging: Paging): Prom
         order by id desc limit ${wanted}
       ) as post
       where (select count(*) from recent) < ${wanted}
+      union all
+      select post.id from (${clubsOf(viewerId)} union ${clubsFollowedBy(viewerId)}) as club (id), lateral (
+        select id from posts where club_id = club.id and id < ${before} and ${postVisibleTo(viewerId)} order by id desc limit ${wanted}
+      ) as post
       order by id desc limit ${wanted}`,
   );
   return pageOfPosts(ctx, viewerId, ids, paging);
@@ -71,7 +76,26 @@ export async function postsBy(
   const before = readCursor(paging, idCursor) ?? LAST_UUID;
   const ids = await idsOf(
     ctx,
-    sql`select id from posts where author_id = ${authorId} and id < ${before} and ${postVisibleTo(viewerId)} order by id desc limit ${paging.limit + 1}`,
+    sql`select id from posts where author_id = ${authorId} and club_id is null and id < ${before} and ${postVisibleTo(viewerId)} order by id desc limit ${paging.limit + 1}`,
   );
   return pageOfPosts(ctx, viewerId, ids, paging);
+}
+
+/** The first page starts with the pinned posts, on top of its limit. */
+export async function postsOfClub(
+  ctx: Ctx,
+  viewerId: string,
+  clubId: string,
+  paging: Paging,
+): Promise<Page<Post>> {
+  await findClub(ctx, viewerId, clubId);
+  const before = readCursor(paging, idCursor);
+  const theirs = sql`select id from posts where club_id = ${clubId} and ${postVisibleTo(viewerId)}`;
+  const pinned = before ? [] : await loadPosts(ctx, viewerId, await idsOf(ctx, sql`${theirs} and pinned`));
+  const ids = await idsOf(
+    ctx,
+    sql`${theirs} and not pinned and id < ${before ?? LAST_UUID} order by id desc limit ${paging.limit + 1}`,
+  );
+  const page = await pageOfPosts(ctx, viewerId, ids, paging);
+  return { ...page, items: [...pinned, ...page.items] };
 }

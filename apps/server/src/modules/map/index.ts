@@ -3,6 +3,7 @@ import { read } from '../../platform/http/endpoint';
 import type { Module } from '../../platform/module';
 import { areaOf } from './area';
 import { searchMap } from './search';
+import { showVenue } from './venue';
 
 export const mapModule: Module = {
   endpoints: [
@@ -13,5 +14,6 @@ export const mapModule: Module = {
       const { events, clusters } = await searchMap(ctx, viewer.id, areaOf(query), ['events'], query);
       return { items: events, clusters };
     }),
+    read(contract.map.venue, (ctx, { viewer, params }) => showVenue(ctx, viewer.id, params.id)),
   ],
 };

@@ -1,22 +1,21 @@
-import {
-  boxWidth,
-  type Cluster,
-  EARTH_RADIUS_M,
-  MAX_PINS,
-  type MapFilter,
-  type MapPins,
-  type PinKind,
-} from '@fieldday/core';
+import { boxWidth, type Cluster, MAX_PINS, type MapFilter, type MapPins, type PinKind } from '@fieldday/core';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
+import { remoteness, remotenessAt } from '../../platform/db/distance';
 import type { MapLayer, PinCandidate } from '../../platform/map-layer';
+import { clubLayer } from '../clubs';
+import { coachLayer } from '../coaching';
 import { eventLayer } from '../events';
+import { wishLayer } from '../matching';
 import { venueLayer } from '../places';
 import { type Area, cellRuns, innerCircles } from './area';
 
 /** A new kind of pin is one entry here and one list in the contract. */
 const LAYERS: { [Kind in PinKind]: MapLayer<MapPins[Kind][number]> } = {
   events: eventLayer,
+  clubs: clubLayer,
+  coaches: coachLayer,
+  wishes: wishLayer,
   venues: venueLayer,
 };
 
@@ -26,15 +25,8 @@ const CLUSTERS_ACROSS = 12;
 const clusterStep = (degrees: number): number =>
   2 ** Math.round(Math.log2(Math.max(degrees, 1e-4) / CLUSTERS_ACROSS));
 
-/** The haversine of the angle to the centre: it orders like distance, and needs no inverse sine. */
-function remoteness({ center }: Area): RawBuilder<number> {
-  const cosine = Math.cos((center.lat * Math.PI) / 180);
-  return sql`(1 - cos(radians(lat - ${center.lat})) + ${cosine} * cos(radians(lat)) * (1 - cos(radians(lng - ${center.lng})))) / 2`;
-}
-
 function within({ box, radiusM }: Area): RawBuilder<boolean> {
-  if (radiusM !== undefined)
-    return sql`remoteness <= ${Math.sin(Math.min(radiusM / EARTH_RADIUS_M, Math.PI) / 2) ** 2}`;
+  if (radiusM !== undefined) return sql`remoteness <= ${remotenessAt(radiusM)}`;
   const both = sql.raw(box.west <= box.east ? 'and' : 'or');
   return sql`lat between ${box.south} and ${box.north} and (lng >= ${box.west} ${both} lng <= ${box.east})`;
 }
@@ -45,7 +37,7 @@ function hitsIn(area: Area, candidates: Expression<PinCandidate>): RawBuilder<un
   return sql`(
     select hit.* from unnest(${cellRuns(area.box)}::int4multirange) as run,
     lateral (
-      select id, lat, lng, starts_at, ${remoteness(area)} as remoteness
+      select id, lat, lng, starts_at, ${remoteness(area.center)} as remoteness
       from ${candidates} as candidate
       where cell >= lower(run) and cell < upper(run) offset 0
     ) as hit

@@ -4,7 +4,7 @@ import type { Ctx } from '../../platform/context';
 import type { FileReply } from '../../platform/http/endpoint';
 import { ANYONE, fileKey, type Size } from './addresses';
 
-export type RecordType = 'post' | 'message' | 'activity';
+export type RecordType = 'post' | 'message' | 'activity' | 'exercise' | 'check_in' | 'listing';
 
 /** For each kind of record that holds files: may this person see that record now? */
 export type MediaGuards = Record<

@@ -7,7 +7,7 @@ import { inWorker } from './workers';
 export interface Prepared {
   full(): Buffer | Readable;
   thumb?: Buffer;
-  facts: { width: number; height: number; durationSec?: number; placeholder?: string };
+  facts: { bytes: number; width: number; height: number; durationSec?: number; placeholder?: string };
 }
 
 const THUMB_EDGE = 320;
@@ -66,5 +66,9 @@ export async function prepareImage(path: string): Promise<Prepared> {
     .raw()
     .toBuffer();
   const placeholder = blurHash(new Uint8ClampedArray(tiny), 16, 16, 4, 3);
-  return { full: () => full, thumb, facts: { width: info.width, height: info.height, placeholder } };
+  return {
+    full: () => full,
+    thumb,
+    facts: { bytes: full.length + thumb.length, width: info.width, height: info.height, placeholder },
+  };
 }

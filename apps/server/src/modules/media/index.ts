@@ -5,8 +5,10 @@ import { personalData } from './personal-data';
 import { endpoints } from './routes';
 
 export { ANYONE, mediaUrl } from './addresses';
-export { attachMedia, deleteMedia, deleteMediaOf, replaceMedia } from './lifetime';
+export { attachMedia, deleteMedia, deleteMediaOf, giveMedia, replaceMedia } from './lifetime';
+export { StorageFullError } from './quota';
 export { loadMedia } from './refs';
+export { STORED_MEDIA } from './stored';
 export { importPhoto } from './upload';
 
 export function mediaModule(guards: MediaGuards): Module {

@@ -46,6 +46,11 @@ export async function attachMedia(
   }
 }
 
+/** For a file that is to outlast the account that uploaded it. */
+export async function giveMedia({ db }: Tx, key: string, ownerId: string): Promise<void> {
+  await db.updateTable('media').set({ ownerId }).where('key', '=', key).execute();
+}
+
 const removeFiles = (tx: Tx, keys: string[]): Promise<void> =>
   tx.jobs.enqueue(tx, removeStored, {
     keys: keys.flatMap((key) => [fileKey(key, 'full'), fileKey(key, 'thumb')]),

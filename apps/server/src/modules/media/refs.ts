@@ -28,11 +28,13 @@ export async function loadMedia(
   ctx: Ctx,
   readerId: string,
   recordIds: string[],
+  only?: 'first',
 ): Promise<(recordId: string) => MediaRef[]> {
   const rows = await ctx.db
     .selectFrom('media')
     .selectAll()
     .where('recordId', '=', anyOf(recordIds))
+    .$if(only === 'first', (query) => query.where('position', '=', 1))
     .orderBy('position')
     .execute();
   return (recordId) =>

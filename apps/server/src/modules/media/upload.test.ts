@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import { contract, DAY_MS, HOUR_MS, MAX_MEGABYTES } from '@fieldday/core';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { blank, upload, uploadPhoto } from '../../../test/photos';
 import { profileOf, setUpWorld } from '../../../test/world';
 import { sweepUploads } from './lifetime';
@@ -122,6 +123,13 @@ test('a video keeps its rotation, loses its location, and is served in ranges', 
   expect((await part(`bytes=${whole.length}-`)).status).toBe(416);
 });
 
+test("a playlist that names a file on the server's machine is no video", async () => {
+  const path = fileURLToPath(new URL('../../../test/files/short.mp4', import.meta.url));
+  const playlist = `#EXTM3U\n#EXT-X-TARGETDURATION:2\n#EXTINF:2,\n${path}\n#EXT-X-ENDLIST\n`;
+  const { status, reply } = await upload(await world.account('Ada'), playlist, {}, 'video');
+  expect([status, reply.error?.code]).toEqual([400, 'unreadable_video']);
+});
+
 test('a video that is too long, too large, cut short or no video is refused by its reason', async () => {
   const ada = await world.account('Ada');
   const reason = async (bytes, type = 'video') => (await upload(ada, bytes, {}, type)).reply.error.code;
@@ -131,4 +139,19 @@ test('a video that is too long, too large, cut short or no video is refused by i
   expect(await reason(await blank(9, 9).png().toBuffer())).toBe('unreadable_video');
   expect(await reason(sample('clip.webm'), 'image')).toBe('unreadable_image');
   expect(await reason(sample('halves.heic').subarray(0, -40), 'image')).toBe('unreadable_image');
+});
+
+test('a full disk is named to the sender and the operator, and uses up no attempts', async () => {
+  const ada = await world.account('Ada');
+  const put = vi.spyOn(world.server.context().storage, 'put');
+  onTestFinished(() => put.mockRestore());
+  put.mockRejectedValue(Object.assign(new Error('No space left on device'), { code: 'ENOSPC' }));
+  const body = await blank(64, 48).jpeg().toBuffer();
+  const { uploadUrl, status, reply } = await upload(ada, body);
+  expect([status, reply.error.code]).toEqual([507, 'storage_full']);
+  for (let n = 0; n < 10; n++) expect((await fetch(uploadUrl, { method: 'PUT', body })).status).toBe(507);
+  expect(world.server.logs.splice(0).join()).toContain('ENOSPC');
+
+  put.mockRestore();
+  expect((await fetch(uploadUrl, { method: 'PUT', body })).status).toBe(200);
 });

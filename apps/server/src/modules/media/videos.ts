@@ -1,4 +1,5 @@
 import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
 import { ApiError, MAX_VIDEO_SEC } from '@fieldday/core';
 import type { Prepared } from './images';
 import { inWorker } from './workers';
@@ -23,6 +24,11 @@ export async function prepareVideo(path: string): Promise<Prepared> {
     throw new ApiError(400, 'video_too_long', `A video can be at most ${MAX_VIDEO_SEC} seconds long.`);
   return {
     full: () => createReadStream(to),
-    facts: { width, height, durationSec: Math.max(1, Math.floor(seconds + 0.49)) },
+    facts: {
+      bytes: (await stat(to)).size,
+      width,
+      height,
+      durationSec: Math.max(1, Math.floor(seconds + 0.49)),
+    },
   };
 }

@@ -3,6 +3,7 @@ import { v7 as uuid } from 'uuid';
 import type { Tx } from '../../platform/context';
 import type { Job } from '../../platform/jobs';
 import { recipients, setSuspended } from '../accounts';
+import { stopAllCoaching } from '../coaching';
 import { withdrawFromEvents } from '../events';
 import { notify } from '../notifications';
 import { legalText } from './legal';
@@ -37,19 +38,21 @@ export async function decide(
     .updateTable('reports')
     .set({ settled: true })
     .where((report) => report.and({ ...target, settled: false }))
-    .returning(['authorId', 'excerpt', 'createdAt'])
+    .returning(['authorId', 'reporterId', 'excerpt', 'createdAt'])
     .execute();
   const latest = reports.toSorted((a, b) => b.createdAt.getTime() - a.createdAt.getTime())[0];
   if (!latest)
     throw conflict('already_decided', 'This has no open reports. Another moderator may have decided.');
   const { authorId, excerpt } = latest;
-  if (authorId === moderatorId)
+  const isOwnOrder = targetType === 'order' && reports.some(({ reporterId }) => reporterId === moderatorId);
+  if (authorId === moderatorId || isOwnOrder)
     throw new ApiError(403, 'forbidden', 'Another moderator has to decide about what is yours.');
   await tx.db
     .insertInto('decisions')
     .values({ ...target, id: uuid(), action, note, authorId, moderatorId, excerpt, createdAt: tx.now })
     .execute();
 
+  await TARGETS[targetType].record?.(tx, targetId, 'reviewed', note);
   const told = { userId: authorId, source: { text: note } };
   if (action === 'restore') {
     if (await TARGETS[targetType].setHidden?.(tx, targetId, false))
@@ -57,15 +60,17 @@ export async function decide(
     return;
   }
   await TARGETS[targetType].remove(tx, targetId);
-  await notify(tx, [
-    {
-      ...told,
-      kind: 'content_removed',
-      subject: { id: targetId, title: targetType === 'user' ? 'name, photo and bio' : targetType },
-    },
-  ]);
+  if (!TARGETS[targetType].record)
+    await notify(tx, [
+      {
+        ...told,
+        kind: 'content_removed',
+        subject: { id: targetId, title: targetType === 'user' ? 'name, photo and bio' : targetType },
+      },
+    ]);
   if (action === 'suspend' && (await setSuspended(tx, authorId, true))) {
     await withdrawFromEvents(tx, authorId);
+    await stopAllCoaching(tx, authorId);
     await tx.jobs.enqueue(tx, mailSuspension, { userId: authorId, note });
   }
 }

@@ -19,7 +19,7 @@ export async function report(
   if (!found) throw notFound(targetType);
   if (found.authorId === reporterId) throw invalid({ targetId: "You can't report what is your own." });
   await throttle(tx, REPORTS, reporterId);
-  await tx.db
+  const isNew = await tx.db
     .insertInto('reports')
     .values({
       targetType,
@@ -31,7 +31,9 @@ export async function report(
       createdAt: tx.now,
     })
     .onConflict((again) => again.doNothing())
-    .execute();
+    .returning('targetId')
+    .executeTakeFirst();
+  if (isNew) await target.record?.(tx, targetId, 'reported', '');
 
   const open = await tx.db
     .selectFrom('reports')

@@ -38,7 +38,6 @@ export async function loadDeliveries(ctx: Ctx, ids: string[]): Promise<Delivery[
     .execute();
   return rows.map((row) => {
     const muted = row.mutedTopics?.some((topic) => topic === NOTIFICATION_KINDS[row.kind].topic) ?? false;
-    const when = row.subjectTime && DateTime.fromJSDate(row.subjectTime, { zone: row.timeZone ?? 'utc' });
     return {
       userId: row.userId,
       notification: presentNotification(ctx, row),
@@ -46,7 +45,11 @@ export async function loadDeliveries(ctx: Ctx, ids: string[]): Promise<Delivery[
       unseen: !muted && !row.readAt && !row.shownAt,
       pushed: row.pushedAt !== null,
       mailTo: row.mailedAt ? null : row.mailTo,
-      detail: when?.toFormat('ccc d LLL, HH:mm', { locale: 'en-US' }) ?? row.excerpt,
+      // Slow, and only pushes and mails need it.
+      get detail(): string {
+        const when = row.subjectTime && DateTime.fromJSDate(row.subjectTime, { zone: row.timeZone ?? 'utc' });
+        return when?.toFormat('ccc d LLL, HH:mm', { locale: 'en-US' }) ?? row.excerpt;
+      },
     };
   });
 }

@@ -12,7 +12,7 @@ const SAVED_CANDIDATES = 50;
 async function searchSavedVenues(ctx: Ctx, q: string, near: LatLng | undefined): Promise<Place[]> {
   const venues = await ctx.db
     .selectFrom('venues')
-    .select(['id', 'name', 'city', 'country', 'lat', 'lng'])
+    .select(['id', 'name', 'city', 'country', 'lat', 'lng', 'credit'])
     .where('source', '<>', 'starter')
     .where(hasWordsStarting(q))
     .orderBy(near ? sql`${VENUE_POINT} <-> ${pointAt(near)}` : sql`length(search_key)`)

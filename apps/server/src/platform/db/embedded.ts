@@ -31,10 +31,12 @@ function socketTo(worker: Worker): Duplex {
   return Object.assign(socket, { connect, setNoDelay: nothing, ref: nothing, unref: nothing });
 }
 
+export const embeddedFolder = (dataDir: string): string => join(dataDir, 'database');
+
 export async function openEmbedded(dataDir: string): Promise<Engine> {
   const unlock = lockFolder(dataDir);
   const worker = new Worker(EMBEDDED_WORKER, {
-    workerData: join(dataDir, 'database'),
+    workerData: embeddedFolder(dataDir),
     execArgv: [],
   });
   // From here on the worker has no error listener: if it fails, the process ends rather than hangs.
@@ -52,6 +54,7 @@ export async function openEmbedded(dataDir: string): Promise<Engine> {
 
   return {
     pool,
+    session: async () => ({ query: pool.query.bind(pool), release() {} }),
     async listen(channel, onPayload) {
       const client = await pool.connect();
       const forward = ({ payload }: pg.Notification): void => onPayload(payload ?? '');

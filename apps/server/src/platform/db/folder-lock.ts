@@ -3,7 +3,11 @@ import { join } from 'node:path';
 import { tryLock } from 'fs-native-extensions';
 import { SetupError } from '../config';
 
-export class FolderInUseError extends SetupError {}
+class FolderInUseError extends SetupError {}
+
+/** Undefined when another process has the folder. */
+export const unlessInUse = <Opened>(opening: Promise<Opened>): Promise<Opened | undefined> =>
+  opening.catch((error: unknown) => (error instanceof FolderInUseError ? undefined : Promise.reject(error)));
 
 /**
  * Two processes on one embedded database lose writes without any error. The lock is the operating

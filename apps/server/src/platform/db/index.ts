@@ -1,20 +1,19 @@
 import {
   CamelCasePlugin,
   Kysely,
-  Migrator,
   PostgresDialect,
   type PostgresPool,
   type PostgresPoolClient,
   sql,
 } from 'kysely';
 import pg from 'pg';
-import { migrations } from '../../migrations';
-import { type Config, SetupError } from '../config';
+import type { Config } from '../config';
 import type { Job } from '../jobs';
 import type { Log } from '../log';
 import { openEmbedded } from './embedded';
 import type { Engine } from './engine';
 import { openPostgres } from './postgres';
+import { migrate } from './schema';
 import type { DB } from './tables.generated';
 
 export interface Database extends Engine {
@@ -46,35 +45,21 @@ function withPreparedStatements(pool: pg.Pool): PostgresPool {
   };
 }
 
-async function migrate(db: Kysely<DB>): Promise<void> {
-  await sql`create extension if not exists postgis`.execute(db).catch((error: pg.DatabaseError) => {
-    const anotherProcessWasFirst = error.code === '23505';
-    if (anotherProcessWasFirst) return;
-    throw new SetupError(
-      `The database needs PostGIS: install it and run "create extension postgis" (${error.message}).`,
-    );
-  });
-  const migrator = new Migrator({
-    db: db.withoutPlugins(),
-    provider: { getMigrations: async () => migrations },
-  });
-  const { error } = await migrator.migrateToLatest();
-  if (error) throw error;
+type Location = Pick<Config, 'databaseUrl' | 'dataDir'>;
+
+/** Opens the configured database, and leaves its schema as it is. */
+export function openEngine({ databaseUrl, dataDir }: Location, log: Log): Promise<Engine> {
+  return databaseUrl ? openPostgres(databaseUrl, log) : openEmbedded(dataDir);
 }
 
 /** Opens the configured database, with its schema up to date. */
-export async function openDatabase(
-  config: Pick<Config, 'databaseUrl' | 'dataDir'>,
-  log: Log,
-): Promise<Database> {
-  const engine = config.databaseUrl
-    ? await openPostgres(config.databaseUrl, log)
-    : await openEmbedded(config.dataDir);
+export async function openDatabase(config: Location, log: Log): Promise<Database> {
+  const engine = await openEngine(config, log);
   const db = new Kysely<DB>({
     dialect: new PostgresDialect({ pool: withPreparedStatements(engine.pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
-  await migrate(db).catch(async (error: unknown) => {
+  await migrate(engine).catch(async (error: unknown) => {
     await engine.close();
     throw error;
   });

@@ -23,6 +23,7 @@ export async function openPostgres(connectionString: string, log: Log): Promise<
 
   return {
     pool,
+    session: () => pool.connect(),
     async listen(channel, onPayload, onGap) {
       let client: pg.Client;
       let retry: NodeJS.Timeout | undefined;

@@ -1,3 +1,4 @@
+import type { IncomingMessage } from 'node:http';
 import type { Readable } from 'node:stream';
 import type { Route } from '@fieldday/core';
 import type { z } from 'zod';
@@ -20,7 +21,7 @@ export interface FileReply {
 type Parsed<Schema> = Schema extends z.ZodType
   ? z.output<Schema>
   : Schema extends 'bytes'
-    ? Readable
+    ? IncomingMessage
     : undefined;
 
 interface Call<R extends Route> {

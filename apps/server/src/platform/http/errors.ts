@@ -14,11 +14,23 @@ function asRefusal(error: FastifyError | Error): ApiError | undefined {
   return status < 500 ? new ApiError(400, 'invalid_input', error.message) : undefined;
 }
 
+/** The codes of the file system, and of Postgres. */
+export const isDiskFull = (error: unknown): boolean =>
+  ['ENOSPC', 'EDQUOT', '53100'].includes(String((error as { code?: unknown }).code));
+
+const failureOf = (error: Error): ApiError =>
+  isDiskFull(error)
+    ? new ApiError(507, 'storage_full', "The server is out of space, so this wasn't saved. Try again later.")
+    : new ApiError(500, 'server_error', 'Something went wrong on our side. Try again.');
+
 export function sendError(log: Log, error: FastifyError | Error, reply: FastifyReply): FastifyReply {
   const refusal = asRefusal(error);
   if (!refusal) log.error({ err: error, route: reply.request.routeOptions.url }, 'request failed');
   if (refusal instanceof ThrottledError) reply.header('retry-after', refusal.retryAfterSec);
-  const { status, code, message, fields } =
-    refusal ?? new ApiError(500, 'server_error', 'Something went wrong on our side. Try again.');
-  return reply.status(status).type('application/json').send({ error: { code, message, fields } });
+  const { status, code, message, fields } = refusal ?? failureOf(error);
+  return reply
+    .status(status)
+    .header('cache-control', 'no-store')
+    .type('application/json')
+    .send({ error: { code, message, fields } });
 }

@@ -14,6 +14,11 @@ export function parseInput(schema: z.ZodType, input: unknown): unknown {
   throw invalid(fields);
 }
 
+const TRUTH = new Map([
+  ['true', true],
+  ['false', false],
+]);
+
 type RawQuery = Record<string, string | string[] | undefined>;
 
 /** Gives a query string's values their declared types. An empty value counts as none, unless it is text. */
@@ -30,6 +35,7 @@ export function queryParser(schema: z.ZodObject): (query: unknown) => unknown {
       if (text === undefined || (text.trim() === '' && !(type === 'string' && required.includes(name))))
         continue;
       if (type === 'array') typed[name] = text.split(',').map((entry) => entry.trim());
+      else if (type === 'boolean') typed[name] = TRUTH.get(text.toLowerCase()) ?? text;
       else typed[name] = type === 'number' || type === 'integer' ? Number(text) : text;
     }
     return parseInput(schema, typed);

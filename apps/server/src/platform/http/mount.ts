@@ -26,6 +26,7 @@ async function admit(
   const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
   const viewer = token && (await gate.authenticate(ctx, token));
   if (!viewer) throw signedOut();
+  request.userId = viewer.id;
   if (access !== 'account' && !viewer.hasProfile) {
     throw new ApiError(403, 'profile_required', 'Set up your profile first.');
   }
@@ -86,6 +87,8 @@ export function checkAgainstContract(endpoints: Endpoint[]): void {
 
 export async function mountEndpoints(app: FastifyInstance, gate: Gate, endpoints: Endpoint[]): Promise<void> {
   checkAgainstContract(endpoints);
+  const sandbox = gate.context().config.mode !== 'serve';
+  const offered = endpoints.filter(({ route }) => sandbox || !route.sandboxOnly);
   const takesBytes = ({ route }: Endpoint): boolean => route.body === 'bytes';
 
   await app.register(async (json) => {
@@ -95,12 +98,12 @@ export async function mountEndpoints(app: FastifyInstance, gate: Gate, endpoints
     json.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text: string, done) =>
       text === '' ? done(null, {}) : parseJson(request, text, done),
     );
-    for (const endpoint of endpoints) if (!takesBytes(endpoint)) mountOne(json, gate, endpoint);
+    for (const endpoint of offered) if (!takesBytes(endpoint)) mountOne(json, gate, endpoint);
   });
 
   await app.register(async (bytes) => {
     bytes.removeAllContentTypeParsers();
     bytes.addContentTypeParser('*', (_request, _stream, done) => done(null));
-    for (const endpoint of endpoints.filter(takesBytes)) mountOne(bytes, gate, endpoint);
+    for (const endpoint of offered.filter(takesBytes)) mountOne(bytes, gate, endpoint);
   });
 }

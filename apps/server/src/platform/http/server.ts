@@ -9,6 +9,13 @@ import { ownOrigins, refuseOtherSites } from './callers';
 import { sendError } from './errors';
 import { serveWebApp } from './web-app';
 
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Whose token the request carried, for the log. */
+    userId: string | undefined;
+  }
+}
+
 const MAX_JSON_BYTES = 256 * 1024;
 
 function securityHeaders(config: Config): FastifyHelmetOptions {
@@ -22,7 +29,7 @@ function securityHeaders(config: Config): FastifyHelmetOptions {
     crossOriginResourcePolicy: { policy: 'cross-origin' },
     contentSecurityPolicy: {
       directives: {
-        connectSrc: own,
+        connectSrc: config.analytics ? [...own, config.analytics.host] : own,
         imgSrc: own,
         mediaSrc: own,
         fontSrc: ["'self'"],
@@ -49,10 +56,18 @@ export async function createHttpServer(config: Config, log: Log): Promise<Fastif
     throw new ApiError(404, 'not_found', 'There is nothing at this address.');
   });
 
+  app.decorateRequest('userId');
   // The route's pattern stands for the address, which may hold tokens and coordinates.
-  app.addHook('onResponse', ({ method, routeOptions }, reply, done) => {
+  // Only a refusal names the account, so that the log shows probing but not what people do.
+  app.addHook('onResponse', ({ method, routeOptions, userId }, { statusCode: status, elapsedTime }, done) => {
     log.info(
-      { method, route: routeOptions.url, status: reply.statusCode, ms: Math.round(reply.elapsedTime) },
+      {
+        method,
+        route: routeOptions.url,
+        status,
+        ms: Math.round(elapsedTime),
+        ...(status >= 400 && { userId }),
+      },
       'request',
     );
     done();

@@ -1,5 +1,12 @@
 import { invalid, searchKey } from '@fieldday/core';
 
+const textOf = (value: unknown): string =>
+  typeof value === 'string'
+    ? value
+    : Object.values(value ?? {})
+        .map(textOf)
+        .join(' ');
+
 /** Refuses a body whose `fields` hold a banned word or phrase: whole words, whatever their case or accents. */
 export function wordFilter(
   bannedWords: string[],
@@ -10,7 +17,7 @@ export function wordFilter(
   return (body) => {
     for (const field of fields) {
       const words = ` ${searchKey(
-        String((body as Record<string, unknown>)[field] ?? '')
+        textOf((body as Record<string, unknown>)[field])
           .replace(/\p{Cf}/gu, '')
           .replace(/\.(?=\p{L}{2})/gu, ' '),
       )} `;

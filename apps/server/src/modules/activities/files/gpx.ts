@@ -1,6 +1,6 @@
 import type { Segment, TrackPoint } from '@fieldday/core';
+import { sportNamed } from '../../../platform/sport-names';
 import { checkPointCount, notAnActivity, type Outing, plausible, startSegment } from './outing';
-import { sportNamed } from './sport-names';
 import { numberIn, secondsIn, type XmlReader } from './xml';
 
 export interface OutingReader extends XmlReader {

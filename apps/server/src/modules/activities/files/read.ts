@@ -2,6 +2,7 @@ import { gunzipSync } from 'node:zlib';
 import { ApiError, excerptOf, IMPORT_LIMITS, MAX_ACTIVITY_SEC, type Sport } from '@fieldday/core';
 import { MEGABYTE, tooLarge } from '../../../platform/http/bytes';
 import { type Figures, type PreparedTrack, prepareTrack } from '../tracks/prepare';
+import { dropBlips } from './blips';
 import { isFit, readFit } from './fit';
 import { gpxReader } from './gpx';
 import { type Outing, unreadable, within } from './outing';
@@ -87,6 +88,7 @@ function anchor({ segments, startSec }: Outing, latestSec: number): number | und
 }
 
 function activityOf(outing: Outing, file: ActivityFile): ReadActivity {
+  dropBlips(outing.segments);
   const startSec = anchor(outing, file.latestSec) ?? file.startSec;
   if (startSec === undefined) {
     throw new ApiError(400, 'date_needed', 'This file has no real date. Say when it started.', {
@@ -127,7 +129,7 @@ export async function readActivities(file: ActivityFile): Promise<ReadActivity[]
   );
   if (outings.length > MAX_OUTINGS) throw tooLarge(`A file can hold at most ${MAX_OUTINGS} activities.`);
   const hasContent = ({ segments, totals }: Outing): boolean =>
-    Boolean(totals.durationSec || totals.distanceM || segments.flat().length);
+    Boolean(totals.durationSec || totals.distanceM || segments.flat().length > 1);
   if (outings.length > 1 && outings.some(hasContent))
     return outings.filter(hasContent).map((outing) => activityOf(outing, file));
   return outings.map((outing) => activityOf({ ...outing, sport: file.sport ?? outing.sport }, file));

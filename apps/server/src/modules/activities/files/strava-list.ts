@@ -1,9 +1,9 @@
 import { MAX_ACTIVITY_SEC, parseDecimal, type Sport } from '@fieldday/core';
+import { sportNamed } from '../../../platform/sport-names';
 import { readTable } from '../../../platform/tables';
 import { readDates } from '../../../platform/written-dates';
 import { unreadable, within } from './outing';
 import { storable, titleOf } from './read';
-import { sportNamed } from './sport-names';
 
 /** Headings are translated, but these columns keep their places. */
 const COLUMN = {
@@ -22,6 +22,7 @@ const COLUMN = {
 
 /** One row of a Strava export's `activities.csv`. */
 export interface ListedActivity {
+  id: string;
   title: string;
   notes: string;
   sport: Sport | undefined;
@@ -41,12 +42,23 @@ export interface ListedActivity {
 const PHOTO = /^media\/[^|]+\.(jpe?g|png|heic|webp)$/i;
 
 export function readStravaList(bytes: Uint8Array): ListedActivity[] {
-  const table = readTable(bytes, (cells) => cells.filter(Boolean).length > COLUMN.file);
+  const table = readTable(bytes, (cells) => cells.filter(Boolean).length > 7);
   if (!table) throw unreadable("The archive's activities.csv doesn't have the columns of a Strava export.");
   const first = table.headings.findIndex(Boolean);
   const rows = table.rows
     .map(({ line, cells }) => ({ line, cells: cells.slice(first) }))
     .filter(({ cells }) => cells[COLUMN.date]);
+  // Older exports have fewer columns before the gear, so the later ones are found from the file's.
+  const filed = rows
+    .map(({ cells }) => cells.findIndex((cell) => /^activities\/\S+$/.test(cell)))
+    .find((column) => column > 0);
+  const shift = (filed ?? COLUMN.file) - COLUMN.file;
+  for (const row of rows)
+    row.cells = [
+      ...row.cells.slice(0, COLUMN.notes + 1),
+      ...Array(COLUMN.gear - COLUMN.notes - 1).fill(''),
+      ...row.cells.slice(COLUMN.gear + shift),
+    ];
   if (rows.some(({ cells }) => !/^$|\.[a-z]+$/i.test(cells[COLUMN.file] ?? '')))
     throw unreadable(
       "Columns of the archive's activities.csv were moved or removed. Use the file as Strava wrote it.",
@@ -77,6 +89,7 @@ export function readStravaList(bytes: Uint8Array): ListedActivity[] {
       figure(COLUMN.ascent, 60_000) || null,
     ];
     return {
+      id: titleOf(cells[COLUMN.id]),
       title: titleOf(cells[COLUMN.title]),
       notes: storable(cells[COLUMN.notes], 10_000),
       sport: sportNamed(cells[COLUMN.sport]),

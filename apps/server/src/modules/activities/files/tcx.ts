@@ -1,7 +1,7 @@
 import { type Segment, sumOf, type TrackPoint } from '@fieldday/core';
+import { sportNamed } from '../../../platform/sport-names';
 import type { OutingReader } from './gpx';
 import { checkPointCount, notAnActivity, type Outing, plausible, startSegment } from './outing';
-import { sportNamed } from './sport-names';
 import { numberIn, secondsIn } from './xml';
 
 const READINGS = new Map<string, keyof TrackPoint>([

@@ -1,9 +1,9 @@
 import { parseDecimal } from '@fieldday/core';
+import { decodeBuffer } from 'encoding-sniffer';
 import { Parser } from 'htmlparser2';
 import { unreadable } from './outing';
 
 const MAX_DEPTH = 64;
-const CHUNK_BYTES = 1 << 16;
 
 /** Names are in lower case and without a namespace prefix. */
 export interface XmlReader {
@@ -13,7 +13,7 @@ export interface XmlReader {
 
 /** Streams through a document, with the reader that its root element calls for. */
 export function readXml<Reader extends XmlReader>(
-  bytes: Uint8Array,
+  bytes: Buffer,
   readerFor: (root: string) => Reader,
 ): Reader | undefined {
   const path: string[] = [];
@@ -38,9 +38,7 @@ export function readXml<Reader extends XmlReader>(
     },
     { xmlMode: true },
   );
-  const decoder = new TextDecoder();
-  for (let start = 0; start < bytes.length; start += CHUNK_BYTES)
-    parser.write(decoder.decode(bytes.subarray(start, start + CHUNK_BYTES), { stream: true }));
+  parser.write(decodeBuffer(bytes, { defaultEncoding: 'utf8' }));
   if (path.length > 0) throw unreadable('This file is cut short. Export it again.');
   return reader;
 }

@@ -7,6 +7,7 @@ import type { Job } from '../../../platform/jobs';
 import { removeStored } from '../../../platform/storage';
 import { type Limit, throttle } from '../../../platform/throttle';
 import { notify } from '../../notifications';
+import type { ActivityEffects } from '../effects';
 import { titleOf } from '../files/read';
 import { importItem, itemsOf } from './contents';
 import { listImports } from './progress';
@@ -22,6 +23,9 @@ const KEEP_DAYS = 30;
 
 export const archiveKey = (id: string): string => `imports/${id}.zip`;
 
+/** SQL for the key of every archive that is still needed. */
+export const STORED_ARCHIVES = `select 'imports/' || id || '.zip' as key from archive_imports where status = 'running'`;
+
 async function finish(tx: Tx, id: string, error: string | null): Promise<void> {
   const ended = await tx.db
     .updateTable('archiveImports')
@@ -36,7 +40,12 @@ async function finish(tx: Tx, id: string, error: string | null): Promise<void> {
 }
 
 /** True when items are left for another run. */
-async function importSlice(ctx: Ctx, importId: string, userId: string): Promise<boolean> {
+async function importSlice(
+  ctx: Ctx,
+  effects: ActivityEffects,
+  importId: string,
+  userId: string,
+): Promise<boolean> {
   const zip = await openZip({ storage: ctx.storage, key: archiveKey(importId) });
   const noted = await ctx.db
     .selectFrom('archiveFiles')
@@ -48,7 +57,7 @@ async function importSlice(ctx: Ctx, importId: string, userId: string): Promise<
   const slice = left.slice(0, SLICE).values();
   async function lane(): Promise<void> {
     for (const [position, item] of slice) {
-      await importItem(ctx, userId, zip, item, (tx, { outcome, message, stored }) =>
+      await importItem(ctx, effects, userId, zip, item, (tx, { outcome, message, stored }) =>
         tx.db
           .insertInto('archiveFiles')
           .values({
@@ -59,7 +68,7 @@ async function importSlice(ctx: Ctx, importId: string, userId: string): Promise<
             message,
             activityId: stored[0]?.id,
           })
-          .onConflict((known) => known.doNothing())
+          .onConflict((known) => known.columns(['importId', 'position']).doUpdateSet({ message }))
           .execute(),
       );
     }
@@ -69,7 +78,7 @@ async function importSlice(ctx: Ctx, importId: string, userId: string): Promise<
   return left.length > SLICE;
 }
 
-export const importArchive: Job<{ id: string }> = {
+export const importArchive = (effects: ActivityEffects): Job<{ id: string }> => ({
   name: 'import-archive',
   async run(ctx, { id }) {
     const running = await ctx.db
@@ -80,20 +89,21 @@ export const importArchive: Job<{ id: string }> = {
       .executeTakeFirst();
     if (!running) return;
     try {
-      const hasMore = await importSlice(ctx, id, running.userId);
+      const hasMore = await importSlice(ctx, effects, id, running.userId);
       await transact(ctx, (tx) =>
-        hasMore ? tx.jobs.enqueue(tx, importArchive, { id }) : finish(tx, id, null),
+        hasMore ? tx.jobs.enqueue(tx, importArchive(effects), { id }) : finish(tx, id, null),
       );
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
       await transact(ctx, (tx) => finish(tx, id, error.message));
     }
   },
-};
+});
 
 /** Streams the archive to storage, and refuses at once one that cannot be read at all. */
 export async function receiveArchive(
   ctx: Ctx,
+  effects: ActivityEffects,
   userId: string,
   body: Readable,
   filename: string,
@@ -112,7 +122,7 @@ export async function receiveArchive(
         .insertInto('archiveImports')
         .values({ id, userId, name, total, status: 'running', createdAt: tx.now })
         .execute();
-      await tx.jobs.enqueue(tx, importArchive, { id });
+      await tx.jobs.enqueue(tx, importArchive(effects), { id });
     });
   } catch (error) {
     await ctx.storage.remove(key);

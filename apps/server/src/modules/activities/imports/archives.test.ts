@@ -1,26 +1,14 @@
+import { randomBytes } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { contract } from '@fieldday/core';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { importArchive } from '../../../../test/archives';
 import { activitiesOf, gpx, importFile, stravaList, tcx, zipOf } from '../../../../test/tracks';
-import { allPages, refusal, setUpWorld } from '../../../../test/world';
+import { refusal, setUpWorld } from '../../../../test/world';
 
 const world = setUpWorld();
 const { imports } = contract;
-
-async function importArchive(person, files) {
-  const { id } = await person.call(imports.archive, {
-    query: { filename: 'export.zip' },
-    body: zipOf(files),
-  });
-  await expect
-    .poll(async () => (await person.call(imports.list)).items[0].status, { timeout: 20_000 })
-    .toBe('finished');
-  return {
-    ...(await person.call(imports.list)).items[0],
-    results: await allPages(person, imports.results, { params: { id } }),
-  };
-}
 
 test('a Strava export brings names, notes, sports, gear, photos and typed entries, with a result for each', async () => {
   const ana = await world.member('Ana');
@@ -139,4 +127,66 @@ test("nobody else sees an import's results", async () => {
   const { id } = await importArchive(ana, { 'a.tcx': tcx('2027-02-01T07:00:00Z') });
   expect(await refusal(bo.call(imports.results, { params: { id } }))).toMatchObject({ status: 404 });
   expect((await bo.call(imports.list)).items).toEqual([]);
+});
+
+test('typed entries with one start are all kept, and an indoor file gets the distance of its row', async () => {
+  const ana = await world.member('Ana');
+  const date = '2027-02-01 07:00:00';
+  const rows = [
+    { date, type: 'Yoga' },
+    { date, type: 'Yoga' },
+    { date: '2027-02-02 07:00:00', file: 'activities/3.tcx' },
+  ];
+  const files = {
+    'activities.csv': stravaList(rows),
+    'activities/3.tcx': tcx('2027-02-02T07:00:00Z', { metres: 0, points: [] }),
+  };
+  expect((await importArchive(ana, files)).counts.imported).toBe(3);
+  expect((await importArchive(ana, files)).counts.known).toBe(3);
+  expect((await activitiesOf(ana))[0].distanceM).toBe(7250);
+});
+
+test("an older export's fewer columns are read, and a list that is not Strava's is passed over", async () => {
+  const [ana, bo] = await world.members('Ana', 'Bo');
+  const file = { 'activities/1.tcx': tcx('2027-02-01T07:00:00Z') };
+  const older =
+    'ID,Date,Name,Type,Description,Elapsed Time,Distance,Relative Effort,Commute,Gear,Filename\n1,2027-02-01 07:00:00,Fog,Run,,1000,3.1,,false,Boots,activities/1.tcx';
+  expect((await importFile(ana, zipOf({ ...file, 'activities.csv': older }))).items).toMatchObject([
+    { title: 'Fog', gearId: expect.any(String) },
+  ]);
+  expect((await importFile(bo, zipOf({ ...file, 'Activities.csv': 'to do\nshopping' }))).items).toHaveLength(
+    1,
+  );
+});
+
+test('a photo that is too large, and larger than the zip says, is left out of its activity', async () => {
+  const megabyte = 1024 * 1024;
+  const zip = zipOf({
+    'activities.csv': stravaList([{ date: '2027-02-01 07:00:00', name: 'Fog', media: 'a.jpg' }]),
+    noise: randomBytes(megabyte / 4),
+    'a.jpg': Buffer.alloc(33 * megabyte),
+  });
+  const sizeOfLastEntry = zip.lastIndexOf('PK\x01\x02') + 24;
+  zip.writeUInt32LE(32 * megabyte, sizeOfLastEntry);
+  const ana = await world.member('Ana');
+  const [{ id }] = (await importFile(ana, zip)).items;
+  expect(await ana.call(contract.activities.get, { params: { id } })).toMatchObject({
+    title: 'Fog',
+    photos: [],
+  });
+});
+
+test("a row whose date hasn't come is refused, unless its file has a real one", async () => {
+  const date = '2067-02-01 07:00:00';
+  const zip = zipOf({
+    'activities.csv': stravaList([
+      { date, name: 'Typed' },
+      { date, name: 'Recorded', file: 'activities/2.tcx' },
+    ]),
+    'activities/2.tcx': tcx('2027-02-01T07:00:00Z'),
+  });
+  expect(await importFile(await world.member('Ana'), zip)).toMatchObject({
+    items: [{ title: 'Recorded', startedAt: '2027-02-01T07:00:00.000Z' }],
+    refused: [{ name: 'Typed', message: expect.stringContaining("hasn't come yet") }],
+  });
 });

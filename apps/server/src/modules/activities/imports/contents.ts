@@ -1,13 +1,15 @@
 import { posix } from 'node:path';
 import { ApiError, type ImportOutcome, latestStart, MAX_ACTIVITY_PHOTOS } from '@fieldday/core';
 import { type Ctx, type Tx, transact } from '../../../platform/context';
-import { attachMedia, importPhoto } from '../../media';
+import { orRefusal } from '../../../platform/refusals';
+import type { ActivityEffects } from '../effects';
 import { unreadable } from '../files/outing';
 import type { ActivityFile, ReadActivity } from '../files/read';
 import type { ListedActivity } from '../files/strava-list';
 import { gearNamed } from '../gear';
 import { type Stored, storeActivity } from '../store';
-import { inWorker, orRefusal } from '../workers';
+import { inWorker } from '../workers';
+import { addPhotos, NO_ROOM } from './photos';
 import type { Zip } from './zip';
 
 /** One thing to import from an archive: a file, a row of a Strava export's list, or both. */
@@ -21,6 +23,8 @@ export interface ItemResult {
   outcome: ImportOutcome;
   message: string;
   stored: Stored[];
+  /** It is stored, but some of its photos did not fit. */
+  lacksRoom?: boolean;
 }
 
 const ACTIVITY_FILE = /\.(fit|gpx|tcx)(\.gz)?$/i;
@@ -47,7 +51,14 @@ async function stravaItems(zip: Zip, list: string, files: string[]): Promise<Ite
 export async function itemsOf(zip: Zip): Promise<Item[]> {
   const files = zip.names.filter((name) => ACTIVITY_FILE.test(name));
   const list = zip.names.find((name) => /^([^/]+\/)?activities\.csv$/i.test(name));
-  const items = list ? await stravaItems(zip, list, files) : files.map((file) => ({ name: file, file }));
+  const unlisted = (): Item[] => files.map((file) => ({ name: file, file }));
+  const items = list
+    ? await stravaItems(zip, list, files).catch((error: unknown) => {
+        // A list that is not Strava's is no reason to leave the files out.
+        if (!(error instanceof ApiError) || files.length === 0) throw error;
+        return unlisted();
+      })
+    : unlisted();
   if (items.length === 0)
     throw unreadable('This zip has no FIT, GPX or TCX files, and no Strava list of activities.');
   if (items.length > MAX_ITEMS)
@@ -81,16 +92,28 @@ function fromList({
   };
 }
 
+function withoutFutureDate({ now }: Ctx, listed: ListedActivity): ListedActivity {
+  if ((listed.startSec ?? 0) * 1000 <= latestStart(now).getTime()) return listed;
+  return { ...listed, startSec: undefined, problem: "Its date in activities.csv hasn't come yet." };
+}
+
 async function readItem(
   ctx: Ctx,
   zip: Zip,
-  { file, listed }: Item,
+  { file, listed: row }: Item,
 ): Promise<{ activities: ReadActivity[]; message: string }> {
+  const listed = row && withoutFutureDate(ctx, row);
   if (!file) return { activities: listed ? [fromList(listed)] : [], message: '' };
   try {
     const { startSec, durationSec, sport } = listed ?? {};
+    const activities = await readFile(ctx, { bytes: await zip.read(file), startSec, durationSec, sport });
+    const [only, second] = activities;
+    if (!only || second || !listed) return { activities, message: '' };
+    // Indoors, the distance was often typed into Strava afterwards.
     return {
-      activities: await readFile(ctx, { bytes: await zip.read(file), startSec, durationSec, sport }),
+      activities: [
+        { ...only, distanceM: only.distanceM || listed.distanceM, ascentM: only.ascentM || listed.ascentM },
+      ],
       message: '',
     };
   } catch (error) {
@@ -102,25 +125,9 @@ async function readItem(
   }
 }
 
-async function addPhotos(ctx: Ctx, userId: string, zip: Zip, id: string, paths: string[]): Promise<void> {
-  const keys: string[] = [];
-  for (const path of paths) {
-    await zip
-      .stream(path)
-      .then((bytes) => importPhoto(ctx, userId, bytes))
-      .then(
-        (key) => keys.push(key),
-        (error: unknown) =>
-          ctx.log.warn({ code: (error as ApiError).code }, 'a photo in an archive was left out'),
-      );
-  }
-  await transact(ctx, (tx) =>
-    attachMedia(tx, { ownerId: userId, keys, field: 'photoKeys', record: { type: 'activity', id } }),
-  );
-}
-
 export async function storeRead(
   tx: Tx,
+  effects: ActivityEffects,
   userId: string,
   activities: ReadActivity[],
   listed?: ListedActivity,
@@ -132,14 +139,25 @@ export async function storeRead(
       notes: listed.notes || activity.notes,
       gearId: listed.gear ? await gearNamed(tx, userId, listed.gear, activity) : undefined,
     };
-    stored.push(await storeActivity(tx, userId, { ...activity, ...about, source: 'file' }));
+    stored.push(
+      await storeActivity(tx, effects, userId, {
+        ...activity,
+        ...about,
+        source: 'file',
+        typedAs: listed && !listed.file ? listed.id : undefined,
+      }),
+    );
   }
   return stored;
 }
 
-/** `note` runs in the transaction that stores the item, so an interrupted import can go on where it was. */
+/**
+ * `note` runs in the transaction that stores the item, so an interrupted import can go on where it was.
+ * It runs again if there is more to say once the photos have been tried.
+ */
 export async function importItem(
   ctx: Ctx,
+  effects: ActivityEffects,
   userId: string,
   zip: Zip,
   item: Item,
@@ -150,7 +168,7 @@ export async function importItem(
     return { activities: [], message: error.message };
   });
   const result = await transact(ctx, async (tx) => {
-    const stored = await storeRead(tx, userId, activities, item.listed);
+    const stored = await storeRead(tx, effects, userId, activities, item.listed);
     const outcome = (['imported', 'duplicate', 'known'] as const).find((best) =>
       stored.some(({ outcome }) => outcome === best),
     );
@@ -159,7 +177,10 @@ export async function importItem(
     return result;
   });
   const [first] = result.stored;
-  if (first && first.outcome !== 'known' && item.listed?.photos.length)
-    await addPhotos(ctx, userId, zip, first.id, item.listed.photos);
-  return result;
+  if (!first || first.outcome === 'known' || !item.listed?.photos.length) return result;
+  const { lacksRoom } = await addPhotos(ctx, userId, zip, first.id, item.listed.photos);
+  if (!lacksRoom) return result;
+  const amended = { ...result, lacksRoom, message: `${message} ${NO_ROOM}`.trim() };
+  await transact(ctx, (tx) => note(tx, amended));
+  return amended;
 }

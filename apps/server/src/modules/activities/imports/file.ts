@@ -5,6 +5,7 @@ import { type Ctx, transact } from '../../../platform/context';
 import { tooLarge, upTo } from '../../../platform/http/bytes';
 import { type Limit, throttle } from '../../../platform/throttle';
 import { checkStart } from '../create';
+import type { ActivityEffects } from '../effects';
 import { loadActivities } from '../queries';
 import type { Stored } from '../store';
 import { importItem, itemsOf, readFile, storeRead } from './contents';
@@ -21,6 +22,7 @@ interface Given {
 /** Imports one file, or a small zip, while the caller waits. */
 export async function importFile(
   ctx: Ctx,
+  effects: ActivityEffects,
   userId: string,
   body: Readable,
   { startedAt, durationSec }: Given,
@@ -37,9 +39,10 @@ export async function importFile(
       throw tooLarge(`Send a zip of more than ${MAX_AT_ONCE} activities to /activity-imports.`);
     await throttle(ctx, FILES, userId, items.length);
     for (const item of items) {
-      const result = await importItem(ctx, userId, zip, item);
+      const result = await importItem(ctx, effects, userId, zip, item);
       stored.push(...result.stored);
-      if (result.outcome === 'refused') refused.push({ name: item.name, message: result.message });
+      if (result.outcome === 'refused' || result.lacksRoom)
+        refused.push({ name: item.name, message: result.message });
     }
   } else {
     const read = await readFile(ctx, {
@@ -47,7 +50,7 @@ export async function importFile(
       durationSec,
       startSec: startedAt ? Date.parse(startedAt) / 1000 : undefined,
     });
-    stored.push(...(await transact(ctx, (tx) => storeRead(tx, userId, read))));
+    stored.push(...(await transact(ctx, (tx) => storeRead(tx, effects, userId, read))));
   }
   const idsOf = (isNew: boolean): string[] =>
     stored.filter(({ outcome }) => (outcome === 'imported') === isNew).map(({ id }) => id);

@@ -124,7 +124,7 @@ test.each([
   ['an empty file', Buffer.alloc(0), 400, 'empty'],
   ['a text', Buffer.from('Dear diary'), 400, "isn't a FIT, GPX or TCX"],
   ['a file that is cut short', gpx(START).subarray(0, 900), 400, 'cut short'],
-  ['a damaged FIT file', fitFile(START, [{ points: northward() }]).subarray(0, 500), 400, 'damaged'],
+  ['a damaged FIT file', fitFile(START, [{ points: northward() }]).fill(7, 400, 404), 400, 'damaged'],
   ['a FIT course', fitFile(START, [{ points: northward() }], { type: 6 }), 400, 'a course to follow'],
   ['a GPX route', Buffer.from('<gpx><rte><rtept lat="1" lon="2"/></rte></gpx>'), 400, 'a planned route'],
   ['deep nesting', Buffer.from(`<gpx>${'<a>'.repeat(100_000)}`), 400, 'nested too deeply'],
@@ -162,4 +162,79 @@ test('a file with changed bytes is imported or refused, and never breaks the ser
     }),
     { seed: 4, numRuns: 150 },
   );
+});
+
+test('a FIT file that was cut short gives what it has, and says so', async () => {
+  const ana = await world.member('Ana');
+  const file = fitFile(START, [{ sport: 'running', points: northward(), metres: 3000, seconds: 1000 }]);
+  const [run] = (await importFile(ana, file.subarray(0, -60))).items;
+  expect(await detailOf(ana, run)).toMatchObject({
+    distanceM: near(3000, 0.03),
+    notes: expect.stringContaining('cut short'),
+  });
+});
+
+test.each([
+  ['a first time from two days before', (points) => points.with(0, { ...points[0], sec: -172_800 })],
+  ['a time that is an hour early', (points) => points.with(90, { ...points[90], sec: -3150 })],
+  [
+    'a stale fix 900 m away, half a minute before',
+    (points) => [{ lat: 46.9919, lng: 8, sec: -30 }, ...points],
+  ],
+])('%s changes neither the date nor the distance', async (_, spoil) => {
+  const [run] = (await importFile(await world.member('Ana'), gpx(START, [spoil(northward())]))).items;
+  expect(Math.abs(Date.parse(run.startedAt) - Date.parse(START))).toBeLessThanOrEqual(30_000);
+  expect(run).toMatchObject({ distanceM: near(3000), durationSec: near(1000, 0.04) });
+});
+
+test('no record comes of drifting in a pause, of a train ride, or of renaming a ride', async () => {
+  const ana = await world.member('Ana');
+  const fastest = async (activity) =>
+    Math.max(
+      0,
+      ...(await detailOf(ana, activity)).bestEfforts.map((best) => best.distanceM / best.durationSec),
+    );
+  const [drift] = (
+    await importFile(ana, gpx(START, [[...northward(), ...northward({ lat: 47.0324, sec: 4600 })]]))
+  ).items;
+  const [train] = (
+    await importFile(
+      ana,
+      gpx('2027-02-02T07:00:00Z', [[...northward(), ...northward({ lat: 47.2, sec: 2800 })]]),
+    )
+  ).items;
+  const [ride] = (
+    await importFile(
+      ana,
+      gpx('2027-02-03T07:00:00Z', [northward({ metres: 7000, speed: 14 })], { type: 'cycling' }),
+    )
+  ).items;
+  await ana.call(contract.activities.edit, { params: { id: ride.id }, body: { sport: 'running' } });
+  expect([drift.distanceM, await fastest(drift), await fastest(train), await fastest(ride)]).toEqual([
+    near(6000),
+    near(3),
+    near(3),
+    0,
+  ]);
+});
+
+test('an odometer that drops to zero for a moment does not count the way twice', async () => {
+  const ana = await world.member('Ana');
+  let index = 0;
+  const file = String(tcx(START, { metres: 3000 })).replaceAll(
+    '</Position>',
+    () => `</Position><DistanceMeters>${++index === 150 ? 0 : 15 * index}</DistanceMeters>`,
+  );
+  expect(
+    (await detailOf(ana, (await importFile(ana, Buffer.from(file))).items[0])).track.splits.km,
+  ).toHaveLength(3);
+});
+
+test('a file is read in the encoding that it declares', async () => {
+  const text = String(gpx(START, undefined, { name: 'Zürich' }));
+  for (const [name, bytes] of [
+    ['Ana', Buffer.from(text.replace('UTF-8', 'ISO-8859-1'), 'latin1')],
+    ['Bo', Buffer.from(`\ufeff${text}`, 'utf16le')],
+  ])
+    expect((await importFile(await world.member(name), bytes)).items).toMatchObject([{ title: 'Zürich' }]);
 });

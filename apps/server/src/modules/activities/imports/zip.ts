@@ -1,4 +1,3 @@
-import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { IMPORT_LIMITS } from '@fieldday/core';
 import yauzl, { type Entry, type ZipFile } from 'yauzl';
@@ -6,6 +5,7 @@ import { MEGABYTE, tooLarge } from '../../../platform/http/bytes';
 import type { Storage } from '../../../platform/storage';
 import { unreadable } from '../files/outing';
 import { MAX_COMPRESSION } from '../files/read';
+import { StorageFailure, StoredFile } from './stored-file';
 
 const MAX_ENTRIES = 100_000;
 const MAX_NAME_LENGTH = 300;
@@ -14,23 +14,9 @@ export interface Zip {
   /** Names only ever serve as names: nothing is unpacked to disk. */
   names: string[];
   read(name: string): Promise<Buffer>;
-  stream(name: string): Promise<Readable>;
 }
 
 export const isZip = (bytes: Buffer): boolean => bytes.toString('latin1', 0, 2) === 'PK';
-
-class StoredFile extends yauzl.RandomAccessReader {
-  constructor(
-    private readonly storage: Storage,
-    private readonly key: string,
-  ) {
-    super();
-  }
-
-  override _readStreamForRange(start: number, end: number): Readable {
-    return this.storage.read(this.key, { start, end: end - 1 });
-  }
-}
 
 const OPTIONS = { autoClose: false };
 
@@ -43,16 +29,19 @@ async function entriesOf(zip: ZipFile): Promise<Map<string, Entry>> {
   return entries;
 }
 
-const damaged = (what: string) => (): never => {
-  throw unreadable(`${what} is damaged, cut short or locked with a password.`);
-};
+const damaged =
+  (what: string) =>
+  (error: unknown): never => {
+    if (error instanceof StorageFailure) throw error;
+    throw unreadable(`${what} is damaged, cut short or locked with a password.`);
+  };
 
 /** Reads one entry at a time from where the archive lies. */
 export async function openZip(source: Buffer | { storage: Storage; key: string }): Promise<Zip> {
   const size = Buffer.isBuffer(source) ? source.length : ((await source.storage.size(source.key)) ?? 0);
   const zip = await (Buffer.isBuffer(source)
     ? yauzl.fromBufferPromise(source, OPTIONS)
-    : yauzl.fromRandomAccessReaderPromise(new StoredFile(source.storage, source.key), size, OPTIONS)
+    : yauzl.fromRandomAccessReaderPromise(new StoredFile(source.storage, source.key, size), size, OPTIONS)
   ).catch(damaged('This zip'));
   if (zip.entryCount > MAX_ENTRIES)
     throw tooLarge(`A zip can hold at most ${MAX_ENTRIES.toLocaleString('en')} files.`);
@@ -61,17 +50,13 @@ export async function openZip(source: Buffer | { storage: Storage; key: string }
   if (unpacked > MEGABYTE + size * MAX_COMPRESSION)
     throw tooLarge(`A zip can unpack to at most ${MAX_COMPRESSION} times its size.`);
 
-  async function stream(name: string): Promise<Readable> {
+  async function read(name: string): Promise<Buffer> {
     const entry = entries.get(name);
     if (!entry) throw unreadable("This file isn't in the archive.");
     // The library fails an entry that turns out larger than it says here.
     if (entry.uncompressedSize > IMPORT_LIMITS.file * MEGABYTE)
       throw tooLarge(`A file can be at most ${IMPORT_LIMITS.file} MB.`);
-    return zip.openReadStreamPromise(entry).catch(damaged('This file'));
+    return zip.openReadStreamPromise(entry).then(buffer).catch(damaged('This file'));
   }
-  return {
-    names: [...entries.keys()],
-    stream,
-    read: async (name) => buffer(await stream(name)).catch(damaged('This file')),
-  };
+  return { names: [...entries.keys()], read };
 }

@@ -1,7 +1,7 @@
-import { type Activity, type Completion, forbidden, type ScheduledSession } from '@fieldday/core';
+import { type Completion, forbidden, type ScheduledSession } from '@fieldday/core';
 import { sql } from 'kysely';
-import type { Tx } from '../../../platform/context';
-import { ownActivity } from '../access';
+import type { Ctx, Tx } from '../../../platform/context';
+import { type ActivityRow, ownActivity } from '../access';
 import { getSession, lockSession } from './sessions';
 
 /** The earliest completion stands, so one that arrives late from a device that was offline still counts. */
@@ -24,9 +24,39 @@ async function complete(
 export function completeWith(
   tx: Tx,
   sessionId: string,
-  { id, userId, startedAt, duplicateOf }: Activity,
+  { id, userId, startedAt }: Pick<ActivityRow, 'id' | 'userId' | 'startedAt'>,
 ): Promise<void> {
-  return complete(tx, userId, sessionId, new Date(startedAt), duplicateOf ?? id);
+  return complete(tx, userId, sessionId, startedAt, id);
+}
+
+export function sessionDoneBy(
+  { db }: Ctx,
+  activityId: string,
+): Promise<{ id: string; title: string } | undefined> {
+  return db
+    .selectFrom('scheduledSessions')
+    .select(['id', 'title'])
+    .where('activityId', '=', activityId)
+    .executeTakeFirst();
+}
+
+/** Opens a session again, if it is still this activity that completes it. */
+export async function releaseSession({ db }: Tx, id: string, activityId: string): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable('scheduledSessions')
+    .set({ completedAt: null, activityId: null })
+    .where((session) => session.and({ id, activityId }))
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
+/** An activity whose start is corrected may turn out to have been in time, or late. */
+export async function redateCompletion(tx: Tx, activityId: string, startedAt: Date): Promise<void> {
+  await tx.db
+    .updateTable('scheduledSessions')
+    .set({ completedAt: startedAt < tx.now ? startedAt : tx.now })
+    .where('activityId', '=', activityId)
+    .execute();
 }
 
 export async function completeSession(

@@ -4,11 +4,14 @@ import {
   cutOff,
   type Day,
   dayIn,
+  daysBetween,
   daysOf,
+  forbidden,
   invalid,
   type NewScheduledSession,
   type ScheduledSession,
   type SessionChanges,
+  type Training,
   weekdayOf,
 } from '@fieldday/core';
 import { sql } from 'kysely';
@@ -16,11 +19,20 @@ import { DateTime } from 'luxon';
 import { v7 as uuid } from 'uuid';
 import type { Tx } from '../../../platform/context';
 import { anyOf } from '../../../platform/db/any';
+import { asJson } from '../../../platform/db/json';
 import { timeZoneOf } from '../../accounts';
-import { athleteFor } from '../access';
-import { getSession, lockSession, MAX_SESSIONS_A_DAY } from './sessions';
+import { athleteFor, coachOf } from '../../coach-links';
+import { ownTrainings } from '../../library';
+import { notify, retract } from '../../notifications';
+import { getSession, lockSession, MAX_SESSIONS_A_DAY, type SessionRow } from './sessions';
 
 const MAX_DAYS_AWAY = 730;
+
+export function checkDay(tx: Tx, zone: string, day: Day, field: string): Day {
+  if (Math.abs(daysBetween(dayIn(zone, tx.now), day)) > MAX_DAYS_AWAY)
+    throw invalid({ [field]: 'Choose a day within two years of today.' });
+  return day;
+}
 
 /** A session keeps its day and its time on the athlete's clock, wherever the athlete goes. */
 function slotOf(
@@ -30,14 +42,11 @@ function slotOf(
   time: string | null = null,
 ): { day: Day; time: string | null } {
   const hasTime = date.includes('T');
-  const day = hasTime ? dayIn(zone, date) : date;
-  const today = dayIn(zone, tx.now);
-  if (day < addDays(today, -MAX_DAYS_AWAY) || day > addDays(today, MAX_DAYS_AWAY))
-    throw invalid({ date: 'Choose a day within two years of today.' });
+  const day = checkDay(tx, zone, hasTime ? dayIn(zone, date) : date, 'date');
   return { day, time: hasTime ? DateTime.fromISO(date, { zone }).toFormat('HH:mm') : time };
 }
 
-async function refuseCrowding({ db }: Tx, userId: string, days: Day[]): Promise<void> {
+export async function refuseCrowding({ db }: Tx, userId: string, days: Day[]): Promise<void> {
   const full = await db
     .selectFrom('scheduledSessions')
     .select('day')
@@ -49,30 +58,53 @@ async function refuseCrowding({ db }: Tx, userId: string, days: Day[]): Promise<
   if (full) throw conflict('day_full', `A day can have at most ${MAX_SESSIONS_A_DAY} sessions.`);
 }
 
+async function trainingOf(
+  tx: Tx,
+  viewerId: string,
+  id: string | null | undefined,
+): Promise<Training | undefined> {
+  return id ? (await ownTrainings(tx, viewerId, [id], 'trainingId')).get(id) : undefined;
+}
+
+/** While a coach is theirs, an athlete completes what was assigned but cannot move or remove it. */
+async function lockToChange(tx: Tx, viewerId: string, id: string): Promise<SessionRow> {
+  const session = await lockSession(tx, viewerId, id);
+  const { userId, assignedById } = session;
+  const planner = assignedById && assignedById === (await coachOf(tx, userId)) ? assignedById : userId;
+  if (viewerId !== planner) throw forbidden();
+  await athleteFor(tx, viewerId, userId, 'write');
+  return session;
+}
+
 export async function scheduleSession(
   tx: Tx,
   viewerId: string,
   { userId: wanted, date, repeat, ...fields }: NewScheduledSession,
 ): Promise<ScheduledSession> {
-  const userId = await athleteFor(tx, viewerId, wanted);
+  const userId = await athleteFor(tx, viewerId, wanted, 'write');
   const zone = await timeZoneOf(tx, userId);
   const { day: first, time } = slotOf(tx, zone, date, fields.time);
   const days = daysOf({ from: first, to: addDays(first, repeat ? 7 * repeat.weeks - 1 : 0) }).filter(
     (day) => day === first || repeat?.weekdays.includes(weekdayOf(day)),
   );
   const seriesId = days.length > 1 ? uuid() : null;
-  const rows = days.map((day) => ({
+  const training = await trainingOf(tx, viewerId, fields.trainingId);
+  const common = {
     ...fields,
-    id: uuid(),
     userId,
     seriesId,
-    day,
     time,
-    dueAt: cutOff(zone, day),
-  }));
+    assignedById: userId === viewerId ? null : viewerId,
+    sport: fields.sport ?? training?.sport,
+    notes: fields.notes || training?.notes,
+    items: asJson(training?.items ?? []),
+  };
+  const rows = days.map((day) => ({ ...common, id: uuid(), day, dueAt: cutOff(zone, day) }));
   await tx.db.insertInto('scheduledSessions').values(rows).execute();
   await refuseCrowding(tx, userId, days);
-  return getSession(tx, viewerId, rows[0]?.id ?? '');
+  const session = await getSession(tx, viewerId, rows[0]?.id ?? '');
+  await notify(tx, [{ userId, kind: 'session_assigned', actorId: viewerId, subject: session }]);
+  return session;
 }
 
 export async function editSession(
@@ -81,12 +113,19 @@ export async function editSession(
   id: string,
   { date, ...fields }: SessionChanges,
 ): Promise<ScheduledSession> {
-  const { userId } = await lockSession(tx, viewerId, id);
+  const { userId, trainingId, completedAt } = await lockToChange(tx, viewerId, id);
+  const isSwap = fields.trainingId !== undefined && fields.trainingId !== trainingId;
+  if (isSwap && completedAt)
+    throw conflict('session_done', 'This session is done, so its exercises stay as they were.');
+  const swapped = isSwap && {
+    loadPercent: 100,
+    items: asJson((await trainingOf(tx, viewerId, fields.trainingId))?.items ?? []),
+  };
   const zone = await timeZoneOf(tx, userId);
   const slot = date === undefined ? undefined : slotOf(tx, zone, date, fields.time);
   await tx.db
     .updateTable('scheduledSessions')
-    .set({ ...fields, id, ...(slot && { ...slot, dueAt: cutOff(zone, slot.day) }) })
+    .set({ ...fields, ...swapped, id, ...(slot && { ...slot, dueAt: cutOff(zone, slot.day) }) })
     .where('id', '=', id)
     .execute();
   if (slot) await refuseCrowding(tx, userId, [slot.day]);
@@ -99,7 +138,8 @@ export async function removeSession(
   id: string,
   scope: 'one' | 'later',
 ): Promise<void> {
-  const { userId, seriesId, day } = await lockSession(tx, viewerId, id);
+  const { userId, seriesId, day } = await lockToChange(tx, viewerId, id);
+  await retract(tx, [id]);
   await tx.db.deleteFrom('scheduledSessions').where('id', '=', id).execute();
   if (scope === 'one' || !seriesId) return;
   await tx.db

@@ -11,6 +11,7 @@ import type { Selectable } from 'kysely';
 import type { Ctx, Tx } from '../../../platform/context';
 import type { ScheduledSessions } from '../../../platform/db/tables.generated';
 import { timeZoneOf } from '../../accounts';
+import { mayFollow } from '../../coach-links';
 import { checkSpan } from '../access';
 
 export type SessionRow = Selectable<ScheduledSessions>;
@@ -54,17 +55,17 @@ export async function getSession(ctx: Ctx, viewerId: string, id: string): Promis
     .selectAll()
     .where('id', '=', id)
     .executeTakeFirst();
-  if (row?.userId !== viewerId) throw notFound('session');
+  if (!row || !(await mayFollow(ctx, viewerId, row.userId))) throw notFound('session');
   return presentSession(ctx, await timeZoneOf(ctx, row.userId), row);
 }
 
-export async function lockSession({ db }: Tx, viewerId: string, id: string): Promise<SessionRow> {
-  const row = await db
+export async function lockSession(tx: Tx, viewerId: string, id: string): Promise<SessionRow> {
+  const row = await tx.db
     .selectFrom('scheduledSessions')
     .selectAll()
     .where('id', '=', id)
     .forUpdate()
     .executeTakeFirst();
-  if (row?.userId !== viewerId) throw notFound('session');
+  if (!row || !(await mayFollow(tx, viewerId, row.userId))) throw notFound('session');
   return row;
 }

@@ -23,6 +23,7 @@ const METRES_PER_DEGREE = 111_195;
 const CELL_M = 250;
 /** Whatever lies this near an end is hidden, and up to a cell's diagonal more. */
 const END_M = 200;
+const MAX_BEGINNINGS = 4;
 
 const metresPerLng = (lat: number): number =>
   METRES_PER_DEGREE * Math.max(0.01, Math.cos((lat * Math.PI) / 180));
@@ -43,6 +44,22 @@ function coarseDisc({ lat, lng }: LatLng, radiusM: number, [north, east]: Salt):
 }
 
 const holds = (disc: Disc, point: LatLng): boolean => distanceM(disc, point) <= disc.radiusM;
+
+/** Hides where a track begins, and again where it turns up after a leap or a pause, since a stale fix is no beginning. */
+function endDiscs(runs: LatLng[][], zones: Disc[], salt: Salt): Disc[] {
+  const discs: Disc[] = [];
+  for (const fixes of runs) {
+    for (const [index, fix] of fixes.entries()) {
+      if (discs.some((disc) => holds(disc, fix))) continue;
+      const before = fixes[index - 1];
+      if (discs.length === MAX_BEGINNINGS || (before && distanceM(before, fix) < END_M)) return discs;
+      // An end in a zone widens the zone. A disc of its own could show where in the zone it is.
+      const zone = zones.find((disc) => holds(disc, fix));
+      discs.push(zone ? { ...zone, radiusM: zone.radiusM + END_M } : coarseDisc(fix, END_M, salt));
+    }
+  }
+  return discs;
+}
 
 /** Only positions, altitudes and times within each stretch: nothing that counted on while hidden. */
 function visibleStretches(segments: Segment[], hidden: Disc[]): Segment[] {
@@ -81,13 +98,10 @@ export function shareTrack({ sport, points, isVirtual, zones, salt }: Sharing): 
   view: TrackView;
 } {
   const segments = unpackTrack(points);
-  const fixes = segments.flat().filter(isPlaced);
   const zoneDiscs = zones.map((zone) => coarseDisc(zone, zone.radiusM, salt));
-  // An end in a zone is hidden by it, and a disc of its own could show where in the zone it is.
-  const endDiscs = [fixes[0], fixes.at(-1)].flatMap((end) =>
-    end && !zoneDiscs.some((disc) => holds(disc, end)) ? coarseDisc(end, END_M, salt) : [],
-  );
-  const hidden = [...zoneDiscs, ...endDiscs];
+  const forwards = segments.map((segment) => segment.filter(isPlaced));
+  const backwards = forwards.map((fixes) => fixes.toReversed()).reverse();
+  const hidden = [...zoneDiscs, ...[forwards, backwards].flatMap((runs) => endDiscs(runs, zoneDiscs, salt))];
   const visible = measureTrack(sport, visibleStretches(segments, hidden));
   return {
     summary: {

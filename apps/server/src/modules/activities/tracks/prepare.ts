@@ -89,7 +89,8 @@ export function prepareTrack({
   const beats = sumOf(heartRateSec, ([rate, sec]) => rate * sec);
   const durationSec = Math.round(totals.durationSec || measured.durationSec);
   const lastSec = samples.reduce((latest, { point }) => Math.max(latest, point.sec ?? 0), 0);
-  const ascentM = totals.ascentM ?? (measured.distanceM > 0 ? measured.ascentM : null);
+  const ascentM =
+    totals.ascentM || ((measured.distanceM > 0 ? measured.ascentM : null) ?? totals.ascentM ?? null);
   const figures = {
     durationSec,
     elapsedSec: Math.max(durationSec, Math.round(totals.elapsedSec || lastSec)),

@@ -15,6 +15,8 @@ export const EFFORT_DISTANCES = [
   100_000,
 ];
 
+/** Nobody knows how a longer gap between points was covered, so no best effort spans one. */
+const UNRECORDED_SEC = 180;
 const MAX_SPLITS = 1000;
 /** What is left after the last whole split is shown from this length. */
 const SHORTEST_SPLIT_M = 20;
@@ -52,9 +54,10 @@ export function splitsOf(samples: Sample[], lengthM: number): Split[] {
 
 function fastestOver(samples: Sample[], distanceM: number): number {
   let [fastest, start] = [Number.POSITIVE_INFINITY, 0];
-  for (const end of samples) {
+  for (const [index, end] of samples.entries()) {
+    if (end.activeSec - (samples[index - 1]?.activeSec ?? 0) > UNRECORDED_SEC) start = index;
     const from = end.metres - distanceM;
-    if (from < 0) continue;
+    if (from < (samples[start] as Sample).metres) continue;
     while ((samples[start + 1] as Sample).metres <= from) start++;
     fastest = Math.min(
       fastest,

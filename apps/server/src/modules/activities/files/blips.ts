@@ -1,0 +1,28 @@
+import type { Segment, TrackPoint } from '@fieldday/core';
+
+/** A first or last time this far from its neighbour comes from a clock that was not yet set. */
+const STRAY_SEC = 12 * 3600;
+
+function dropOutOfOrder(points: TrackPoint[], name: 'sec' | 'odometer'): void {
+  const read = points.filter((point) => point[name] !== undefined);
+  const values = read.map((point) => point[name] as number);
+  read.forEach((point, index) => {
+    const [before, value = 0, after] = [values[index - 1], values[index], values[index + 1]];
+    if (before !== undefined && after !== undefined && before <= after && (value < before || value > after))
+      point[name] = undefined;
+  });
+}
+
+/** Takes out single times and odometer readings that don't fit between their neighbours. */
+export function dropBlips(segments: Segment[]): void {
+  const points = segments.flat();
+  const firstMove = points.findIndex(({ odometer }) => odometer);
+  for (const point of firstMove < 0 ? [] : points.slice(firstMove)) point.odometer ||= undefined;
+  dropOutOfOrder(points, 'odometer');
+  dropOutOfOrder(points, 'sec');
+
+  const timed = points.filter(({ sec }) => sec !== undefined);
+  if (timed.length < 3) return;
+  for (const [end, neighbour] of [timed.slice(0, 2), timed.slice(-2).reverse()] as [TrackPoint, TrackPoint][])
+    if (Math.abs((end.sec ?? 0) - (neighbour.sec ?? 0)) > STRAY_SEC) end.sec = undefined;
+}

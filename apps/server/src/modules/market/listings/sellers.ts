@@ -1,0 +1,85 @@
+import { notFound, type Page, type Review, type Seller } from '@fieldday/core';
+import { type RawBuilder, sql } from 'kysely';
+import { MAX as LAST_UUID } from 'uuid';
+import type { Ctx } from '../../../platform/context';
+import { idCursor, type Paging, pageOf, readCursor } from '../../../platform/db/paging';
+import type { Reportable } from '../../../platform/reportable';
+import { loadPeople, people, presentPerson, visibleTo } from '../../accounts';
+import { sellerShownTo } from './access';
+
+/** One voice for each buyer, or anything free could be taken a hundred times to make or break a seller. */
+const IS_LATEST_RATING = sql<boolean>`orders.rating is not null and not exists (
+  select from orders later
+  where (later.seller_id, later.buyer_id) = (orders.seller_id, orders.buyer_id) and later.rating is not null and later.id > orders.id)`;
+
+export async function getSeller(ctx: Ctx, viewerId: string, id: string): Promise<Seller> {
+  const rated = sql`from orders where seller_id = person.id and ${IS_LATEST_RATING}`;
+  const offers = (used: boolean): RawBuilder<boolean> =>
+    sql`exists (select from listings where seller_id = person.id and status in ('active', 'reserved') and (kind = 'used_item') = ${sql.lit(used)} and ${sellerShownTo(ctx, viewerId)})`;
+  const row = await ctx.db
+    .selectFrom(people('person'))
+    .selectAll()
+    .select([
+      sql<number | null>`(select round(avg(rating), 1)::float8 ${rated})`.as('rating'),
+      sql<number>`(select count(*) ${rated})`.as('ratingCount'),
+      offers(false).as('hasShop'),
+      offers(true).as('hasUsed'),
+    ])
+    .where('id', '=', id)
+    .where(visibleTo(viewerId, 'person.id'))
+    .executeTakeFirstOrThrow(() => notFound('profile'));
+  return { ...row, ...presentPerson(ctx, row) };
+}
+
+export async function listReviews(
+  ctx: Ctx,
+  viewerId: string,
+  sellerId: string,
+  paging: Paging,
+): Promise<Page<Review>> {
+  await getSeller(ctx, viewerId, sellerId);
+  const rows = await ctx.db
+    .selectFrom('orders')
+    .select(['id', 'buyerId', 'title', 'rating', 'review', 'createdAt'])
+    .where('sellerId', '=', sellerId)
+    .where(IS_LATEST_RATING)
+    .where(visibleTo(viewerId, 'buyerId'))
+    .where('id', '<', readCursor(paging, idCursor) ?? LAST_UUID)
+    .orderBy('id', 'desc')
+    .limit(paging.limit + 1)
+    .execute();
+  const authors = await loadPeople(
+    ctx,
+    viewerId,
+    rows.flatMap(({ buyerId }) => buyerId ?? []),
+  );
+  return pageOf(
+    rows,
+    paging,
+    ({ id }) => id,
+    ({ id, buyerId, title, rating, review, createdAt }) => ({
+      id,
+      title,
+      author: authors.get(buyerId ?? '') ?? null,
+      rating: rating ?? 0,
+      text: review,
+      createdAt: createdAt.toISOString(),
+    }),
+  );
+}
+
+/** Removing one takes its words, and leaves its stars. */
+export const reportableReviews: Reportable = {
+  async inspect({ db }, reporterId, id) {
+    const row = await db
+      .selectFrom('orders')
+      .select(['buyerId', 'review'])
+      .where('id', '=', id)
+      .where('review', '<>', '')
+      .where(visibleTo(reporterId, 'buyerId'))
+      .executeTakeFirst();
+    return row?.buyerId ? { authorId: row.buyerId, text: row.review } : undefined;
+  },
+  remove: async ({ db }, id) =>
+    void (await db.updateTable('orders').set({ review: '' }).where('id', '=', id).execute()),
+};
