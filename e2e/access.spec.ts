@@ -1,5 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { contract } from '@fieldday/core';
+import { found, joinClub } from '../apps/server/test/clubs';
+import { buy, sell } from '../apps/server/test/market';
 import { expect, hostEvent, member, PASSWORD, test, WIDE } from './people';
 
 for (const [name, options] of [
@@ -18,6 +20,14 @@ for (const [name, options] of [
     });
     const thread = await host.call(contract.chat.openForEvent, { params: { id } });
     await player.call(contract.chat.send, { params: { id: thread.id }, body: { text: 'Hello' } });
+    const club = await found(host, { lat: -host.home.lat, lng: host.home.lng });
+    await joinClub(player, club);
+    const session = await hostEvent(host, { title: 'Club night', clubId: club.id });
+    await host.call(contract.feed.create, {
+      body: { text: 'When?', clubId: club.id, poll: { options: ['Now', 'Later'] } },
+    });
+    const listing = await sell(player, host.home);
+    const bought = await buy(host, await sell(player));
     const person = await browse(null, '', options);
     const faults = [];
     async function check(path, text) {
@@ -42,7 +52,10 @@ for (const [name, options] of [
       [`chats/${thread.id}`]: 'Hello',
       'settings/preferences': 'Theme',
       profile: 'Five-a-side',
-      market: 'Nothing for sale here',
+      market: 'Road bike',
+      'listings/new': 'Publish listing',
+      [`listings/${listing.id}`]: 'Message seller',
+      [`orders/${bought.id}`]: 'Your handover code',
       'events/new': 'Who can find it',
       [`events/${id}`]: '2/10',
       [`events/${id}/players`]: 'Ada Example',
@@ -51,6 +64,11 @@ for (const [name, options] of [
       [`people/${player.id}`]: 'Ada Example',
       'settings/profile': 'Home city',
       'settings/devices': 'This device',
+      [`clubs/${club.id}`]: 'When?',
+      [`clubs/${club.id}?tab=calendar&view=week`]: 'New session',
+      [`clubs/${club.id}?tab=members`]: 'Ada Example',
+      [`events/${session.id}/register`]: 'Ada Example',
+      plans: 'Restore purchases',
       'no/such/screen': 'Nothing is at this address',
     };
     for (const [path, text] of Object.entries(screens)) await check(path, text);

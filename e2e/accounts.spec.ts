@@ -119,7 +119,7 @@ test('one can download one’s data and delete the account', async ({ browse }) 
   const ada = await browse(account, 'settings/data');
   const download = ada.page.waitForEvent('download');
   await ada.press('Download my data');
-  expect((await download).suggestedFilename()).toBe('fieldday.json');
+  expect((await download).suggestedFilename()).toBe('fieldday.zip');
 
   await ada.fill({ 'Your password': PASSWORD });
   await ada.press('Delete my account');

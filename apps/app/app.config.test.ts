@@ -1,5 +1,7 @@
 import { execFileSync } from 'node:child_process';
-import { expect, test } from 'vitest';
+import { existsSync, readFileSync } from 'node:fs';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { dependencies } from './package.json';
 
 const options = {
   cwd: import.meta.dirname,
@@ -9,6 +11,8 @@ const options = {
 const { ios, _internal } = JSON.parse(
   execFileSync('npx expo config --type introspect --json', options).toString(),
 );
+
+const declared = _internal.modResults.android.manifest.manifest['uses-permission'];
 
 test('iOS asks only for what the app uses, each time in its own words', () => {
   const usage = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
@@ -34,8 +38,8 @@ test('iOS runs in the background only for location, and says that it records', (
   expect(ios.infoPlist.NSLocationWhenInUseUsageDescription).toMatch(/recording/);
 });
 
-test('Android asks only for the network, vibration, recording and the health records that it uses', () => {
-  const granted = _internal.modResults.android.manifest.manifest['uses-permission']
+test('Android asks only for the network, vibration, billing, recording and the health records that it uses', () => {
+  const granted = declared
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name'].replace('android.permission.', ''));
   expect(granted.sort()).toEqual([
@@ -46,6 +50,7 @@ test('Android asks only for the network, vibration, recording and the health rec
     'INTERNET',
     'RECEIVE_BOOT_COMPLETED',
     'VIBRATE',
+    'com.android.vending.BILLING',
     'health.READ_ACTIVE_CALORIES_BURNED',
     'health.READ_DISTANCE',
     'health.READ_EXERCISE',
@@ -58,4 +63,35 @@ test('Android asks only for the network, vibration, recording and the health rec
     'health.WRITE_EXERCISE',
     'health.WRITE_STEPS',
   ]);
+});
+
+test("Android libraries' own manifests add only notifications and the state of the network", () => {
+  const added = Object.keys(dependencies)
+    .map(
+      (name) => new URL(`../../node_modules/${name}/android/src/main/AndroidManifest.xml`, import.meta.url),
+    )
+    .filter((file) => existsSync(file))
+    .flatMap((file) => [
+      ...readFileSync(file, 'utf8').matchAll(/<uses-permission[^>]*android:name="([^"]+)"/g),
+    ])
+    .map(([, name]) => name)
+    .filter((name) => !declared.some(({ $ }) => $['android:name'] === name));
+  expect([...new Set(added)].sort()).toEqual([
+    'android.permission.ACCESS_NETWORK_STATE',
+    'android.permission.ACCESS_WIFI_STATE',
+    'android.permission.POST_NOTIFICATIONS',
+  ]);
+});
+
+test('an EAS build is refused unless its server is on HTTPS', async () => {
+  onTestFinished(() => vi.unstubAllEnvs());
+  function configFor(serverUrl) {
+    vi.resetModules().stubEnv('EAS_BUILD_PROFILE', 'production').stubEnv('SERVER_URL', serverUrl);
+    return import('./app.config');
+  }
+  for (const wrong of [undefined, 'http://sport.example.org'])
+    await expect(configFor(wrong)).rejects.toThrow('SERVER_URL');
+  expect((await configFor('https://sport.example.org')).default.extra.serverUrl).toBe(
+    'https://sport.example.org',
+  );
 });

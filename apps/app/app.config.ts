@@ -4,6 +4,12 @@ import { type ConfigPlugin, withInfoPlist } from 'expo/config-plugins';
 const INK = '#0F1420';
 const APP_ID = process.env.APP_ID ?? 'app.fieldday';
 
+// Without this, a build would be signed and shipped while it talks to the phone's own loopback.
+if (process.env.EAS_BUILD_PROFILE && !/^https:\/\/[^\s/]+\/?$/.test(process.env.SERVER_URL ?? ''))
+  throw new Error(
+    "SERVER_URL: an EAS build needs the server's HTTPS origin, such as https://sport.example.org",
+  );
+
 const HEALTH_WRITES = ['STEPS', 'DISTANCE', 'ACTIVE_CALORIES_BURNED', 'EXERCISE'];
 // No dialog asks for routes. Declaring them lets a person allow them in Health Connect's settings.
 const HEALTH_READS = [...HEALTH_WRITES, 'HEART_RATE', 'EXERCISE_ROUTES', 'HEALTH_DATA_HISTORY'];
@@ -32,6 +38,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: INK },
     permissions: [
       ...HEALTH_READS.map((record) => `health.READ_${record}`),
@@ -53,6 +60,7 @@ const config: ExpoConfig = {
   extra: { serverUrl: process.env.SERVER_URL, eas: { projectId: process.env.EAS_PROJECT_ID } },
   plugins: [
     'expo-apple-authentication',
+    'expo-iap',
     'expo-notifications',
     'react-native-health-connect',
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],

@@ -9,9 +9,13 @@ const ICONS =
   close cloud-off-outline cog content-copy crosshairs-gps directions download email-outline eye eye-off
   heart-pulse information-outline link-off lock logout magnify map map-marker map-marker-plus minus
   newspaper-variant pencil plus repeat share-variant shield-account signal-cellular-2 city-variant stadium storefront
+  tag-outline receipt-text-outline truck-outline credit-card-outline star-outline bookmark-outline cash-refund handshake-outline wallet-outline
+  hand-back-right
+  shield-star pin pin-outline poll calendar-sync calendar-import file-table-outline phone-outline bullhorn-outline account-child close-circle help-circle-outline
   chart-timeline-variant swap-vertical account-plus account-search bell-off chevron-left comment-outline delete-outline dots-horizontal emoticon-outline file-document-outline flag-outline forum forum-outline gavel heart heart-outline image-outline send tray-arrow-up tune-variant video-outline
   shoe-sneaker tray-arrow-down play pause stop flag-checkered scale-bathroom watch map-marker-radius content-duplicate
   checkbox-blank-circle-outline check-circle close-circle-outline calendar-arrow-right toolbox-outline undo arrow-expand
+  whistle arm-flex clipboard-check-outline arrow-up arrow-down trending-up qrcode map-marker-account food-apple-outline star
   soccer soccer-field run run-fast bike bike-fast tennis tennis-ball racquetball basketball volleyball beach swim hiking walk
   carabiner badminton yoga meditation weight-lifter dumbbell table-tennis handball rugby cricket hockey-sticks hockey-puck
   basketball-hoop baseball football disc golf timer-outline medal rowing kayaking sail-boat surfing ski ski-cross-country

@@ -36,7 +36,7 @@ function worker(version, page, startFiles) {
 
 const startFiles = readdirSync(dist, { recursive: true })
   .map((name) => PAGE + name.replaceAll('\\', '/'))
-  .filter((path) => /\/index-\w+\.js$|\.ttf$/.test(path));
+  .filter((path) => /\/(index|__common|__expo-metro-runtime)-\w+\.js$|\.ttf$/.test(path));
 const version = createHash('sha256')
   .update(readFileSync(new URL('index.html', dist)))
   .digest('hex');

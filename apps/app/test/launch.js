@@ -1,5 +1,5 @@
 import { contract, createClient, HOUR_MS } from '@fieldday/core';
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanup, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import Storage from 'expo-sqlite/kv-store';
 import { Linking } from 'react-native';
@@ -73,4 +73,9 @@ export async function press(name, role = 'button') {
 export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 export const sees = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
 
-afterAll(() => queryClient.clear());
+// The copy for reading offline is written a moment late, and would otherwise land in the next test's fresh install.
+afterEach(async () => {
+  cleanup();
+  queryClient.clear();
+  await new Promise((written) => setTimeout(written, 250));
+});

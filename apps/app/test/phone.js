@@ -64,6 +64,7 @@ jest.mock('expo-notifications', () => ({
 }));
 jest.mock('@kingstinct/react-native-healthkit', () => require('./healthkit'));
 jest.mock('react-native-health-connect', () => require('./health-connect'));
+jest.mock('expo-iap', () => require('./iap'));
 jest.mock('expo-calendar/legacy', () => ({
   requestCalendarPermissionsAsync: async () => ({ granted: true }),
   createEventInCalendarAsync: jest.fn(),

@@ -26,7 +26,7 @@ export const persistence: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister: createAsyncStoragePersister({ storage: deviceStore, key: 'replies', throttleTime: 200 }),
   maxAge: 365 * DAY_MS,
   // Only copies of the server's data are here. Raise this when a kept reply changes its shape.
-  buster: '3',
+  buster: '5',
   dehydrateOptions: {
     // Of a long list, only the start is kept.
     serializeData: (data) =>

@@ -1,7 +1,8 @@
 import { contract } from '@fieldday/core';
+import { type QueuedWrite, useQueued } from './outbox';
 import { refreshed } from './reads';
 
-const { activities, analysis, goals, gear, plan } = contract;
+const { activities, analysis, goals, gear, plan, workouts, coaching, week } = contract;
 
 /** Nearly everything about training follows from the activities, so one change makes all of it stale. */
 export const refreshTraining = (): Promise<unknown> =>
@@ -16,4 +17,19 @@ export const refreshTraining = (): Promise<unknown> =>
     gear.list,
     plan.list,
     plan.get,
+    week.get,
+    week.company,
+    week.receipt,
+    week.latestReceipt,
+    workouts.get,
+    workouts.progress,
+    workouts.history,
+    coaching.client,
+    coaching.clients,
   );
+
+/** Activities and workouts that are waiting to be sent. */
+export const useQueuedActivities = (): QueuedWrite<typeof activities.create>[] => [
+  ...useQueued(activities.create),
+  ...useQueued(workouts.log),
+];

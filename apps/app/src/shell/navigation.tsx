@@ -90,7 +90,7 @@ export function Navigation({ stage }: { stage: Stage }): ReactNode {
           </OpenAddress>
         </Column>
       </Row>
-      {stage === 'member' && ready && <MemberServices open={open} />}
+      {stage === 'member' && ready && <MemberServices open={open} screen={screen} />}
     </NavigationContainer>
   );
 }

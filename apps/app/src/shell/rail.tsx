@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePlanAccess } from '@/features/billing';
 import { useUnreadChats } from '@/features/chat';
 import { useUnreadCount } from '@/features/notifications';
 import { Column } from '@/ui/layout';
@@ -15,6 +16,7 @@ export function Rail({ screen }: { screen: string | undefined }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { chats, requests } = useUnreadChats();
+  const isCoach = usePlanAccess('pro') !== 'none';
   const unread = useUnreadCount();
   const { top } = useSafeAreaInsets();
   return (
@@ -53,6 +55,20 @@ export function Rail({ screen }: { screen: string | undefined }): ReactNode {
           current={screen === 'Inbox'}
           onPress={() => navigation.navigate('Inbox', undefined, { pop: true })}
         />
+        <NavItem
+          label="Clubs"
+          icon="shield-star"
+          current={screen === 'Clubs' || screen === 'Club'}
+          onPress={() => navigation.navigate('Clubs', undefined, { pop: true })}
+        />
+        {isCoach && (
+          <NavItem
+            label="Coach"
+            icon="whistle"
+            current={screen === 'Coach' || screen === 'Client'}
+            onPress={() => navigation.navigate('Coach', undefined, { pop: true })}
+          />
+        )}
       </Column>
     </ScrollView>
   );

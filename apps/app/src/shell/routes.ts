@@ -1,3 +1,4 @@
+import type { ListingKind } from '@fieldday/core';
 import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
 import type { ActivityTabParams } from '@/features/training';
 
@@ -15,7 +16,8 @@ export type RootParams = {
   NotFound: undefined;
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  NewEvent: { copyOf?: string } | undefined;
+  /** `start` and `end` are times at the club, such as 2027-05-04T18:30. */
+  NewEvent: { copyOf?: string; club?: string; team?: string; start?: string; end?: string } | undefined;
   Event: { id: string };
   EditEvent: { id: string };
   EventPlayers: { id: string };
@@ -27,7 +29,7 @@ export type RootParams = {
   Followers: { id: string };
   Following: { id: string };
   FollowRequests: undefined;
-  NewPost: { event?: string; activity?: string } | undefined;
+  NewPost: { event?: string; activity?: string; club?: string; listing?: string } | undefined;
   Post: { id: string };
   EditPost: { id: string };
   Likers: { id: string };
@@ -45,6 +47,33 @@ export type RootParams = {
   Blocked: undefined;
   YourData: undefined;
   About: undefined;
+  MailedReply: { token: string };
+  Register: { id: string };
+  Replies: { id: string };
+  ClubPage: { id: string; token?: string };
+  EditClub: { id: string };
+  Club: { id: string; tab?: string; view?: string; invite?: string };
+  NewClub: undefined;
+  Clubs: undefined;
+  Fixtures: { id: string };
+  CalendarFeeds: { club?: string } | undefined;
+  RosterImport: { id: string };
+  EditProgramme: { id: string };
+  EditTraining: { id: string };
+  Diet: { id: string };
+  NewProgramme: { copyOf?: string } | undefined;
+  NewTraining: { copyOf?: string } | undefined;
+  CoachProfile: undefined;
+  Client: { id: string; tab?: string };
+  Coach: { view?: string } | undefined;
+  NewCheckIn: undefined;
+  CheckIns: undefined;
+  CoachInvite: { code?: string } | undefined;
+  ExerciseHistory: { id: string; user?: string };
+  CorrectSets: { id: string };
+  FinishWorkout: undefined;
+  Workout: { session?: string } | undefined;
+  Paywall: { plan?: 'pro' | 'club' } | undefined;
   TrainingSettings: undefined;
   EditSession: { id: string };
   Session: { id: string };
@@ -59,6 +88,19 @@ export type RootParams = {
   ActivityDetail: { id: string };
   Duplicates: undefined;
   NewActivity: { session?: string } | undefined;
+  Listing: { id: string };
+  NewListing: { kind?: ListingKind; gear?: string } | undefined;
+  EditListing: { id: string };
+  Checkout: { id: string };
+  Saved: { view?: string } | undefined;
+  Shop: { id: string; view?: string };
+  Order: { id: string };
+  Purchases: undefined;
+  Sales: { view?: string } | undefined;
+  Wishes: undefined;
+  NewWish: { from?: 'map' } | undefined;
+  EditWish: { id: string };
+  Demand: { club?: string; area?: string } | undefined;
 };
 
 declare global {
@@ -125,6 +167,46 @@ export const ADDRESSES: NonNullable<LinkingOptions<RootParams>['config']> = {
     Session: 'plan/:id',
     EditSession: 'plan/:id/edit',
     TrainingSettings: 'settings/training',
+    Paywall: 'plans',
+    Workout: 'workout',
+    FinishWorkout: 'workout/save',
+    CorrectSets: 'activities/:id/sets',
+    ExerciseHistory: 'exercises/:id',
+    CoachInvite: 'coach-invite/:code?',
+    CheckIns: 'check-ins',
+    NewCheckIn: 'check-ins/new',
+    Coach: 'coach',
+    Client: 'coach/clients/:id',
+    CoachProfile: 'coach/profile',
+    NewTraining: 'coach/trainings/new',
+    NewProgramme: 'coach/programmes/new',
+    Diet: 'coach/clients/:id/diet',
+    EditTraining: 'coach/trainings/:id',
+    EditProgramme: 'coach/programmes/:id',
+    RosterImport: 'clubs/:id/import',
+    CalendarFeeds: 'calendar-feeds',
+    Fixtures: 'clubs/:id/fixtures',
+    Clubs: 'clubs',
+    NewClub: 'clubs/new',
+    Club: 'clubs/:id',
+    EditClub: 'clubs/:id/edit',
+    ClubPage: 'c/:id/:token?',
+    Replies: 'events/:id/replies',
+    Register: 'events/:id/register',
+    MailedReply: 'r/:token',
+    Listing: 'listings/:id',
+    NewListing: 'listings/new',
+    EditListing: 'listings/:id/edit',
+    Checkout: 'listings/:id/buy',
+    Saved: 'market/saved',
+    Shop: 'people/:id/shop',
+    Order: 'orders/:id',
+    Purchases: 'purchases',
+    Sales: 'sales',
+    Wishes: 'wishes',
+    NewWish: 'wishes/new',
+    EditWish: 'wishes/:id',
+    Demand: 'demand',
     NotFound: '*',
   },
 };

@@ -1,5 +1,11 @@
 import { contract } from '@fieldday/core';
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { found, joinClub } from '../../../server/test/clubs';
+import { buildTraining, link, logWorkout, subscribe } from '../../../server/test/coaching';
+import { buy, sell } from '../../../server/test/market';
 import { gpx, importFile, northward, zipOf } from '../../../server/test/tracks';
+import { wish } from '../../../server/test/wishes';
 import { account, hostEvent, launch, member, sees } from '../../test/launch';
 import { ADDRESSES } from './routes';
 import { SCREENS } from './screens';
@@ -14,7 +20,7 @@ const CONTENT = {
   SharedEvent: 'Sign up to join',
   NotFound: 'Nothing is at this address',
   Onboarding: 'Who are you?',
-  Map: '1 event within 25 km',
+  Map: '2 results within 25 km',
   Feed: 'Good game',
   FindPeople: 'People to follow',
   Followers: 'Hal Host',
@@ -46,7 +52,20 @@ const CONTENT = {
   Session: 'Mark done',
   EditSession: 'Save changes',
   TrainingSettings: 'Add a zone',
-  Market: 'Nothing for sale here',
+  Market: 'Road bike',
+  Wishes: 'Padel, any level',
+  NewWish: 'Make the wish',
+  EditWish: 'Save and renew',
+  Demand: 'Rugby: 1 person',
+  Listing: 'Message seller',
+  NewListing: 'Publish listing',
+  EditListing: 'Save changes',
+  Checkout: 'Place order',
+  Saved: 'No favourites yet',
+  Shop: 'Road bike',
+  Order: 'Your handover code',
+  Purchases: 'Skates',
+  Sales: 'No sales yet',
   Profile: 'Five-a-side',
   NewEvent: 'Who can find it',
   Event: '2/2',
@@ -63,6 +82,33 @@ const CONTENT = {
   Blocked: "You've blocked nobody",
   YourData: 'Download my data',
   About: /GeoNames/,
+  Workout: 'Log your sets',
+  FinishWorkout: 'Save activity',
+  CorrectSets: 'Save the ticked sets',
+  ExerciseHistory: 'Latest workouts',
+  CoachInvite: 'Six letters and digits, from your coach.',
+  CheckIns: 'No check-ins yet',
+  NewCheckIn: 'How was your week?',
+  Coach: 'Ada Example',
+  Client: 'Nothing was due yet',
+  CoachProfile: 'Publish profile',
+  NewTraining: 'Add an exercise',
+  EditTraining: 'Barbell squat',
+  NewProgramme: 'Week 1',
+  EditProgramme: 'Legs',
+  Diet: 'Daily targets',
+  Paywall: 'Restore purchases',
+  Clubs: 'Example Rovers',
+  NewClub: 'Create club',
+  Club: 'Which night?',
+  EditClub: 'Save changes',
+  ClubPage: 'Example Rovers',
+  Replies: /^Unanswered/,
+  Register: 'Every mark is saved',
+  RosterImport: 'Check it first',
+  CalendarFeeds: 'My whole schedule',
+  Fixtures: 'A season in one go',
+  MailedReply: 'Not available',
 };
 
 const { Tabs, ...pushed } = ADDRESSES.screens;
@@ -92,18 +138,46 @@ beforeAll(async () => {
   await player.call(contract.feed.comment, { params: { id: post.id }, body: { text: 'Well played' } });
   const thread = await player.call(contract.chat.openDirect, { body: { userId: host.id } });
   await player.call(contract.chat.send, { params: { id: thread.id }, body: { text: 'Hello Hal' } });
+  await subscribe(host);
+  await link(host, player);
+  const training = await buildTraining(host);
+  const weeks = [{ days: [[training.id], [], [], [], [], [], []] }];
+  const programme = await host.call(contract.programmes.create, { body: { title: 'Base', weeks } });
+  await logWorkout(host, '2026-04-01T07:00:00Z', [{ reps: 5, loadKg: 60 }]);
+  const club = await found(host, { lat: -48.1, lng: 11.6 });
+  await joinClub(player, club);
+  const clubNight = await hostEvent(host, { title: 'Club night', clubId: club.id, visibility: 'club' });
+  await host.call(contract.feed.create, {
+    body: { text: 'Which night?', clubId: club.id, poll: { options: ['Monday', 'Friday'] } },
+  });
+  await wish(player, { ...host.home, sport: 'rugby' });
+  const listing = await sell(player, host.home);
+  const bought = await buy(host, await sell(player, { title: 'Skates' }));
+  const forSale = await sell(host, { title: 'Base programme', kind: 'program', programmeId: programme.id });
   Object.assign(world, {
+    player,
+    forSale,
+    sessionId: clubNight.id,
     member: host,
     newcomer: await account(),
     token: url.split('/').at(-1),
     ids: {
       events: id,
+      listings: listing.id,
+      wishes: (await wish(host, host.home)).id,
+      orders: bought.id,
+      clubs: club.id,
+      c: club.id,
       people: player.id,
       posts: post.id,
       chats: thread.id,
       activities: run.id,
       import: archive.id,
       plan: session.id,
+      clients: player.id,
+      trainings: training.id,
+      programmes: programme.id,
+      exercises: training.items[0].exerciseId,
     },
   });
 });
@@ -111,6 +185,9 @@ beforeAll(async () => {
 test.each(Object.entries({ ...Tabs.screens, ...pushed }))('%s opens from its link', async (name, address) => {
   const path = address
     .replace(':page', 'terms')
+    .replace('/:code?', '')
+    .replace('/:token?', '')
+    .replace(/:id(?=\/(replies|register))/, world.sessionId)
     .replace(':token', world.token)
     .replace(':id', world.ids[address.match(/([\w-]+)\/:id/)?.[1]]);
   launch(world[SCREENS[name]?.for ?? 'member'], path);
@@ -118,9 +195,40 @@ test.each(Object.entries({ ...Tabs.screens, ...pushed }))('%s opens from its lin
 });
 
 test.each([
+  ['today', 'Log a workout'],
   ['plan', 'Hills'],
   ['analysis', 'Records · Running'],
 ])('the %s view of Activity opens from its link', async (view, content) => {
   launch(world.member, `activity?view=${view}`);
   await sees(content);
+});
+
+test.each([
+  ['diet', 'No diet yet'],
+  ['goals', 'Tasks and habits'],
+  ['performance', 'Fitness and form'],
+  ['notes', 'No notes yet'],
+  ['chat', 'Hello Hal'],
+])("a client's %s tab opens from its link", async (tab, content) => {
+  launch(world.member, `coach/clients/${world.ids.clients}?tab=${tab}`);
+  await sees(content);
+});
+
+test.each([
+  ['calendar', 'Club night'],
+  ['calendar&view=week', /^Wed/],
+  ['calendar&view=month', 'New session'],
+  ['members', 'Ada Example'],
+  ['fees', 'No fees'],
+  ['teams', 'No teams yet'],
+  ['attendance', 'No register taken yet'],
+])("a club's %s tab opens from its link", async (tab, content) => {
+  launch(world.member, `clubs/${world.ids.clubs}?tab=${tab}`);
+  await sees(content);
+});
+
+test('a programme can be bought on Android, and on iOS offers only a message to its seller', async () => {
+  launch(world.player, `listings/${world.forSale.id}`);
+  await sees('Message seller');
+  expect(screen.queryAllByRole('button', { name: 'Buy' })).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
 });

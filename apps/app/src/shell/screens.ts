@@ -6,6 +6,7 @@ import {
   NewActivityScreen,
   PostActivityScreen,
 } from '@/features/activities';
+import { ExerciseHistoryScreen } from '@/features/analysis';
 import {
   ForgotPasswordScreen,
   ResetPasswordScreen,
@@ -13,22 +14,40 @@ import {
   SignUpScreen,
   VerifyEmailScreen,
 } from '@/features/auth';
+import { PaywallScreen } from '@/features/billing';
+import { DietScreen, ProgrammeScreen, TrainingScreen } from '@/features/builders';
+import { CalendarFeedsScreen, FixturesScreen } from '@/features/calendars';
 import { ChatsScreen, ThreadScreen } from '@/features/chat';
+import { ClubPageScreen, ClubScreen, ClubsScreen, EditClubScreen, NewClubScreen } from '@/features/clubs';
+import { ClientScreen, CoachProfileScreen, CoachScreen } from '@/features/coach';
 import {
   EditEventScreen,
   EventDatesScreen,
   EventPlayersScreen,
   EventScreen,
+  MailedReplyScreen,
   MyEventsScreen,
   NewEventScreen,
+  RegisterScreen,
+  RepliesScreen,
   SharedEventScreen,
 } from '@/features/events';
 import { EditPostScreen, NewPostScreen, PostScreen } from '@/features/feed';
 import { GearScreen } from '@/features/gear';
 import { ImportResultsScreen, ImportScreen } from '@/features/imports';
+import {
+  CheckoutScreen,
+  EditListingScreen,
+  ListingScreen,
+  NewListingScreen,
+  SavedScreen,
+  ShopScreen,
+} from '@/features/market';
 import { LegalScreen, ModerationScreen } from '@/features/moderation';
+import { CheckInsScreen, CoachInviteScreen, NewCheckInScreen } from '@/features/my-coach';
 import { InboxScreen } from '@/features/notifications';
 import { OnboardingScreen } from '@/features/onboarding';
+import { OrderScreen, PurchasesScreen, SalesScreen } from '@/features/orders';
 import {
   FindPeopleScreen,
   FollowersScreen,
@@ -39,6 +58,7 @@ import {
 import { EditSessionScreen, NewSessionScreen, SessionScreen } from '@/features/plan';
 import { PersonScreen } from '@/features/profile';
 import { FinishRecordingScreen, RecordScreen } from '@/features/recording';
+import { RosterImportScreen } from '@/features/roster-import';
 import {
   AboutScreen,
   BlockedScreen,
@@ -52,6 +72,8 @@ import {
   TrainingSettingsScreen,
   YourDataScreen,
 } from '@/features/settings';
+import { DemandScreen, EditWishScreen, NewWishScreen, WishesScreen } from '@/features/wishes';
+import { CorrectSetsScreen, FinishWorkoutScreen, WorkoutScreen } from '@/features/workouts';
 import { NotFoundScreen } from './not-found';
 import type { RootParams } from './routes';
 import { Tabs } from './tabs';
@@ -116,6 +138,46 @@ export const SCREENS: { [Name in keyof RootParams]: Entry<Name> } = {
   Session: { for: 'member', title: 'Session', component: SessionScreen },
   EditSession: { for: 'member', title: 'Edit session', component: EditSessionScreen },
   TrainingSettings: { for: 'member', title: 'Health and training', component: TrainingSettingsScreen },
+  Paywall: { for: 'member', title: 'Plans', component: PaywallScreen },
+  Workout: { for: 'member', title: 'Workout', component: WorkoutScreen },
+  FinishWorkout: { for: 'member', title: 'Save workout', component: FinishWorkoutScreen },
+  CorrectSets: { for: 'member', title: 'Correct sets', component: CorrectSetsScreen },
+  ExerciseHistory: { for: 'member', title: 'Exercise', component: ExerciseHistoryScreen },
+  CoachInvite: { for: 'member', title: 'Invite', component: CoachInviteScreen },
+  CheckIns: { for: 'member', title: 'Check-ins', component: CheckInsScreen },
+  NewCheckIn: { for: 'member', title: 'Check in', component: NewCheckInScreen },
+  Coach: { for: 'member', title: 'Coach dashboard', component: CoachScreen },
+  Client: { for: 'member', title: 'Client', component: ClientScreen },
+  CoachProfile: { for: 'member', title: 'Coach profile', component: CoachProfileScreen },
+  NewTraining: { for: 'member', title: 'New training', component: TrainingScreen },
+  NewProgramme: { for: 'member', title: 'New programme', component: ProgrammeScreen },
+  Diet: { for: 'member', title: 'Diet', component: DietScreen },
+  EditTraining: { for: 'member', title: 'Edit training', component: TrainingScreen },
+  EditProgramme: { for: 'member', title: 'Edit programme', component: ProgrammeScreen },
+  RosterImport: { for: 'member', title: 'Import roster', component: RosterImportScreen },
+  CalendarFeeds: { for: 'member', title: 'Calendar feeds', component: CalendarFeedsScreen },
+  Fixtures: { for: 'member', title: 'Import fixtures', component: FixturesScreen },
+  Clubs: { for: 'member', title: 'Clubs', component: ClubsScreen },
+  NewClub: { for: 'member', title: 'Create a club', component: NewClubScreen },
+  Club: { for: 'member', title: 'Club', component: ClubScreen },
+  EditClub: { for: 'member', title: 'Edit club', component: EditClubScreen },
+  ClubPage: { for: 'anyone', title: 'Club', component: ClubPageScreen },
+  Replies: { for: 'member', title: 'Replies', component: RepliesScreen },
+  Register: { for: 'member', title: 'Register', component: RegisterScreen },
+  MailedReply: { for: 'anyone', title: 'Reply', component: MailedReplyScreen },
+  Listing: { for: 'member', title: 'Listing', component: ListingScreen },
+  NewListing: { for: 'member', title: 'Create listing', component: NewListingScreen },
+  EditListing: { for: 'member', title: 'Edit listing', component: EditListingScreen },
+  Checkout: { for: 'member', title: 'Buy', component: CheckoutScreen },
+  Saved: { for: 'member', title: 'Saved', component: SavedScreen },
+  Shop: { for: 'member', title: 'Shop', component: ShopScreen },
+  Order: { for: 'member', title: 'Order', component: OrderScreen },
+  Purchases: { for: 'member', title: 'Purchases', component: PurchasesScreen },
+  Sales: { for: 'member', title: 'Sales', component: SalesScreen },
+  Wishes: { for: 'member', title: 'Wishes', component: WishesScreen },
+  NewWish: { for: 'member', title: 'Make a wish', component: NewWishScreen },
+  EditWish: { for: 'member', title: 'Your wish', component: EditWishScreen },
+  Demand: { for: 'member', title: 'Wished for nearby', component: DemandScreen },
   Legal: { for: 'anyone', title: 'Legal', component: LegalScreen },
   ResetPassword: { for: 'anyone', title: 'New password', component: ResetPasswordScreen },
   VerifyEmail: { for: 'anyone', title: 'Verify address', component: VerifyEmailScreen },

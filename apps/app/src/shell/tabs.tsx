@@ -1,9 +1,9 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactNode } from 'react';
 import { useUnreadChats } from '@/features/chat';
-import { MarketScreen } from '@/features/empty-tabs';
 import { FeedScreen } from '@/features/feed';
 import { MapScreen } from '@/features/map';
+import { MarketScreen } from '@/features/market';
 import { ProfileScreen } from '@/features/profile';
 import { ActivityTab } from '@/features/training';
 import { Column, Row } from '@/ui/layout';

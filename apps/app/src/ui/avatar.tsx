@@ -1,11 +1,12 @@
-import type { Person } from '@fieldday/core';
+import type { ClubBadge, Person } from '@fieldday/core';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
 import { useColors } from './theme';
+import { RADIUS } from './tokens';
 
-const initialsOf = (name: string): string =>
+export const initialsOf = (name: string): string =>
   name
     .trim()
     .split(/\s+/)
@@ -15,11 +16,23 @@ const initialsOf = (name: string): string =>
     .toUpperCase();
 
 /** Initials lie under the photo, so they also show while it loads or when it can't. */
-export function Avatar({ person, size = 40 }: { person: Omit<Person, 'id'>; size?: number }): ReactNode {
+export function Avatar({
+  person,
+  size = 40,
+  square,
+}: {
+  person: Omit<Person, 'id'>;
+  size?: number;
+  square?: boolean;
+}): ReactNode {
   return (
     <View
       aria-hidden
-      style={[styles.face, { width: size, height: size, backgroundColor: useColors().sunken }]}
+      style={[
+        styles.face,
+        square && { borderRadius: RADIUS },
+        { width: size, height: size, backgroundColor: useColors().sunken },
+      ]}
     >
       <Text
         variant="strong"
@@ -30,11 +43,20 @@ export function Avatar({ person, size = 40 }: { person: Omit<Person, 'id'>; size
         {initialsOf(person.displayName)}
       </Text>
       {person.avatarUrl && (
-        <Image source={person.avatarUrl} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />
+        <Image
+          source={person.avatarUrl}
+          accessibilityLabel=""
+          contentFit="cover"
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );
 }
+
+export const ClubLogo = ({ club, size }: { club: Omit<ClubBadge, 'id'>; size: number }): ReactNode => (
+  <Avatar square size={size} person={{ displayName: club.name, avatarUrl: club.logoUrl }} />
+);
 
 const styles = StyleSheet.create({
   face: { borderRadius: 999, overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },

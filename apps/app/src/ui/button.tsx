@@ -12,6 +12,8 @@ export type ButtonKind = keyof typeof INK;
 
 interface ButtonProps {
   label: string;
+  /** Where the label alone would not say what it acts on. */
+  'aria-label'?: string;
   onPress(): void;
   kind?: ButtonKind;
   icon?: IconName;
@@ -21,6 +23,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  'aria-label': name = label,
   onPress,
   kind = 'secondary',
   icon,
@@ -32,7 +35,7 @@ export function Button({
   return (
     <Tap
       onPress={() => busy || onPress()}
-      aria-label={label}
+      aria-label={name}
       aria-busy={busy}
       style={[styles.button, styles[kind], style]}
     >

@@ -1,5 +1,5 @@
 import { SPORT_NAMES, type Sport } from '@fieldday/core';
-import { type ReactNode, useState } from 'react';
+import { Children, type ReactNode, useState } from 'react';
 import { type FieldValues, type Path, type PathValue, useController } from 'react-hook-form';
 import { DateInput } from '@/platform/date-input';
 import { Button } from './button';
@@ -177,5 +177,16 @@ export function SportField<Values extends FieldValues>({
     <FormField {...bound}>
       {(control) => <SportInput {...typed<Sport | null>(control)} preferred={preferred} none={none} />}
     </FormField>
+  );
+}
+
+/** Short fields side by side, wrapping as room runs out. */
+export function FieldGrid({ narrow, children }: { narrow?: boolean; children: ReactNode }): ReactNode {
+  return (
+    <Row wrap gap={narrow ? 's' : 'm'} style={{ alignItems: 'flex-start' }}>
+      {Children.map(children, (field) =>
+        field ? <Column style={{ flexGrow: 1, flexBasis: narrow ? 86 : 128 }}>{field}</Column> : null,
+      )}
+    </Row>
   );
 }

@@ -63,8 +63,9 @@ export function FormBody<Values extends FieldValues, Checked, Saved>({
   action,
   save,
   onSaved,
+  wide,
   children,
-}: FrameProps<Values, Checked, Saved> & { onSaved?(saved: Saved): void }): ReactNode {
+}: FrameProps<Values, Checked, Saved> & { onSaved?(saved: Saved): void; wide?: boolean }): ReactNode {
   const navigation = useNavigation();
   const release = useLeaveGuard(form.formState.isDirty);
   async function saveAndLeave(values: Checked): Promise<void> {
@@ -75,7 +76,7 @@ export function FormBody<Values extends FieldValues, Checked, Saved>({
   }
   return (
     <>
-      <Body>{children}</Body>
+      <Body wide={wide}>{children}</Body>
       <Footer>
         <Submit form={form} action={action} save={saveAndLeave} />
       </Footer>
@@ -92,6 +93,8 @@ export function FormSheet<Values extends FieldValues, Checked>({
   children,
 }: FrameProps<Values, Checked, unknown> & { title: string; onClose(): void }): ReactNode {
   const { isDirty } = form.formState;
+  // A browser's Back leaves the screen beneath, and would take the sheet along.
+  useLeaveGuard(isDirty);
   return (
     <Sheet
       title={title}

@@ -5,6 +5,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
+import { type IconName, IconTile } from './icon';
 import { Text } from './text';
 import { themed } from './theme';
 import { RADIUS, SPACE } from './tokens';
@@ -27,9 +28,27 @@ export function Photo({
       placeholder={placeholder}
       placeholderContentFit="cover"
       contentFit={fit}
-      alt=""
+      accessibilityLabel=""
       style={StyleSheet.absoluteFill}
     />
+  );
+}
+
+/** A small square of a photo, or of an icon where there is none. */
+export function Thumbnail({
+  photo,
+  icon,
+  size = 56,
+}: {
+  photo: MediaRef | null;
+  icon: IconName;
+  size?: number;
+}): ReactNode {
+  if (!photo) return <IconTile name={icon} size={size} />;
+  return (
+    <View style={{ width: size, height: size, borderRadius: RADIUS, overflow: 'hidden' }}>
+      <Photo small photo={photo} />
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { ActivityIndicator, FlatList, View } from 'react-native';
+import { ActivityIndicator, FlatList, View, type ViewStyle } from 'react-native';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
 import { Column } from './layout';
@@ -7,7 +7,7 @@ import { Failed, Skeleton } from './states';
 import { Tap } from './tap';
 import { Text } from './text';
 import { themed, useColors } from './theme';
-import { READING, SPACE } from './tokens';
+import { READING, SPACE, TABLE } from './tokens';
 
 export interface ListSource<Item> {
   /** Undefined until the first reply. */
@@ -25,6 +25,8 @@ interface ListProps<Item> {
   footer?: ReactElement | undefined;
   /** Keeps to a width that reads well, on a wide screen. */
   reading?: boolean;
+  /** The same for a table's width. */
+  wide?: boolean;
 }
 
 /** Every list's skeleton, empty state, error with Retry, paging and pull to refresh. */
@@ -35,6 +37,7 @@ export function List<Item extends { id: string }>({
   header,
   footer,
   reading,
+  wide,
 }: ListProps<Item>): ReactNode {
   const colors = useColors();
   const [refreshing, setRefreshing] = useState(false);
@@ -53,7 +56,7 @@ export function List<Item extends { id: string }>({
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => row(item)}
       ListEmptyComponent={items ? empty : error ? <Failed error={error} onRetry={reload} /> : <Skeleton />}
-      contentContainerStyle={reading && READING}
+      contentContainerStyle={wide ? TABLE : reading && READING}
       ListHeaderComponent={header}
       ListFooterComponent={loadMore ? more : footer}
       onEndReached={() => error || loadMore?.()}
@@ -80,6 +83,29 @@ export function ListRow({ onPress, label, selected, children }: ListRowProps): R
     <Tap onPress={onPress} aria-label={label} style={style}>
       {children}
     </Tap>
+  );
+}
+
+export const useRowStyle = (): ViewStyle => useStyles().row;
+
+/** A row that opens something, with controls of its own beside it. */
+export function ActionRow({
+  onPress,
+  actions,
+  children,
+}: {
+  onPress(): void;
+  actions: ReactNode;
+  children: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, styles.holder]}>
+      <Tap onPress={onPress} style={[styles.row, styles.held]}>
+        {children}
+      </Tap>
+      {actions}
+    </View>
   );
 }
 
@@ -127,5 +153,7 @@ const useStyles = themed((colors) => ({
     borderColor: colors.rule,
     backgroundColor: colors.surface,
   },
+  holder: { gap: 0, paddingHorizontal: 0, paddingRight: SPACE.xs, paddingVertical: 0 },
+  held: { flex: 1, paddingRight: SPACE.xs, borderBottomWidth: 0 },
   selected: { backgroundColor: colors.sunken },
 }));

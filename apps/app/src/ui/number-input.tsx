@@ -16,6 +16,8 @@ export interface NumberInputProps extends Omit<InputProps, 'value' | 'onChange'>
   /** What the person types in. The value is in metres, kilograms or cents, and stays exact until it is retyped. */
   unit?: Unit | undefined;
   decimals?: number;
+  /** Three digits after a mark are always thousands, as they are in a price. */
+  grouped?: boolean;
 }
 
 export function NumberInput({
@@ -23,6 +25,7 @@ export function NumberInput({
   onChange,
   unit,
   decimals = 2,
+  grouped,
   style,
   ...input
 }: NumberInputProps): ReactNode {
@@ -38,7 +41,7 @@ export function NumberInput({
     if (text.trim() === '') return null;
     // In "1,500" the mark sets thousands apart only where three decimals make no sense.
     const mark = text.includes(',') ? ',' : '.';
-    const isGrouped = decimals === 0;
+    const isGrouped = grouped || decimals === 0;
     const number = parseDecimal(
       text,
       isGrouped ? (mark === ',' ? '.' : ',') : mark === decimalMark ? mark : undefined,

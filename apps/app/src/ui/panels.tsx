@@ -4,7 +4,7 @@ import { Column, Row } from './layout';
 import { type Reading, spoken } from './measures';
 import { Text } from './text';
 import { themed } from './theme';
-import { RADIUS, SPACE } from './tokens';
+import { RADIUS, SPACE, TABLE } from './tokens';
 import { useWidth } from './use-width';
 
 interface PanelProps {
@@ -124,7 +124,7 @@ export function Board({ children }: { children: ReactNode }): ReactNode {
 }
 
 const useStyles = themed((colors) => ({
-  page: { width: '100%', maxWidth: 1240, alignSelf: 'center', gap: SPACE.s, paddingBottom: SPACE.xl },
+  page: { ...TABLE, gap: SPACE.s, paddingBottom: SPACE.xl },
   roomy: { padding: SPACE.l, gap: SPACE.l },
   panel: { borderRadius: RADIUS, backgroundColor: colors.surface, overflow: 'hidden' },
   head: { minHeight: 48, paddingLeft: SPACE.l, paddingRight: SPACE.s },

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { Text } from './text';
 import { useColors } from './theme';
 
 interface BarProps {
@@ -36,6 +38,40 @@ export function ProgressBar({ label, share, color, mark, height = 8 }: BarProps)
           }}
         />
       )}
+    </View>
+  );
+}
+
+/** A share as a ring with its percentage inside. */
+export function Ring({
+  label,
+  share,
+  color,
+  size = 48,
+}: Pick<BarProps, 'label' | 'share' | 'color'> & { size?: number }): ReactNode {
+  const colors = useColors();
+  const circle = { cx: size / 2, cy: size / 2, r: size / 2 - 2, fill: 'none', strokeWidth: 4 };
+  const round = 2 * Math.PI * circle.r;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${label}: ${percent(share)} %`}
+      style={{ width: size, height: size, alignItems: 'center', justifyContent: 'center' }}
+    >
+      <View style={{ position: 'absolute', transform: [{ rotate: '-90deg' }] }}>
+        <Svg width={size} height={size}>
+          <Circle {...circle} stroke={colors.rule} />
+          <Circle
+            {...circle}
+            stroke={color ?? colors.text}
+            strokeDasharray={[(round * percent(share)) / 100, round]}
+          />
+        </Svg>
+      </View>
+      <Text variant="label" allowFontScaling={false} style={{ letterSpacing: -0.3 }}>
+        {percent(share)} %
+      </Text>
     </View>
   );
 }

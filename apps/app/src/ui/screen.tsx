@@ -6,7 +6,7 @@ import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { themed, useWide } from './theme';
-import { READING, SPACE } from './tokens';
+import { READING, SPACE, TABLE } from './tokens';
 
 const PANE_WIDTH = 440;
 
@@ -99,12 +99,20 @@ export const Reading = ({ children }: { children: ReactNode }): ReactNode => (
 );
 
 /** Scrolling content at a width that reads well. `flush` is for rows that bring their own padding. */
-export function Body({ flush, children }: { flush?: boolean; children: ReactNode }): ReactNode {
+export function Body({
+  flush,
+  wide,
+  children,
+}: {
+  flush?: boolean;
+  wide?: boolean | undefined;
+  children: ReactNode;
+}): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.reading, !flush && styles.padded]}
+      contentContainerStyle={[wide ? TABLE : styles.reading, !flush && styles.padded]}
     >
       {children}
     </ScrollView>

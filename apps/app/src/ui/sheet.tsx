@@ -80,5 +80,6 @@ const useStyles = themed((colors) => ({
     gap: SPACE.s,
     borderTopWidth: 1,
     borderColor: colors.rule,
+    backgroundColor: colors.surface,
   },
 }));

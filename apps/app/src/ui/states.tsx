@@ -1,4 +1,4 @@
-import { ApiError, UnreachableError } from '@fieldday/core';
+import { ApiError, notFound, UnreachableError } from '@fieldday/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from './button';
@@ -80,6 +80,25 @@ export function Loaded<Data>({ query: { data, error, refetch }, children }: Load
   const gone = error instanceof ApiError && error.status === 404;
   if (data !== undefined && !gone) return children(data);
   return error ? <Failed error={error} onRetry={refetch} /> : <Skeleton />;
+}
+
+interface ChosenProps<Item> {
+  source: { items: Item[] | undefined; error: unknown; reload(): unknown };
+  id: string | undefined;
+  noun: string;
+  children(item: Item | undefined): ReactNode;
+}
+
+/** One item of a list that is loaded whole, or nothing at once when there is no id. */
+export function Chosen<Item extends { id: string }>({
+  source: { items, error, reload },
+  id,
+  noun,
+  children,
+}: ChosenProps<Item>): ReactNode {
+  const item = items?.find((one) => one.id === id);
+  if (item || id === undefined) return children(item);
+  return items || error ? <Failed error={error ?? notFound(noun)} onRetry={reload} /> : <Skeleton />;
 }
 
 const useStyles = themed((colors) => ({

@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import type { Options } from './choices';
@@ -11,6 +12,20 @@ interface Props<Value extends string> {
   options: Options<Value>;
   value: Value;
   onChange(value: NoInfer<Value>): void;
+}
+
+/** Keeps the chosen view in the screen's address. The first is the default. */
+export function useTabParam<Value extends string>(
+  name: string,
+  options: Options<Value>,
+): [Value, (value: Value) => void] {
+  const navigation = useNavigation();
+  const asked = (useRoute().params as Record<string, unknown> | undefined)?.[name];
+  const values = Object.keys(options) as [Value, ...Value[]];
+  return [
+    values.find((value) => value === asked) ?? values[0],
+    (value) => navigation.setParams({ [name]: value } as never),
+  ];
 }
 
 /** The views of one screen, beneath its title. */

@@ -68,6 +68,9 @@ export const WIDE = 1024;
 /** The widest that a column of text or posts gets. */
 export const READING = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
 
+/** The widest that a table, a grid or a dashboard gets. */
+export const TABLE = { ...READING, maxWidth: 1240 } as const;
+
 export const FONTS = { regular: 'Saira-Regular', semibold: 'Saira-SemiBold', bold: 'Saira-Bold' } as const;
 
 export const TYPE = {

@@ -16,7 +16,7 @@ import { Attachments, attachmentsOf, keysOf } from '@/features/uploads';
 import { Chip, ChooseOne } from '@/ui/choices';
 import { Field } from '@/ui/field';
 import { TextField } from '@/ui/form';
-import { DurationField, FormField, MomentField, NumberField, SportField } from '@/ui/form-fields';
+import { DurationField, FieldGrid, FormField, MomentField, NumberField, SportField } from '@/ui/form-fields';
 import { FormBody, type FormOf, useFormOf } from '@/ui/form-frames';
 import { Column, Row } from '@/ui/layout';
 import { spoken } from '@/ui/measures';
@@ -40,8 +40,6 @@ const schema = contract.activities.create.body.pick({
 });
 
 export type ActivityValues = Pick<NewActivity, keyof typeof schema.shape | 'photoKeys'>;
-
-const HALF = { flexGrow: 1, flexBasis: '40%', minWidth: 140 } as const;
 
 /** Only the fields that fit the sport, and any that already hold something. */
 function FigureFields({ form }: { form: FormOf<typeof schema> }): ReactNode {
@@ -101,15 +99,7 @@ function FigureFields({ form }: { form: FormOf<typeof schema> }): ReactNode {
           hint={pace}
         />
       ) : null}
-      <Row wrap gap="l" style={{ alignItems: 'flex-start' }}>
-        {optional.map((field) =>
-          field ? (
-            <Column key={field.key} style={HALF}>
-              {field}
-            </Column>
-          ) : null,
-        )}
-      </Row>
+      <FieldGrid>{optional}</FieldGrid>
     </>
   );
 }
@@ -192,8 +182,8 @@ export function ActivityForm({ start, photos = [], save, onSaved, measured }: Pr
       </FormField>
       <GearField form={form} />
       <TextField form={form} name="notes" label="Notes" multiline />
-      <Field label="Photos">
-        <Attachments files={files} onChange={setFiles} maxPhotos={MAX_ACTIVITY_PHOTOS} />
+      <Field label="Photos or a video">
+        <Attachments files={files} onChange={setFiles} maxPhotos={MAX_ACTIVITY_PHOTOS} orVideo />
       </Field>
     </FormBody>
   );

@@ -1,16 +1,15 @@
 import { type Activity, contract, type Sport } from '@fieldday/core';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useQueued } from '@/data/outbox';
 import { KEPT } from '@/data/query-client';
 import { useList } from '@/data/reads';
-import { Input } from '@/ui/field';
+import { useQueuedActivities } from '@/data/training';
 import { SportInput } from '@/ui/form-fields';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { List } from '@/ui/list';
 import { Tag } from '@/ui/notice';
+import { SearchBar } from '@/ui/search';
 import { Empty } from '@/ui/states';
-import { SPACE } from '@/ui/tokens';
 import { useDebounced } from '@/ui/use-debounced';
 import { ActivityRow } from './activity-row';
 
@@ -24,7 +23,7 @@ export const useLatestActivity = (): Activity | undefined =>
 
 function Pending(): ReactNode {
   const navigation = useNavigation();
-  return [...useQueued(activities.create)].reverse().map(({ id, input, refusal }) => (
+  return [...useQueuedActivities()].reverse().map(({ id, input, refusal }) => (
     <ActivityRow key={id} activity={input.body} onPress={() => navigation.navigate('Outbox')}>
       <Tag tone={refusal ? 'danger' : 'info'} label={refusal ? 'Refused' : 'Pending'} />
     </ActivityRow>
@@ -50,7 +49,7 @@ export function ActivityList({ userId, header, empty, selectedId, onOpen, onRefr
     { query: { userId, q: q || undefined, sport: sport ?? undefined } },
     isFiltered || userId ? {} : KEPT,
   );
-  const isWaiting = useQueued(activities.create).length > 0 && !userId;
+  const isWaiting = useQueuedActivities().length > 0 && !userId;
   return (
     <List
       source={{ ...source, reload: () => Promise.all([source.reload(), onRefresh?.()]) }}
@@ -58,19 +57,9 @@ export function ActivityList({ userId, header, empty, selectedId, onOpen, onRefr
         <>
           {header}
           {(text !== '' || isFiltered || (source.items?.length ?? 0) >= SEARCH_FROM) && (
-            <Row style={{ padding: SPACE.l, paddingVertical: SPACE.s }}>
-              <Column fill>
-                <Input
-                  label="Search titles"
-                  placeholder="Search"
-                  icon="magnify"
-                  value={text}
-                  onChangeText={setText}
-                  maxLength={100}
-                />
-              </Column>
+            <SearchBar label="Search titles" value={text} onChange={setText}>
               <SportInput label="Sport" none="All sports" value={sport} onChange={setSport} />
-            </Row>
+            </SearchBar>
           )}
           {isWaiting && <Pending />}
         </>

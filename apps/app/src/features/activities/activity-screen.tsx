@@ -8,7 +8,6 @@ import { refreshTraining } from '@/data/training';
 import { useGear } from '@/features/gear';
 import { writeToHealth } from '@/features/health';
 import { saveFile } from '@/platform/files';
-import { ask } from '@/ui/ask';
 import { IconButton } from '@/ui/button';
 import { Gallery } from '@/ui/gallery';
 import { stopwatch } from '@/ui/measures';
@@ -17,11 +16,13 @@ import { Figure, Figures, Panel } from '@/ui/panels';
 import { Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { useAction } from '@/ui/use-action';
+import { useAction, useDeletion } from '@/ui/use-action';
 import { useFormat } from '@/ui/use-format';
 import { BestEfforts, Zones } from './breakdowns';
 import { DuplicateChoice } from './duplicates';
 import { effortWord, SOURCES } from './labels';
+import { LoggedSets } from './logged-sets';
+import { ActivityReceipt } from './receipt';
 import { TrackPage } from './track-page';
 
 const { activities } = contract;
@@ -76,6 +77,8 @@ export function ActivityView({ id, actions }: { id: string; actions?: ReactNode 
                 (activity.duplicateOf ? [activity] : activity.copies).map((copy) => (
                   <DuplicateChoice key={copy.id} copy={copy} />
                 ))}
+              {activity.userId === userId && <ActivityReceipt id={id} />}
+              <LoggedSets id={id} userId={activity.userId} isMine={activity.userId === userId} />
               <Details activity={activity} />
             </>
           }
@@ -99,20 +102,16 @@ export function ActivityActions({ id, onDeleted }: { id: string; onDeleted(): vo
       await api(activities.gpx, { params }),
     ),
   );
-  const remove = useAction(async () => {
-    if (
-      !(await ask({
-        title: 'Delete this activity?',
-        text: "Its route and photos go with it. This can't be undone.",
-        answers: { yes: 'Yes, delete it' },
-      }))
-    )
-      return;
-    await api(activities.delete, { params });
-    onDeleted();
-    void refreshTraining();
-    if (activity?.source === 'manual') await writeToHealth((store) => store.removeWorkout(id));
-  });
+  const remove = useDeletion(
+    'Delete this activity?',
+    "Its route and photos go with it. This can't be undone.",
+    async () => {
+      await api(activities.delete, { params });
+      onDeleted();
+      void refreshTraining();
+      if (activity?.source === 'manual') await writeToHealth((store) => store.removeWorkout(id));
+    },
+  );
   if (!isMine) return null;
   return (
     <>

@@ -4,5 +4,6 @@ export { ActivityActions, ActivityDetailScreen, ActivityView } from './activity-
 export { DuplicatesNotice, DuplicatesScreen } from './duplicates';
 export { EditActivityScreen, NewActivityScreen } from './form-screens';
 export { effortName, headlineFigures, tempoName } from './labels';
-export { queueActivity } from './save';
+export { LatestReceipt } from './receipt';
+export { queueActivity, queueWorkout } from './save';
 export { ActivityToShare, PostActivityScreen, SharedActivityCard, type Sharing } from './sharing';

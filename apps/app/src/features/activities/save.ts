@@ -1,4 +1,4 @@
-import { type Activity, contract, type NewActivity } from '@fieldday/core';
+import { type Activity, contract, type NewActivity, type NewWorkout } from '@fieldday/core';
 import { enqueue, whenSent } from '@/data/outbox';
 import { refreshTraining } from '@/data/training';
 import { writeToHealth } from '@/features/health';
@@ -8,10 +8,13 @@ import { oneLine, titleOf } from './labels';
 
 const { create } = contract.activities;
 
-whenSent(create, ({ duplicateOf }) => {
+function showSent({ duplicateOf }: Activity): Promise<unknown> {
   if (duplicateOf) toast('You had this outing already, so it counts once. Review it to keep both.');
   return refreshTraining();
-});
+}
+
+whenSent(create, showSent);
+whenSent(contract.workouts.log, showSent);
 
 type Entered = Pick<Activity, 'id' | 'source' | 'sport' | 'startedAt' | 'durationSec'> &
   Pick<NewActivity, 'distanceM' | 'calories' | 'steps'>;
@@ -37,4 +40,13 @@ export async function mirrorToHealth({
 export async function queueActivity(format: Format, body: NewActivity & { id: string }): Promise<void> {
   await enqueue(create, { body }, { id: body.id, title: titleOf(body), text: oneLine(format, body) });
   await mirrorToHealth(body);
+}
+
+export async function queueWorkout(format: Format, body: NewWorkout & { id: string }): Promise<void> {
+  await enqueue(
+    contract.workouts.log,
+    { body },
+    { id: body.id, title: titleOf(body), text: oneLine(format, body) },
+  );
+  await mirrorToHealth({ ...body, source: 'manual' });
 }

@@ -2,6 +2,7 @@ import { addDays, contract, SPORT_NAMES, type Sport } from '@fieldday/core';
 import { keepPreviousData } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
+import { KEPT } from '@/data/query-client';
 import { useRead } from '@/data/reads';
 import { refreshTraining } from '@/data/training';
 import { Chip } from '@/ui/choices';
@@ -12,6 +13,7 @@ import { SPACE } from '@/ui/tokens';
 import { useFormat } from '@/ui/use-format';
 import { BodyWeight } from './body-weight';
 import { Condition } from './condition';
+import { ExerciseRecords } from './exercises';
 import { Goals } from './goals';
 import { HeatMap } from './heat-map';
 import { RecordList } from './records';
@@ -22,8 +24,8 @@ const { analysis } = contract;
 /** 53 weeks for the calendar. */
 const HISTORY_DAYS = 371;
 
-/** One's own, or with `userId` a client's. `children` are further panels. */
-export function AnalysisView({ userId, children }: { userId?: string; children?: ReactNode }): ReactNode {
+/** One's own, or with `userId` a client's. */
+export function AnalysisView({ userId }: { userId?: string }): ReactNode {
   const today = useFormat().today();
   const isWide = useWide();
   const [sport, setSport] = useState<Sport | null>(null);
@@ -34,6 +36,8 @@ export function AnalysisView({ userId, children }: { userId?: string; children?:
     { query: { userId, sport: sport ?? undefined } },
     { placeholderData: keepPreviousData },
   ).data;
+  const exercises =
+    useRead(contract.workouts.progress, { query: { userId } }, userId ? {} : KEPT).data?.items ?? [];
   const sports = records?.sports ?? [];
   return (
     <Panels
@@ -72,7 +76,7 @@ export function AnalysisView({ userId, children }: { userId?: string; children?:
       )}
       <BodyWeight userId={userId} />
       {records?.sport && <RecordList records={records} />}
-      {children}
+      {exercises.length > 0 && <ExerciseRecords userId={userId} exercises={exercises} />}
     </Panels>
   );
 }

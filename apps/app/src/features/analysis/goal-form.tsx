@@ -4,13 +4,12 @@ import { useWatch } from 'react-hook-form';
 import { useMe } from '@/data/account';
 import { api } from '@/data/api';
 import { refreshTraining } from '@/data/training';
-import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { ChooseOne } from '@/ui/choices';
 import { TextField } from '@/ui/form';
 import { DayField, FormField, NumberField, SportField } from '@/ui/form-fields';
 import { FormSheet, useFormOf } from '@/ui/form-frames';
-import { useAction } from '@/ui/use-action';
+import { useDeletion } from '@/ui/use-action';
 import { useFormat } from '@/ui/use-format';
 
 const { goals } = contract;
@@ -54,15 +53,7 @@ export function GoalForm({
     sessions: undefined,
     custom: undefined,
   }[metric];
-  const remove = useAction(async () => {
-    if (
-      !(await ask({
-        title: 'Delete this goal?',
-        text: 'The training behind it stays.',
-        answers: { yes: 'Yes, delete it' },
-      }))
-    )
-      return;
+  const remove = useDeletion('Delete this goal?', 'The training behind it stays.', async () => {
     await api(goals.delete, { params }).then(refreshTraining);
     onClose();
   });

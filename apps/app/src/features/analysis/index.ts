@@ -1,1 +1,3 @@
 export { AnalysisView } from './analysis-view';
+export { ExerciseHistoryScreen } from './exercises';
+export { Goals } from './goals';

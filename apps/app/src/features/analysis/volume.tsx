@@ -122,10 +122,10 @@ function Comparison({ period, metric, sport, current, before, totals }: ChartPro
 /** Distance, time, ascent or sessions by week, month or year, against the one before. */
 export function Volume({ userId, sport }: { userId: string | undefined; sport: Sport | null }): ReactNode {
   const format = useFormat();
-  const [[period, setPeriod], [day, setDay], [metric, setMetric]] = [
+  const [[period, setPeriod], [day, setDay], [chosen, setMetric]] = [
     useState<Period>('week'),
     useState(format.today),
-    useState<Metric>('distanceM'),
+    useState<Metric>(),
   ];
   const [before, current] = [-1, 0].map((shift) =>
     periodOf(period, day, format.region.firstWeekday, shift),
@@ -135,6 +135,9 @@ export function Volume({ userId, sport }: { userId: string | undefined; sport: S
     { query: { userId, from: before.from, to: current.to } },
     { placeholderData: keepPreviousData },
   );
+  const totals = query.data?.items.filter((day) => !sport || day.sport === sport) ?? [];
+  const metric =
+    chosen ?? (totals.length > 0 && total(totals, 'distanceM') === 0 ? 'durationSec' : 'distanceM');
   return (
     <Panel title="Training">
       <Segments
@@ -145,11 +148,11 @@ export function Volume({ userId, sport }: { userId: string | undefined; sport: S
       />
       <PeriodPager period={period} day={day} onChange={setDay} />
       <Loaded query={query}>
-        {({ items }) => (
+        {() => (
           <Comparison
             key={current.from + period}
             {...{ period, metric, sport, current, before }}
-            totals={items.filter((totals) => !sport || totals.sport === sport)}
+            totals={totals}
           />
         )}
       </Loaded>

@@ -1,4 +1,5 @@
 import type { Message, Thread } from '@fieldday/core';
+import { isPair } from '@fieldday/core';
 import { setStringAsync } from 'expo-clipboard';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -38,7 +39,7 @@ export function Bubble({
   const [menu, setMenu] = useState(false);
   const time = format.local(createdAt);
   const newDay = !earlier || !format.local(earlier.createdAt).hasSame(time, 'day');
-  const inGroup = !mine && thread.kind !== 'direct';
+  const inGroup = !mine && !isPair(thread.kind);
   const named = inGroup && (newDay || earlier?.sender.id !== sender.id);
   return (
     <Column style={styles.line}>

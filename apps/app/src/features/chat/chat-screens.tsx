@@ -1,4 +1,4 @@
-import { contract, type Thread } from '@fieldday/core';
+import { contract, isPair, type Thread } from '@fieldday/core';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { KEPT } from '@/data/query-client';
@@ -48,7 +48,7 @@ function ThreadRow({
       {partner ? (
         <Avatar person={partner} size={44} />
       ) : (
-        <IconTile name={thread.kind === 'event' ? 'account-group' : 'account'} size={44} />
+        <IconTile name={isPair(thread.kind) ? 'account' : 'account-group'} size={44} />
       )}
       <Column fill>
         <Row>
@@ -71,6 +71,7 @@ function ThreadRow({
               {preview}
             </Text>
           </Column>
+          {thread.kind === 'coach' && <Tag tone="good" label="Coaching" />}
           {muted && <Icon name="bell-off" size={16} color="quiet" />}
           {unreadCount > 0 && <Tag label={unreadCount > 99 ? '99+' : String(unreadCount)} />}
         </Row>
@@ -131,12 +132,20 @@ export const ChatsScreen = (): ReactNode => (
   <ThreadList beside={<Empty icon="forum-outline" title="Your chats" text="Choose one from the list." />} />
 );
 
+export function ThreadView({ id }: { id: string }): ReactNode {
+  return (
+    <Loaded query={useRead(chat.get, { params: { id } }, { ...KEPT, staleTime: 0 })}>
+      {(thread) => <Conversation key={thread.id} thread={thread} />}
+    </Loaded>
+  );
+}
+
 export function ThreadScreen({ route: { params } }: StaticScreenProps<{ id: string }>): ReactNode {
   const query = useRead(chat.get, { params }, { ...KEPT, staleTime: 0 });
   const frame = {
     title: query.data?.title ?? 'Chat',
     actions: query.data && <ThreadMenu thread={query.data} />,
-    children: <Loaded query={query}>{(thread) => <Conversation key={thread.id} thread={thread} />}</Loaded>,
+    children: <ThreadView id={params.id} />,
   };
   return useWide() ? <ThreadList openId={params.id} beside={<Pane {...frame} />} /> : <Screen {...frame} />;
 }

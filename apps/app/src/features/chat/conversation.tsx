@@ -7,6 +7,7 @@ import { useInForeground } from '@/data/live';
 import { nameOf, useOutbox } from '@/data/outbox';
 import { refresh, remember } from '@/data/reads';
 import { useSession } from '@/data/session';
+import { DealBar } from '@/features/market';
 import { reportItem } from '@/features/moderation';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
@@ -47,11 +48,12 @@ export function ThreadMenu({ thread }: { thread: Thread }): ReactNode {
           title: 'View profile',
           onPress: () => navigation.navigate('Person', { id: partner.id }),
         },
-        subjectId !== null && {
-          icon: 'calendar',
-          title: 'View event',
-          onPress: () => navigation.navigate('Event', { id: subjectId }),
-        },
+        subjectId !== null &&
+          thread.kind === 'event' && {
+            icon: 'calendar',
+            title: 'View event',
+            onPress: () => navigation.navigate('Event', { id: subjectId }),
+          },
         {
           icon: muted ? 'bell' : 'bell-off',
           title: muted ? 'Unmute' : 'Mute',
@@ -80,6 +82,15 @@ function useReading(id: string, seq: number): void {
   }, [id, seq, looking]);
 }
 
+const openingOf = ({ kind, title }: Thread): string =>
+  ({
+    direct: `If ${title} doesn't follow you, your message arrives as a request.`,
+    coach: 'Only the two of you can read this chat.',
+    listing: 'Ask a question, or agree on a time and place.',
+    event: 'The host and everyone who joined can read this chat.',
+    team: "The team's players, their guardians and the club's staff can read this chat.",
+  })[kind];
+
 function Messages({
   thread,
   messages,
@@ -102,15 +113,7 @@ function Messages({
   if (messages.length + pending.length === 0) {
     return (
       <Column fill>
-        <Empty
-          icon="forum-outline"
-          title="Say hello"
-          text={
-            thread.partner
-              ? `If ${thread.title} doesn't follow you, your message arrives as a request.`
-              : 'The host and everyone who joined can read this chat.'
-          }
-        />
+        <Empty icon="forum-outline" title="Say hello" text={openingOf(thread)} />
       </Column>
     );
   }
@@ -155,6 +158,7 @@ export function Conversation({ thread }: { thread: Thread }): ReactNode {
   const change = useChange(thread);
   return (
     <>
+      {thread.kind === 'listing' && <DealBar thread={thread} />}
       <Column fill>
         <Loaded query={useHistory(thread.id)}>
           {({ items }) => <Messages thread={thread} messages={items} myId={myId} />}

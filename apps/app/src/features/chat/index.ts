@@ -1,2 +1,2 @@
-export { ChatsButton, ChatsScreen, ThreadScreen } from './chat-screens';
+export { ChatsButton, ChatsScreen, ThreadScreen, ThreadView } from './chat-screens';
 export { useChatUpdates, useOpenThread, useUnreadChats } from './queries';

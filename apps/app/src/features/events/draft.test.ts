@@ -50,7 +50,7 @@ test.each([
   ['capacity', { capacity: '2,5' }],
   ['startsAt', { startsAt: wall('', '18:00') }],
   ['startsAt', { startsAt: wall('2027-03-01', '18:00'), endsAt: wall('2027-03-01', '19:00') }],
-  ['repeat', { repeat: { every: 'week', otherWeekdays: [], until: '2029-01-01' } }],
+  ['repeat', { repeat: { every: 'week', otherWeekdays: [], skip: [], until: '2029-01-01' } }],
 ])('a bad %s is named, and nothing else', (field, changes) => {
   expect(Object.keys(checkDraft(draft(changes), 'Europe/Berlin', NOW).errors)).toEqual([field]);
 });

@@ -1,4 +1,7 @@
 import {
+  type Club,
+  type DaySpan,
+  DECIDE_HOURS,
   type EventDetail,
   type EventVisibility,
   eventFields,
@@ -8,7 +11,9 @@ import {
   type Repeat,
   repeatDates,
   repeatErrors,
+  type Span,
   type Sport,
+  sessionCapacity,
   type Wanted,
   type ZonedSpan,
 } from '@fieldday/core';
@@ -25,15 +30,21 @@ export interface Draft {
   place: ChosenPlace | null;
   startsAt: WallTime;
   endsAt: WallTime;
-  repeat: { every: 'never' | 'week' | 'fortnight'; otherWeekdays: number[]; until: string };
+  repeat: { every: 'never' | 'week' | 'fortnight'; otherWeekdays: number[]; until: string; skip: DaySpan[] };
   capacity: string;
+  minimum: number | null;
+  decideHours: number;
   level: Level;
   wanted: Wanted[];
   priceNote: string;
+  isPro: boolean;
   visibility: EventVisibility;
+  teamId: string | null;
+  coachId: string | null;
+  replyHours: number | null;
 }
 
-export type EventBody = z.output<typeof eventFields> & { repeat?: Repeat };
+export type EventBody = z.output<typeof eventFields> & { repeat?: Repeat; clubId?: string };
 
 const SERIES_WEEKS = 12;
 
@@ -64,7 +75,7 @@ function timesFrom(start: DateTime, minutes: number): Pick<Draft, 'startsAt' | '
   return {
     startsAt,
     endsAt: toWall(start.plus({ minutes })),
-    repeat: { every: 'never', otherWeekdays: [], until: seriesEndFrom(startsAt) },
+    repeat: { every: 'never', otherWeekdays: [], until: seriesEndFrom(startsAt), skip: [] },
   };
 }
 
@@ -77,9 +88,54 @@ export function blankDraft(now: DateTime, sport: Sport | undefined, place: Chose
     sports: sport ? [sport] : [],
     place: place ?? null,
     capacity: '10',
+    minimum: null,
+    decideHours: DECIDE_HOURS,
     level: 'any',
     wanted: [],
     priceNote: '',
+    isPro: false,
+    visibility: 'public',
+    ...sessionFieldsOf(null),
+  };
+}
+
+const sessionFieldsOf = (
+  session: EventDetail['session'],
+): Pick<Draft, 'teamId' | 'coachId' | 'replyHours'> => ({
+  teamId: session?.teamId ?? null,
+  coachId: session?.coachId ?? null,
+  replyHours: session?.replyHours ?? null,
+});
+
+/** At the club's ground, with room for everyone who is invited, and at the times that were picked in its calendar. */
+export function sessionDraft(
+  now: DateTime,
+  club: Club,
+  picked: { team?: string; start?: string; end?: string },
+): Draft {
+  const team = club.teams.find(({ id }) => id === picked.team);
+  const [start, end] = [picked.start, picked.end].map((time) =>
+    DateTime.fromISO(time ?? '', { zone: 'utc' }),
+  ) as [DateTime, DateTime];
+  return {
+    ...blankDraft(now, club.sports[0], { name: club.address, lat: club.lat, lng: club.lng }),
+    ...(start.isValid && timesFrom(start, end > start ? end.diff(start).as('minutes') : 90)),
+    capacity: String(sessionCapacity((team ?? club).memberCount)),
+    visibility: 'club',
+    teamId: team?.id ?? null,
+  };
+}
+
+export function answering(
+  draft: Draft,
+  wished: { sport: Sport; level: Level; start: string } | undefined,
+): Draft {
+  if (!wished) return draft;
+  return {
+    ...draft,
+    ...timesFrom(DateTime.fromISO(wished.start, { zone: 'utc' }), 90),
+    sports: [wished.sport],
+    level: wished.level,
     visibility: 'public',
   };
 }
@@ -94,6 +150,10 @@ export function draftOf(event: EventDetail, after?: DateTime): Draft {
     ...{ title, description, sports, level, wanted, visibility },
     place: { name: event.placeName, lat, lng },
     capacity: String(event.capacity),
+    minimum: event.minimum,
+    decideHours: event.decideHours,
+    isPro: event.isPro,
+    ...sessionFieldsOf(event.session),
     priceNote: event.priceNote ?? '',
   };
 }
@@ -109,7 +169,7 @@ export function spanOf(
 }
 
 function repeatOf({
-  repeat: { every, otherWeekdays, until },
+  repeat: { every, otherWeekdays, until, skip },
   startsAt,
 }: Pick<Draft, 'repeat' | 'startsAt'>): Repeat | undefined {
   if (every === 'never') return undefined;
@@ -117,23 +177,25 @@ function repeatOf({
     everyWeeks: every === 'week' ? 1 : 2,
     weekdays: [...new Set([weekdayOf(startsAt), ...otherWeekdays])].sort(),
     until,
+    ...(skip.length > 0 && { skip }),
   };
 }
 
 function repeatError(span: ZonedSpan, repeat: Repeat, now: Date): string | undefined {
   if (!DateTime.fromISO(repeat.until).isValid) return 'Choose the last day.';
+  if (repeat.skip?.some(({ from, to }) => !from || !to)) return "Choose each holiday's first and last day.";
   return Object.values(repeatErrors(span, repeat, now) ?? {})[0];
 }
 
-export function countDates(
+/** Empty while the times are wrong or half typed. */
+export function datesOf(
   draft: Pick<Draft, 'startsAt' | 'endsAt' | 'repeat'>,
   timeZone: string,
   now: Date,
-): number | undefined {
+): Span[] {
   const [span, repeat] = [spanOf(draft, timeZone), repeatOf(draft)];
-  return span && repeat && !repeatError(span, repeat, now)
-    ? repeatDates(span, repeat, now).length
-    : undefined;
+  if (!span || eventTimeErrors(span, now) || (repeat && repeatError(span, repeat, now))) return [];
+  return repeat ? repeatDates(span, repeat, now) : [span];
 }
 
 /** Times that were not touched stay exactly as stored, even in an hour that the clocks repeat. */
@@ -194,9 +256,13 @@ export function checkDraft(
 /** The fields of a request that differ from an event. */
 export function changedFields(
   event: EventDetail,
-  { repeat: _repeat, ...body }: EventBody,
+  { repeat: _repeat, clubId: _club, ...body }: EventBody,
 ): Partial<EventBody> {
-  const before: Record<string, unknown> = { ...event, priceNote: event.priceNote ?? '' };
+  const before: Record<string, unknown> = {
+    ...event,
+    ...sessionFieldsOf(event.session),
+    priceNote: event.priceNote ?? '',
+  };
   return Object.fromEntries(
     Object.entries(body).filter(([field, value]) => JSON.stringify(value) !== JSON.stringify(before[field])),
   );

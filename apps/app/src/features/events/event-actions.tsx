@@ -14,7 +14,7 @@ import { Footer } from '@/ui/screen';
 import { useColors } from '@/ui/theme';
 import { toast } from '@/ui/toast';
 import { useAction } from '@/ui/use-action';
-import { eventChanged, refreshEvents } from './queries';
+import { apply, organises } from './queries';
 import { ShareSheet } from './share-sheet';
 
 const { events } = contract;
@@ -23,17 +23,22 @@ interface Props {
   event: EventDetail;
 }
 
-/** A refusal usually means that the event changed, so what is on screen is fetched again too. */
-const apply = (write: Promise<EventDetail>): Promise<void> =>
-  write.then(eventChanged, (error: unknown) => {
-    refreshEvents();
-    throw error;
-  });
-
-export function MyStatus({ event: { status, myStatus, waitlistPosition } }: Props): ReactNode {
-  if (status === 'cancelled') return <Notice tone="danger" text="This event was cancelled." />;
+export function MyStatus({
+  event: { status, myStatus, waitlistPosition, session, decided, minimum, joinedCount },
+}: Props): ReactNode {
+  if (status === 'cancelled')
+    return (
+      <Notice
+        tone="danger"
+        text={
+          decided && joinedCount < (minimum ?? 0)
+            ? 'This event is off: too few joined.'
+            : 'This event was cancelled.'
+        }
+      />
+    );
   if (status === 'finished') return <Notice text="This event is over." />;
-  if (myStatus === 'joined') return <Notice tone="good" text="You're in. See you there." />;
+  if (myStatus === 'joined' && !session) return <Notice tone="good" text="You're in. See you there." />;
   if (myStatus !== 'waitlist') return null;
   return (
     <Notice
@@ -97,7 +102,13 @@ export function MainAction({ event }: Props): ReactNode {
             ) : (
               <Button
                 kind="primary"
-                label={event.joinedCount < event.capacity ? 'Join' : 'Join waitlist'}
+                label={
+                  event.joinedCount < event.capacity
+                    ? event.club
+                      ? 'Join as a taster'
+                      : 'Join'
+                    : 'Join waitlist'
+                }
                 busy={join.busy}
                 onPress={join.run}
                 style={grow}
@@ -115,7 +126,7 @@ export function EventMenu({ event }: Props): ReactNode {
   const navigation = useNavigation();
   const { rule } = useColors();
   const params = { id: event.id };
-  const [hosting, scheduled] = [event.myStatus === 'host', event.status === 'scheduled'];
+  const [hosting, scheduled] = [organises(event), event.status === 'scheduled'];
 
   const calendar = useAction(async () => {
     if (!(await addToCalendar(event, () => api(events.calendar, { params }))))
@@ -124,7 +135,7 @@ export function EventMenu({ event }: Props): ReactNode {
   const cancel = useAction(async () => {
     const scope = await ask({
       title: 'Cancel this event?',
-      text: "Everyone who joined or is waiting is told. This can't be undone.",
+      text: `Everyone who ${event.club ? 'is invited or has a place' : 'joined or is waiting'} is told. This can't be undone.`,
       answers: event.repeat
         ? { this: 'Cancel this date only', later: 'Cancel this and all later' }
         : { this: 'Yes, cancel it' },

@@ -85,6 +85,7 @@ export function About({ event }: { event: SharedEvent }): ReactNode {
       <Fact icon="cash" text={event.priceNote} />
       <Fact icon="repeat" text={event.repeat && repeatLabel(event.repeat)} />
       <Fact icon="lock" text={event.visibility === 'link' && 'Only for people with the link'} />
+      <Fact icon="lock" text={event.visibility === 'club' && "Only for the club's members"} />
     </Section>
   );
 }

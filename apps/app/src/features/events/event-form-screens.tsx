@@ -1,59 +1,100 @@
-import { contract, type EditScope, type EventDetail, forbidden } from '@fieldday/core';
+import { type Club, contract, type EditScope, type EventDetail, forbidden } from '@fieldday/core';
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { DateTime } from 'luxon';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useMe } from '@/data/account';
 import { api } from '@/data/api';
 import { allowNotifications } from '@/data/push';
+import { useRead } from '@/data/reads';
 import { ask } from '@/ui/ask';
 import { Screen } from '@/ui/screen';
 import { Empty, Loaded } from '@/ui/states';
 import { toast } from '@/ui/toast';
 import { eventCreator } from './create-once';
-import { blankDraft, changedFields, type Draft, draftOf, type EventBody } from './draft';
+import {
+  answering,
+  blankDraft,
+  changedFields,
+  type Draft,
+  draftOf,
+  type EventBody,
+  sessionDraft,
+} from './draft';
 import { EventForm } from './event-form';
 import { useHandOver } from './hand-over';
-import { useEvent } from './queries';
+import { organises, useEvent } from './queries';
 
 const { edit } = contract.events;
 
-function CreateForm({ start }: { start: Draft }): ReactNode {
+function CreateForm({ start, club }: { start: Draft; club?: Club | undefined }): ReactNode {
   const navigation = useNavigation();
   const [createOnce] = useState(eventCreator);
-  useEffect(() => () => useHandOver.setState({ venue: undefined }), []);
+  useEffect(() => () => useHandOver.setState({ venue: undefined, wished: undefined }), []);
   function onSaved({ id }: EventDetail): void {
     navigation.dispatch(StackActions.replace('Event', { id }));
     void allowNotifications();
   }
-  return <EventForm start={start} save={createOnce} onSaved={onSaved} />;
+  return <EventForm start={start} club={club} save={createOnce} onSaved={onSaved} />;
+}
+
+interface WithProps<Found> {
+  id: string | undefined;
+  title: string;
+  children(found: Found): ReactNode;
+}
+
+const Waiting = ({ title, query }: { title: string; query: UseQueryResult }): ReactNode => (
+  <Screen title={title}>
+    <Loaded query={query}>{() => null}</Loaded>
+  </Screen>
+);
+
+function WithClub({ id, title, children }: WithProps<Club | undefined>): ReactNode {
+  const query = useRead(contract.clubs.get, { params: { id: id ?? '' } }, { enabled: id !== undefined });
+  return id && !query.data ? <Waiting title={title} query={query} /> : children(query.data);
 }
 
 function WithEvent({
   id,
   title,
   children,
-}: {
-  id: string;
-  title: string;
-  children(event: EventDetail): ReactNode;
-}): ReactNode {
+}: WithProps<{ event: EventDetail; club: Club | undefined }> & { id: string }): ReactNode {
   const query = useEvent(id);
-  if (query.data) return children(query.data);
+  const event = query.data;
+  if (!event) return <Waiting title={title} query={query} />;
   return (
-    <Screen title={title}>
-      <Loaded query={query}>{() => null}</Loaded>
-    </Screen>
+    <WithClub id={event.club?.id} title={title}>
+      {(club) => children({ event, club })}
+    </WithClub>
   );
 }
 
-export function NewEventScreen({ route }: StaticScreenProps<{ copyOf?: string } | undefined>): ReactNode {
+type NewParams = { copyOf?: string; club?: string; team?: string; start?: string; end?: string };
+
+export function NewEventScreen({
+  route: { params = {} },
+}: StaticScreenProps<NewParams | undefined>): ReactNode {
   const sport = useMe().data?.profile?.sports[0];
-  const venue = useHandOver((state) => state.venue);
-  if (!route.params?.copyOf) return <CreateForm start={blankDraft(DateTime.now(), sport, venue)} />;
+  const { venue, wished } = useHandOver();
+  if (params.copyOf)
+    return (
+      <WithEvent id={params.copyOf} title="Create event">
+        {({ event, club }) => <CreateForm club={club} start={draftOf(event, DateTime.now())} />}
+      </WithEvent>
+    );
   return (
-    <WithEvent id={route.params.copyOf} title="Create event">
-      {(event) => <CreateForm start={draftOf(event, DateTime.now())} />}
-    </WithEvent>
+    <WithClub id={params.club} title="Create session">
+      {(club) => (
+        <CreateForm
+          club={club}
+          start={answering(
+            club ? sessionDraft(DateTime.now(), club, params) : blankDraft(DateTime.now(), sport, venue),
+            wished,
+          )}
+        />
+      )}
+    </WithClub>
   );
 }
 
@@ -82,12 +123,21 @@ async function saveChanges(opened: EventDetail, body: EventBody): Promise<EventD
   );
 }
 
-function EditForm({ event, onSaved }: { event: EventDetail; onSaved(): void }): ReactNode {
+function EditForm({
+  event,
+  club,
+  onSaved,
+}: {
+  event: EventDetail;
+  club: Club | undefined;
+  onSaved(): void;
+}): ReactNode {
   const [opened] = useState(event);
   return (
     <EventForm
       start={draftOf(opened)}
       editing={opened}
+      club={club}
       save={(body) => saveChanges(opened, body)}
       onSaved={onSaved}
     />
@@ -102,9 +152,9 @@ export function EditEventScreen({ route: { params } }: StaticScreenProps<{ id: s
   }
   return (
     <WithEvent id={params.id} title="Edit event">
-      {(event) =>
-        event.myStatus === 'host' ? (
-          <EditForm event={event} onSaved={onSaved} />
+      {({ event, club }) =>
+        organises(event) ? (
+          <EditForm event={event} club={club} onSaved={onSaved} />
         ) : (
           <Screen title="Edit event">
             <Empty icon="lock" title={forbidden().message} text="Only its host can." />

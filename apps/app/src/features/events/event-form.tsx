@@ -1,23 +1,30 @@
-import { contract, type EventDetail } from '@fieldday/core';
+import { type Club, contract, type EventDetail } from '@fieldday/core';
 import { type ReactNode, useRef } from 'react';
 import { type FieldErrors, type Resolver, useForm, useWatch } from 'react-hook-form';
 import { load, useRead } from '@/data/reads';
+import { usePlanAccess } from '@/features/billing';
 import { PlacePreview, useHome } from '@/features/places';
 import { Button } from '@/ui/button';
+import { Checkbox } from '@/ui/field';
 import { FormError, submitter, TextField } from '@/ui/form';
+import { FormField } from '@/ui/form-fields';
 import { Notice } from '@/ui/notice';
 import { Body, Footer, Screen } from '@/ui/screen';
 import { useFormat } from '@/ui/use-format';
 import { useLeaveGuard } from '@/ui/use-leave-guard';
 import { checkDraft, type Draft, type EventBody } from './draft';
 import { useHandOver } from './hand-over';
+import { MinimumFields } from './minimum';
 import { eventChanged } from './queries';
+import { ClashWarning, SessionFields } from './sessions/session-fields';
 import { CapacityField, PlaceField, SportsField, VisibilityField, WhoFields } from './what-fields';
 import { RepeatFields, WhenFields } from './when-fields';
 
 interface Props {
   start: Draft;
   editing?: EventDetail;
+  /** Makes it a session of this club. */
+  club?: Club | undefined;
   /** Undefined when the person backed out. */
   save(body: EventBody): Promise<EventDetail | undefined>;
   onSaved(event: EventDetail): void;
@@ -30,14 +37,15 @@ const NAMES: Partial<Record<string, string>> = {
   startsAt: 'start',
   endsAt: 'end',
   capacity: 'spots',
+  decideHours: 'decided',
   priceNote: 'price',
-  repeat: 'last day',
+  repeat: 'repeats',
 };
 
-export function EventForm({ start, editing, save, onSaved }: Props): ReactNode {
+export function EventForm({ start, editing, club, save, onSaved }: Props): ReactNode {
   const ownZone = useFormat().region.zone;
   const home = useHome();
-  const knownZone = useRef(editing?.timeZone ?? ownZone);
+  const knownZone = useRef(editing?.timeZone ?? club?.timeZone ?? ownZone);
 
   const resolver: Resolver<Draft, unknown, Draft> = (draft) => {
     const checked = checkDraft(draft, knownZone.current, new Date(), editing);
@@ -62,7 +70,7 @@ export function EventForm({ start, editing, save, onSaved }: Props): ReactNode {
     knownZone.current = (await load(locate, at, FOREVER)).timeZone;
     const checked = checkDraft(draft, knownZone.current, new Date(), editing);
     if (!('body' in checked)) return form.trigger();
-    const event = await save(checked.body);
+    const event = await save({ ...checked.body, clubId: club?.id });
     if (!event) return;
     eventChanged(event);
     if (event.visibility === 'public') useHandOver.setState({ saved: { lat: event.lat, lng: event.lng } });
@@ -73,19 +81,28 @@ export function EventForm({ start, editing, save, onSaved }: Props): ReactNode {
   const toCheck = Object.keys(errors)
     .filter((field) => field !== 'root')
     .map((field) => NAMES[field] ?? field);
+  const isCoach = usePlanAccess('pro') === 'full' && !club;
+  const noun = club ? 'session' : 'event';
   const near = useHandOver((state) => state.near);
   return (
     <Screen
-      title={editing ? 'Edit event' : 'Create event'}
+      title={`${editing ? 'Edit' : 'Create'} ${noun}`}
       beside={<PlacePreview large point={place ?? near ?? home} sport={sports[0]} unpinned={!place} />}
     >
       <Body>
-        <TextField form={form} name="title" label="Title" placeholder="Five-a-side after work" />
+        <TextField
+          form={form}
+          name="title"
+          label="Title"
+          placeholder={club ? 'Tuesday training' : 'Five-a-side after work'}
+        />
+        {club && <SessionFields form={form} club={club} coachName={editing?.session?.coachName} />}
         <SportsField form={form} />
         <PlaceField form={form} />
         <WhenFields form={form} timeZone={knownZone.current} />
         {!editing && <RepeatFields form={form} timeZone={knownZone.current} />}
-        <CapacityField form={form} />
+        <CapacityField form={form} isSession={Boolean(club)} />
+        <MinimumFields form={form} />
         <WhoFields form={form} />
         <TextField
           form={form}
@@ -100,14 +117,22 @@ export function EventForm({ start, editing, save, onSaved }: Props): ReactNode {
           label="Price (optional)"
           placeholder="€5 each for the pitch"
         />
-        <VisibilityField form={form} />
+        <VisibilityField form={form} isSession={Boolean(club)} />
+        {isCoach && (
+          <FormField form={form} name="isPro" label="Pro">
+            {({ value, onChange }) => (
+              <Checkbox label="Promote it: a larger pin, and a Pro tag" checked={value} onChange={onChange} />
+            )}
+          </FormField>
+        )}
       </Body>
       <Footer>
+        {club && <ClashWarning form={form} club={club} timeZone={knownZone.current} editing={editing} />}
         {toCheck.length > 0 && <Notice tone="danger" text={`Check these above: ${toCheck.join(', ')}.`} />}
         <FormError form={form} />
         <Button
           kind="primary"
-          label={editing ? 'Save changes' : 'Create event'}
+          label={editing ? 'Save changes' : `Create ${noun}`}
           busy={isSubmitting}
           onPress={submit}
         />

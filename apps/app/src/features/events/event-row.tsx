@@ -1,7 +1,7 @@
 import { distanceM, type EventSummary, spotsLabel } from '@fieldday/core';
 import type { ReactNode } from 'react';
 import { useMyLocation } from '@/data/my-location';
-import { Avatar } from '@/ui/avatar';
+import { Avatar, ClubLogo } from '@/ui/avatar';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list';
@@ -47,11 +47,12 @@ export function EventRow({ event, selected, onPress }: Props): ReactNode {
           {[atPlace, where].filter(Boolean).join(' · ')}
         </Text>
         <Row wrap style={{ rowGap: 2 }}>
-          <Avatar person={event.host} size={20} />
+          {event.club ? <ClubLogo club={event.club} size={20} /> : <Avatar person={event.host} size={20} />}
           {scheduled && <Lamps event={event} />}
           <Text variant="small" color={event.status === 'cancelled' ? 'danger' : 'text'}>
             {spotsLabel(event)}
           </Text>
+          {event.isPro && <Tag label="Pro" />}
         </Row>
       </Column>
       <Column style={{ alignItems: 'flex-end', alignSelf: 'flex-start' }}>

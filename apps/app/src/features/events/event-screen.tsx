@@ -10,8 +10,10 @@ import { useColors, useWide } from '@/ui/theme';
 import { SPACE } from '@/ui/tokens';
 import { EventMenu, MainAction, MyStatus } from './event-actions';
 import { About, Scoreboard, Where } from './event-facts';
+import { Quorum } from './minimum';
 import { Players } from './players';
 import { useEvent } from './queries';
+import { SessionPeople, SessionReplies } from './sessions/session-parts';
 
 function EventDetails({ event, withMap }: { event: EventDetail; withMap: boolean }): ReactNode {
   return (
@@ -20,13 +22,18 @@ function EventDetails({ event, withMap }: { event: EventDetail; withMap: boolean
         <Scoreboard event={event} />
         <Column gap="xl" style={{ padding: SPACE.l }}>
           <MyStatus event={event} />
-          <Players event={event} />
+          {event.club ? <SessionPeople event={event} club={event.club} /> : <Players event={event} />}
+          <Quorum event={event} />
           <Where event={event} withMap={withMap} />
           <About event={event} />
         </Column>
         <EventMenu event={event} />
       </ScrollView>
-      <MainAction event={event} />
+      {event.session ? (
+        <SessionReplies event={event} session={event.session} />
+      ) : (
+        <MainAction event={event} />
+      )}
     </>
   );
 }
@@ -36,7 +43,7 @@ export function EventScreen({ route }: StaticScreenProps<{ id: string }>): React
   const wide = useWide();
   return (
     <Screen
-      title="Event"
+      title={query.data?.club ? 'Club session' : 'Event'}
       beside={query.data ? <PlacePreview large point={query.data} sport={query.data.sports[0]} /> : null}
     >
       <Loaded query={query}>{(event) => <EventDetails event={event} withMap={!wide} />}</Loaded>

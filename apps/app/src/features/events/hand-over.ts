@@ -1,4 +1,4 @@
-import type { LatLng } from '@fieldday/core';
+import type { LatLng, Level, Sport } from '@fieldday/core';
 import { create } from 'zustand';
 import type { ChosenPlace } from '@/features/places';
 
@@ -6,6 +6,8 @@ interface HandOver {
   /** From the map to the form: where the person was looking, and a venue if they chose one. */
   near?: LatLng | undefined;
   venue?: ChosenPlace | undefined;
+  /** From a demand to the form: the game that people wish for. Its start is a time at the place. */
+  wished?: { sport: Sport; level: Level; start: string } | undefined;
   /** From the form to the map: an event to bring into view. */
   saved?: LatLng | undefined;
 }

@@ -52,7 +52,21 @@ export function MyEventsScreen({ route }: StaticScreenProps<{ event?: string } |
     />
   );
   return (
-    <Screen title="My events" beside={beside ?? null} actions={create}>
+    <Screen
+      title="My events"
+      beside={beside ?? null}
+      actions={
+        <>
+          <IconButton
+            icon="calendar-sync"
+            label="Calendar feeds"
+            color="onBoard"
+            onPress={() => navigation.navigate('CalendarFeeds')}
+          />
+          {create}
+        </>
+      }
+    >
       <Column style={{ padding: SPACE.m }}>
         <Segments<typeof when>
           label="Which events"

@@ -5,17 +5,16 @@ import { type ReactNode, useEffect } from 'react';
 import { ScrollView } from 'react-native';
 import { useMe } from '@/data/account';
 import { api } from '@/data/api';
-import { rememberDestination } from '@/data/destination';
 import { useRead } from '@/data/reads';
 import { PlacePreview } from '@/features/places';
-import { Button } from '@/ui/button';
 import { Column } from '@/ui/layout';
-import { Footer, Screen } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { Loaded, Skeleton } from '@/ui/states';
 import { useWide } from '@/ui/theme';
 import { SPACE } from '@/ui/tokens';
 import { About, Scoreboard, Where } from './event-facts';
 import { eventChanged } from './queries';
+import { SignUpFooter } from './sign-up-footer';
 
 const { shared, openShared } = contract.events;
 
@@ -39,14 +38,9 @@ function OpenAsMember({ token }: { token: string }): ReactNode {
   );
 }
 
-function Invitation({ token, signedIn }: { token: string; signedIn: boolean }): ReactNode {
-  const navigation = useNavigation();
+function Invitation({ token }: { token: string }): ReactNode {
   const wide = useWide();
   const query = useRead(shared, { params: { token } });
-  function comeBackAfter(screen: 'SignUp' | 'SignIn' | 'Onboarding'): void {
-    rememberDestination(`/app/s/${token}`);
-    navigation.navigate(screen, undefined, { pop: true });
-  }
   return (
     <Screen
       title="You're invited"
@@ -62,26 +56,10 @@ function Invitation({ token, signedIn }: { token: string; signedIn: boolean }): 
                 <About event={event} />
               </Column>
             </ScrollView>
-            <Footer>
-              <Button
-                kind="primary"
-                label={
-                  signedIn
-                    ? 'Finish your profile'
-                    : event.status === 'scheduled'
-                      ? 'Sign up to join'
-                      : 'Sign up to find another game'
-                }
-                onPress={() => comeBackAfter(signedIn ? 'Onboarding' : 'SignUp')}
-              />
-              {!signedIn && (
-                <Button
-                  kind="plain"
-                  label="I already have an account"
-                  onPress={() => comeBackAfter('SignIn')}
-                />
-              )}
-            </Footer>
+            <SignUpFooter
+              label={event.status === 'scheduled' ? 'Sign up to join' : 'Sign up to find another game'}
+              backTo={`/app/s/${token}`}
+            />
           </>
         )}
       </Loaded>
@@ -91,9 +69,5 @@ function Invitation({ token, signedIn }: { token: string; signedIn: boolean }): 
 
 export function SharedEventScreen({ route: { params } }: StaticScreenProps<{ token: string }>): ReactNode {
   const me = useMe().data;
-  return me?.profile ? (
-    <OpenAsMember token={params.token} />
-  ) : (
-    <Invitation token={params.token} signedIn={me !== undefined} />
-  );
+  return me?.profile ? <OpenAsMember token={params.token} /> : <Invitation token={params.token} />;
 }

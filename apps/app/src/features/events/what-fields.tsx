@@ -1,4 +1,4 @@
-import { MAX_CAPACITY, MAX_EVENT_SPORTS, MIN_CAPACITY } from '@fieldday/core';
+import { type EventVisibility, MAX_CAPACITY, MAX_EVENT_SPORTS, MIN_CAPACITY } from '@fieldday/core';
 import { type ReactNode, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useMe } from '@/data/account';
@@ -71,7 +71,7 @@ export function PlaceField({ form: { control } }: Props): ReactNode {
   );
 }
 
-export function CapacityField({ form: { control } }: Props): ReactNode {
+export function CapacityField({ form: { control }, isSession }: Props & { isSession: boolean }): ReactNode {
   const { field, fieldState } = useController({ control, name: 'capacity' });
   const step = (by: number): void =>
     field.onChange(
@@ -80,7 +80,7 @@ export function CapacityField({ form: { control } }: Props): ReactNode {
   return (
     <Field
       label="Spots"
-      hint="Yours included. Anyone beyond that joins a waitlist."
+      hint={`${isSession ? 'For members and tasters together' : 'Yours included'}. Anyone beyond that joins a waitlist.`}
       error={fieldState.error?.message}
     >
       <Row>
@@ -121,16 +121,21 @@ export function WhoFields({ form: { control } }: Props): ReactNode {
   );
 }
 
-export function VisibilityField({ form: { control } }: Props): ReactNode {
+const WHO_FINDS: Record<EventVisibility, string> = {
+  public: 'It appears on the map.',
+  link: 'It stays off the map. You share its link.',
+  club: 'Publish it when outsiders may come as tasters. They never see who the members are.',
+};
+
+export function VisibilityField({ form: { control }, isSession }: Props & { isSession: boolean }): ReactNode {
   const { field } = useController({ control, name: 'visibility' });
   return (
-    <Field
-      label="Who can find it"
-      hint={field.value === 'public' ? 'It appears on the map.' : 'It stays off the map. You share its link.'}
-    >
-      <Segments
+    <Field label="Who can find it" hint={WHO_FINDS[field.value]}>
+      <Segments<string>
         label="Who can find it"
-        options={{ public: 'Everyone', link: 'Link only' }}
+        options={
+          isSession ? { club: 'Members', public: 'Everyone' } : { public: 'Everyone', link: 'Link only' }
+        }
         value={field.value}
         onChange={field.onChange}
       />

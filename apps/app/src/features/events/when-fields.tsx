@@ -1,13 +1,16 @@
+import type { DaySpan } from '@fieldday/core';
 import { type ReactNode, useRef } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { DateInput } from '@/platform/date-input';
+import { Button, IconButton } from '@/ui/button';
 import { WeekdayPicker } from '@/ui/calendar';
 import { Segments } from '@/ui/choices';
 import { Field } from '@/ui/field';
 import type { Form } from '@/ui/form';
 import { type WallTime, WallTimeInput } from '@/ui/form-fields';
+import { Column, Row } from '@/ui/layout';
 import { useFormat } from '@/ui/use-format';
-import { countDates, type Draft, endAfterMove, seriesEndFrom, spanOf, weekdayOf } from './draft';
+import { type Draft, datesOf, endAfterMove, seriesEndFrom, spanOf, weekdayOf } from './draft';
 
 interface Props {
   form: Form<Draft>;
@@ -73,6 +76,52 @@ export function WhenFields({ form: { control }, timeZone }: Props): ReactNode {
   );
 }
 
+function Holidays({ value, onChange }: { value: DaySpan[]; onChange(skip: DaySpan[]): void }): ReactNode {
+  const change = (at: number, changes: Partial<DaySpan>): void =>
+    onChange(value.map((span, index) => (index === at ? { ...span, ...changes } : span)));
+  return (
+    <Field label="Holidays" hint="No date falls from the first day to the last.">
+      {value.map(({ from, to }, at) => {
+        const name = `Holiday ${at + 1}`;
+        return (
+          <Row key={name} gap="xs">
+            <Column fill>
+              <DateInput
+                mode="date"
+                label={`${name}, first day`}
+                value={from}
+                invalid={false}
+                onChange={(day) => change(at, { from: day, to: to || day })}
+              />
+            </Column>
+            <Column fill>
+              <DateInput
+                mode="date"
+                label={`${name}, last day`}
+                value={to}
+                invalid={false}
+                onChange={(day) => change(at, { to: day })}
+              />
+            </Column>
+            <IconButton
+              icon="close"
+              label={`Remove ${name.toLowerCase()}`}
+              onPress={() => onChange(value.filter((_, index) => index !== at))}
+            />
+          </Row>
+        );
+      })}
+      <Button
+        kind="plain"
+        icon="plus"
+        label="Skip a holiday"
+        onPress={() => onChange([...value, { from: '', to: '' }])}
+        style={{ alignSelf: 'flex-start' }}
+      />
+    </Field>
+  );
+}
+
 const EVERY = { never: 'Once', week: 'Weekly', fortnight: 'Fortnightly' };
 
 export function RepeatFields({ form: { control }, timeZone }: Props): ReactNode {
@@ -80,7 +129,7 @@ export function RepeatFields({ form: { control }, timeZone }: Props): ReactNode 
   const [startsAt, endsAt] = useWatch({ control, name: ['startsAt', 'endsAt'] });
   const repeat = field.value;
   const change = (changes: Partial<Draft['repeat']>): void => field.onChange({ ...repeat, ...changes });
-  const count = countDates({ startsAt, endsAt, repeat }, timeZone, new Date());
+  const count = datesOf({ startsAt, endsAt, repeat }, timeZone, new Date()).length;
   return (
     <>
       <Field label="Repeats">
@@ -119,6 +168,7 @@ export function RepeatFields({ form: { control }, timeZone }: Props): ReactNode 
               onChange={(until) => change({ until })}
             />
           </Field>
+          <Holidays value={repeat.skip} onChange={(skip) => change({ skip })} />
         </>
       )}
     </>

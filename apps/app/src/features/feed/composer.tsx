@@ -7,6 +7,7 @@ import { api } from '@/data/api';
 import { useRead } from '@/data/reads';
 import { ActivityToShare, type Sharing } from '@/features/activities';
 import { EventRow } from '@/features/events';
+import { ListingToShare } from '@/features/market';
 import { Attachments, keysOf } from '@/features/uploads';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/choices';
@@ -18,6 +19,7 @@ import { Body, Footer, Screen } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
 import { toast } from '@/ui/toast';
 import { useLeaveGuard } from '@/ui/use-leave-guard';
+import { ClubPostFields, FOR_MEMBERS, withoutBlanks } from './club-choices';
 import { blankPost, forgetPostDraft, type PostDraft, usePostDraft } from './draft';
 import { MentionPicker } from './mentions';
 import { refreshPosts, showPost } from './queries';
@@ -34,11 +36,12 @@ interface FormProps {
   action: string;
   save(): Promise<void>;
   hint?: string;
+  forClub: boolean;
   /** What goes with the text. */
   children?: ReactNode;
 }
 
-function PostForm({ value, onChange, action, save, hint, children }: FormProps): ReactNode {
+function PostForm({ value, onChange, action, save, hint, forClub, children }: FormProps): ReactNode {
   const saving = useMutation({ mutationFn: save });
   const textError = saving.error instanceof ApiError ? saving.error.fields?.text : undefined;
   return (
@@ -48,7 +51,7 @@ function PostForm({ value, onChange, action, save, hint, children }: FormProps):
           <Field label="Your post" hint={hint} error={textError}>
             <Input
               label="Your post"
-              placeholder="How did it go? Type @ to mention someone."
+              placeholder={`${forClub ? "What's the news, or the question?" : 'How did it go?'} Type @ to mention someone.`}
               multiline
               value={value.text}
               invalid={textError !== undefined}
@@ -59,18 +62,20 @@ function PostForm({ value, onChange, action, save, hint, children }: FormProps):
           <MentionPicker words={value} onChange={onChange} />
         </Column>
         {children}
-        <Field label="Mood">
-          <Row wrap role="group" aria-label="Mood">
-            {MOODS.map((mood) => (
-              <Chip
-                key={mood}
-                label={mood}
-                selected={mood === value.mood}
-                onPress={() => onChange({ mood: mood === value.mood ? null : mood })}
-              />
-            ))}
-          </Row>
-        </Field>
+        {!forClub && (
+          <Field label="Mood">
+            <Row wrap role="group" aria-label="Mood">
+              {MOODS.map((mood) => (
+                <Chip
+                  key={mood}
+                  label={mood}
+                  selected={mood === value.mood}
+                  onPress={() => onChange({ mood: mood === value.mood ? null : mood })}
+                />
+              ))}
+            </Row>
+          </Field>
+        )}
       </Body>
       <Footer>
         {saving.error && !textError && <Notice tone="danger" text={messageOf(saving.error)} />}
@@ -82,7 +87,9 @@ function PostForm({ value, onChange, action, save, hint, children }: FormProps):
 
 export function NewPostScreen({
   route,
-}: StaticScreenProps<{ event?: string; activity?: string } | undefined>): ReactNode {
+}: StaticScreenProps<
+  { event?: string; activity?: string; club?: string; listing?: string } | undefined
+>): ReactNode {
   const navigation = useNavigation();
   const me = useMe().data;
   const eventId = route.params?.event;
@@ -91,20 +98,30 @@ export function NewPostScreen({
     { params: { id: eventId ?? '' } },
     { enabled: eventId !== undefined },
   ).data;
-  const [draft, setDraft] = usePostDraft();
+  const clubId = route.params?.club;
+  const [draft, setDraft] = usePostDraft(clubId);
+  const [listingId, setListingId] = useState(route.params?.listing);
   const [sharing, setSharing] = useState<Sharing>({ activityId: route.params?.activity });
 
-  async function save({ id, attachments, ...words }: PostDraft): Promise<void> {
+  async function save({ id, attachments, club = FOR_MEMBERS, ...words }: PostDraft): Promise<void> {
     const mediaKeys = keysOf(attachments);
-    await api(feed.create, { body: { ...words, mediaKeys, eventId, ...sharing }, idempotencyKey: id });
+    const extras = clubId ? { clubId, ...withoutBlanks(club) } : sharing;
+    await api(feed.create, {
+      body: { ...words, mediaKeys, eventId, listingId, ...extras },
+      idempotencyKey: id,
+    });
     setDraft(blankPost());
-    await forgetPostDraft(me?.id);
+    await forgetPostDraft(me?.id, clubId);
     refreshPosts();
-    navigation.navigate('Tabs', { screen: 'Feed' }, { pop: true });
+    if (clubId) navigation.navigate('Club', { id: clubId }, { pop: true });
+    else navigation.navigate('Tabs', { screen: 'Feed' }, { pop: true });
   }
-  const hint = `${me?.profile?.isPrivate ? 'Only your followers' : 'Anyone on Fieldday'} can see it. It's kept as a draft until you post.`;
+  const audience = clubId
+    ? 'Every member is told'
+    : `${me?.profile?.isPrivate ? 'Only your followers' : 'Anyone on Fieldday'} can see it`;
+  const hint = `${audience}. It's kept as a draft until you post.`;
   return (
-    <Screen title="New post">
+    <Screen title={clubId ? 'Post as the club' : 'New post'}>
       {draft && (
         <PostForm
           value={draft}
@@ -112,6 +129,7 @@ export function NewPostScreen({
           action="Post"
           save={() => save(draft)}
           hint={hint}
+          forClub={clubId !== undefined}
         >
           <Attachments
             maxPhotos={MAX_POST_PHOTOS}
@@ -119,7 +137,15 @@ export function NewPostScreen({
             files={draft.attachments}
             onChange={(edit) => setDraft((now) => now && { ...now, attachments: edit(now.attachments) })}
           />
-          <ActivityToShare value={sharing} onChange={setSharing} />
+          {clubId ? (
+            <ClubPostFields
+              value={draft.club ?? FOR_MEMBERS}
+              onChange={(club) => setDraft({ ...draft, club })}
+            />
+          ) : (
+            <ActivityToShare value={sharing} onChange={setSharing} />
+          )}
+          <ListingToShare value={listingId} onChange={setListingId} />
           {event && <EventRow event={event} onPress={() => navigation.navigate('Event', { id: event.id })} />}
         </PostForm>
       )}
@@ -141,6 +167,7 @@ function EditForm({ post }: { post: Post }): ReactNode {
     <PostForm
       value={value}
       onChange={(changes) => setValue({ ...value, ...changes })}
+      forClub={post.club !== null}
       action="Save changes"
       save={save}
     />

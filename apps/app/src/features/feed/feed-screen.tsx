@@ -27,6 +27,30 @@ export function PostList(props: {
   return <List reading {...props} row={(post) => <PostCard post={post} />} />;
 }
 
+export function WritePrompt({
+  label,
+  text,
+  onPress,
+  children,
+}: {
+  label: string;
+  text: string;
+  onPress(): void;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <Card>
+      <ListRow label={label} onPress={onPress}>
+        {children}
+        <Column fill>
+          <Text color="quiet">{text}</Text>
+        </Column>
+        <Icon name="image-outline" color="accent" />
+      </ListRow>
+    </Card>
+  );
+}
+
 export function FeedScreen(): ReactNode {
   const navigation = useNavigation();
   const wide = useWide();
@@ -45,15 +69,9 @@ export function FeedScreen(): ReactNode {
     </>
   );
   const header = (
-    <Card>
-      <ListRow label="Write a post" onPress={() => navigation.navigate('NewPost')}>
-        {profile && <Avatar person={profile} />}
-        <Column fill>
-          <Text color="quiet">How did it go?</Text>
-        </Column>
-        <Icon name="image-outline" color="accent" />
-      </ListRow>
-    </Card>
+    <WritePrompt label="Write a post" text="How did it go?" onPress={() => navigation.navigate('NewPost')}>
+      {profile && <Avatar person={profile} />}
+    </WritePrompt>
   );
   const empty = (
     <Empty

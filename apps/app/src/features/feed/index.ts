@@ -1,3 +1,4 @@
+export { ClubPosts } from './club-posts';
 export { EditPostScreen, NewPostScreen } from './composer';
 export { FeedScreen, PostList } from './feed-screen';
 export { PostScreen } from './post-screen';

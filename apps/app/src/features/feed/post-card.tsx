@@ -2,19 +2,16 @@ import { contract, type Post } from '@fieldday/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { api } from '@/data/api';
-import { useSession } from '@/data/session';
 import { SharedActivityCard } from '@/features/activities';
 import { EventRow } from '@/features/events';
-import { reportItem } from '@/features/moderation';
-import { ask } from '@/ui/ask';
-import { Avatar } from '@/ui/avatar';
+import { ListingRow } from '@/features/market';
+import { Avatar, ClubLogo } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { Gallery } from '@/ui/gallery';
 import { Icon } from '@/ui/icon';
 import { Card, Column, Row } from '@/ui/layout';
 import { RowText } from '@/ui/list';
 import { counted } from '@/ui/measures';
-import { MenuButton } from '@/ui/menu';
 import { Notice, Tag } from '@/ui/notice';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
@@ -23,7 +20,9 @@ import { RADIUS, SPACE, TARGET } from '@/ui/tokens';
 import { useAction } from '@/ui/use-action';
 import { useFormat } from '@/ui/use-format';
 import { MentionText } from './mentions';
-import { refreshPosts, showPost } from './queries';
+import { PollView } from './poll';
+import { PostMenu } from './post-menu';
+import { showPost } from './queries';
 
 const { feed } = contract;
 
@@ -35,11 +34,12 @@ export function PostCard({ post, alone }: { post: Post; alone?: boolean }): Reac
   const styles = useStyles();
   const navigation = useNavigation();
   const format = useFormat();
-  const { id, author, liked, likeCount, commentCount, event } = post;
+  const { id, author, liked, likeCount, commentCount, event, club } = post;
   const params = { id };
-  const mine = useSession(({ session }) => session?.userId === author.id);
-  const push = (screen: 'Post' | 'Person' | 'Likers' | 'Event' | 'PostActivity', subject = id): void =>
-    navigation.dispatch(StackActions.push(screen, { id: subject }));
+  const push = (
+    screen: 'Post' | 'Person' | 'Club' | 'Likers' | 'Event' | 'PostActivity',
+    subject = id,
+  ): void => navigation.dispatch(StackActions.push(screen, { id: subject }));
   const cut = !alone && (post.text.length > LONG.characters || post.text.split('\n').length > LONG.lines);
 
   const like = useAction(async () => {
@@ -49,46 +49,23 @@ export function PostCard({ post, alone }: { post: Post; alone?: boolean }): Reac
       throw error;
     });
   });
-  const remove = useAction(async () => {
-    if (
-      !(await ask({
-        title: 'Delete this post?',
-        text: 'Its photos and comments go with it.',
-        answers: { yes: 'Yes, delete it' },
-      }))
-    )
-      return;
-    await api(feed.delete, { params });
-    if (alone) navigation.goBack();
-    refreshPosts();
-  });
+  const byline = [
+    post.membersOnly && 'Members',
+    club && author.displayName.split(' ')[0],
+    format.ago(post.createdAt),
+    post.edited && 'edited',
+  ];
 
   return (
-    <Card role="article" aria-label={`Post by ${author.displayName}`}>
+    <Card role="article" aria-label={`Post by ${club?.name ?? author.displayName}`}>
       <Row style={styles.head}>
-        <Tap onPress={() => push('Person', author.id)} style={styles.author}>
-          <Avatar person={author} />
-          <RowText
-            title={author.displayName}
-            text={format.ago(post.createdAt) + (post.edited ? ' · edited' : '')}
-          />
+        <Tap onPress={() => (club ? push('Club', club.id) : push('Person', author.id))} style={styles.author}>
+          {club ? <ClubLogo club={club} size={40} /> : <Avatar person={author} />}
+          <RowText title={club?.name ?? author.displayName} text={byline.filter(Boolean).join(' · ')} />
         </Tap>
         {post.mood ? <Tag label={post.mood} /> : null}
-        <MenuButton
-          title="Post options"
-          items={
-            mine
-              ? [
-                  {
-                    icon: 'pencil',
-                    title: 'Edit post',
-                    onPress: () => navigation.navigate('EditPost', params),
-                  },
-                  { icon: 'delete-outline', title: 'Delete post', danger: true, onPress: remove.run },
-                ]
-              : [reportItem('post', id)]
-          }
-        />
+        {post.pinned && <Tag label="Pinned" />}
+        <PostMenu post={post} alone={alone} />
       </Row>
       {(post.text !== '' || post.hidden) && (
         <Column gap="s" style={styles.words}>
@@ -109,11 +86,17 @@ export function PostCard({ post, alone }: { post: Post; alone?: boolean }): Reac
           )}
         </Column>
       )}
+      {post.poll && <PollView post={post} poll={post.poll} />}
       {post.activity && <SharedActivityCard activity={post.activity} onPress={() => push('PostActivity')} />}
       <Gallery media={post.media} />
       {event && (
-        <Column style={styles.event}>
+        <Column style={styles.linked}>
           <EventRow event={event} onPress={() => push('Event', event.id)} />
+        </Column>
+      )}
+      {post.listing && (
+        <Column style={styles.linked}>
+          <ListingRow listing={post.listing} />
         </Column>
       )}
       <Row gap="xs" style={styles.foot}>
@@ -144,7 +127,7 @@ const useStyles = themed((colors) => ({
   head: { paddingLeft: SPACE.l, paddingRight: 6, paddingVertical: SPACE.m },
   author: { flex: 1, minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   words: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.m },
-  event: {
+  linked: {
     marginHorizontal: SPACE.l,
     marginVertical: SPACE.xs,
     borderWidth: 1,

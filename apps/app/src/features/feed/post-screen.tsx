@@ -67,7 +67,7 @@ function CommentRow({ comment, post, onEdit }: { comment: Comment; post: Post; o
         title="Comment options"
         items={[
           mine && { icon: 'pencil', title: 'Edit comment', onPress: onEdit },
-          (mine || myId === post.authorId) && {
+          (mine || myId === post.authorId || post.club?.isStaff) && {
             icon: 'delete-outline',
             title: 'Delete comment',
             danger: true,

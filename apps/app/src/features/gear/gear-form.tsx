@@ -2,16 +2,19 @@ import { contract, type Gear, type GearKind, type Sport } from '@fieldday/core';
 import type { ReactNode } from 'react';
 import { api } from '@/data/api';
 import { refreshTraining } from '@/data/training';
-import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { Segments } from '@/ui/choices';
 import { Checkbox } from '@/ui/field';
 import { TextField } from '@/ui/form';
 import { DayField, FormField, NumberField } from '@/ui/form-fields';
 import { FormSheet, useFormOf } from '@/ui/form-frames';
+import { Column } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
 import { SportPicker } from '@/ui/sport-picker';
-import { useAction } from '@/ui/use-action';
+import { Text } from '@/ui/text';
+import { useDeletion } from '@/ui/use-action';
 import { useFormat } from '@/ui/use-format';
+import { HistoryFigures } from './history';
 
 const { gear } = contract;
 
@@ -28,18 +31,14 @@ export function GearForm({ item, onClose }: { item: Gear | undefined; onClose():
     item ?? { kind: 'shoes', name: '', since: format.today(), earlierDistanceM: 0, ...USUAL.shoes },
   );
   const params = { id: item?.id ?? '' };
-  const remove = useAction(async () => {
-    if (
-      !(await ask({
-        title: `Delete ${item?.name}?`,
-        text: 'Its activities stay. To keep its history, retire it instead.',
-        answers: { yes: 'Yes, delete it' },
-      }))
-    )
-      return;
-    await api(gear.delete, { params }).then(refreshTraining);
-    onClose();
-  });
+  const remove = useDeletion(
+    `Delete ${item?.name}?`,
+    'Its activities stay. To keep its history, retire it instead.',
+    async () => {
+      await api(gear.delete, { params }).then(refreshTraining);
+      onClose();
+    },
+  );
   function suggest(kind: GearKind): void {
     for (const name of ['defaultFor', 'wearLimitM'] as const)
       if (!item && !form.getFieldState(name).isDirty) form.setValue(name, USUAL[kind][name]);
@@ -54,6 +53,15 @@ export function GearForm({ item, onClose }: { item: Gear | undefined; onClose():
         (item ? api(gear.edit, { params, body }) : api(gear.create, { body })).then(refreshTraining)
       }
     >
+      {item?.sold && (
+        <Notice text="You sold this, and its history went to the buyer. Your activities stay yours." />
+      )}
+      {item?.inherited && (
+        <Column gap="s" role="group" aria-label="Before you bought it">
+          <Text variant="strong">Before you bought it</Text>
+          <HistoryFigures history={item.inherited} />
+        </Column>
+      )}
       <FormField form={form} name="kind" label="Kind">
         {({ onChange, ...control }) => (
           <Segments
@@ -99,11 +107,13 @@ export function GearForm({ item, onClose }: { item: Gear | undefined; onClose():
       />
       {item && (
         <>
-          <FormField form={form} name="retired" label="Status">
-            {({ value = false, onChange }) => (
-              <Checkbox label="Retired" checked={value} onChange={onChange} />
-            )}
-          </FormField>
+          {!item.sold && (
+            <FormField form={form} name="retired" label="Status">
+              {({ value = false, onChange }) => (
+                <Checkbox label="Retired" checked={value} onChange={onChange} />
+              )}
+            </FormField>
+          )}
           <Button kind="danger" label="Delete" busy={remove.busy} onPress={remove.run} />
         </>
       )}

@@ -1,11 +1,12 @@
 import { contract, type Gear, type GearKind, SPORT_NAMES } from '@fieldday/core';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { KEPT } from '@/data/query-client';
-import { useList } from '@/data/reads';
+import { useList, useRead } from '@/data/reads';
 import { Button } from '@/ui/button';
 import { type IconName, IconTile } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
-import { List, ListRow, type ListSource, RowText } from '@/ui/list';
+import { ActionRow, List, type ListSource, RowText } from '@/ui/list';
 import { counted, spoken } from '@/ui/measures';
 import { Tag } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress';
@@ -20,14 +21,35 @@ const ICONS: Record<GearKind, IconName> = { shoes: 'shoe-sneaker', bike: 'bike',
 
 export const useGear = (): ListSource<Gear> => useList(contract.gear.list, {}, KEPT);
 
+function SaleButton({ item: { id, name, sold } }: { item: Gear }): ReactNode {
+  const navigation = useNavigation();
+  const listing = useRead(contract.listings.ofGear, {}).data?.items.find(({ gearId }) => gearId === id);
+  if (sold) return null;
+  return listing ? (
+    <Button
+      kind="plain"
+      label="Listing"
+      aria-label={`Listing of ${name}`}
+      onPress={() => navigation.navigate('Listing', { id: listing.id })}
+    />
+  ) : (
+    <Button
+      kind="plain"
+      label="Sell"
+      aria-label={`Sell ${name}`}
+      onPress={() => navigation.navigate('NewListing', { gear: id })}
+    />
+  );
+}
+
 function GearRow({ item, onPress }: { item: Gear; onPress(): void }): ReactNode {
   const format = useFormat();
   const { danger } = useColors();
-  const { name, distanceM, wearLimitM, retired, defaultFor } = item;
+  const { name, distanceM, wearLimitM, retired, sold, inherited, defaultFor } = item;
   const isWorn = !retired && wearLimitM !== null && distanceM >= wearLimitM;
   const defaults = retired ? '' : defaultFor.map((sport) => SPORT_NAMES[sport].toLowerCase()).join(', ');
   return (
-    <ListRow onPress={onPress}>
+    <ActionRow onPress={onPress} actions={<SaleButton item={item} />}>
       <IconTile name={ICONS[item.kind]} size={48} />
       <Column fill gap="s">
         <Row>
@@ -35,11 +57,12 @@ function GearRow({ item, onPress }: { item: Gear; onPress(): void }): ReactNode 
             title={name}
             text={
               counted(item.activityCount, 'activity', 'activities') +
+              (inherited ? ' · bought with its history' : '') +
               (defaults && ` · default for ${defaults}`)
             }
           />
           {(retired || isWorn) && (
-            <Tag tone={isWorn ? 'danger' : 'info'} label={isWorn ? 'Check it' : 'Retired'} />
+            <Tag tone={isWorn ? 'danger' : 'info'} label={isWorn ? 'Check it' : sold ? 'Sold' : 'Retired'} />
           )}
         </Row>
         {!retired && wearLimitM ? (
@@ -54,7 +77,7 @@ function GearRow({ item, onPress }: { item: Gear; onPress(): void }): ReactNode 
           {!retired && wearLimitM ? ` of ${spoken(format.length(wearLimitM))}` : ''}
         </Text>
       </Column>
-    </ListRow>
+    </ActionRow>
   );
 }
 

@@ -1,1 +1,2 @@
 export { GearScreen, useGear } from './gear-screen';
+export { HistoryFigures } from './history';

@@ -58,6 +58,15 @@ function UploadRow({ upload }: { upload: Upload }): ReactNode {
       </ListRow>
     );
   }
+  if (state === 'unitless') {
+    return (
+      <ListRow>
+        <RowText title={file.name} text="It doesn't name its units. Which did you use?" />
+        <Button label="kg" onPress={() => sendUpload(upload, { units: 'metric' })} />
+        <Button label="lb" onPress={() => sendUpload(upload, { units: 'imperial' })} />
+      </ListRow>
+    );
+  }
   if (state !== 'failed' && state !== 'undated')
     return <ResultRow name={file.name} outcome={state} message={message} activityId={activityId} />;
   return (
@@ -141,6 +150,12 @@ export function ImportScreen(): ReactNode {
               <RowText
                 title="From Strava"
                 text="On Strava's website, open Settings, then My Account, and request your archive. Choose the zip as it is: titles, notes, gear and photos come along."
+              />
+            </Row>
+            <Row>
+              <RowText
+                title="From Strong or Hevy"
+                text="Export your workouts as CSV in their settings, and choose that file."
               />
             </Row>
           </Column>

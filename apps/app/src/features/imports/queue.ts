@@ -15,14 +15,15 @@ import { postFile } from '@/data/upload';
 import type { Document } from '@/platform/documents';
 import { inTurn } from '@/platform/locks/queue';
 import { messageOf } from '@/ui/error-message';
+import { importSummary } from '@/ui/import-report';
 
 const { imports } = contract;
 
 export interface Upload {
   id: string;
   file: Document;
-  /** `failed` is worth trying again, and `undated` needs a start. */
-  state: 'waiting' | 'sending' | 'failed' | 'undated' | ImportOutcome;
+  /** `failed` is worth trying again, `undated` needs a start, and `unitless` its units. */
+  state: 'waiting' | 'sending' | 'failed' | 'undated' | 'unitless' | ImportOutcome;
   share: number;
   message?: string;
   activityId?: string | undefined;
@@ -51,6 +52,7 @@ function resultOf({ items, duplicates: [copy] }: Imported): Partial<Upload> {
 
 export interface Given {
   startedAt?: string;
+  units?: 'metric' | 'imperial';
   durationSec?: number | undefined;
 }
 
@@ -62,6 +64,17 @@ async function send({ id, file }: Upload, given: Given): Promise<void> {
   change(id, { state: 'sending', share: 0, message: '' });
   const query = { filename: file.name.slice(0, 300), ...given };
   const onProgress = (share: number): void => change(id, { share });
+  if (/\.csv$/i.test(file.name)) {
+    const report = await postFile(contract.workouts.import, { query: given }, file, onProgress);
+    const lines = [
+      importSummary(report, 'workout'),
+      ...report.problems.slice(0, 10).map(({ line, message }) => `Line ${line}: ${message}`),
+    ];
+    return change(id, {
+      state: report.imported > 0 ? 'imported' : report.known > 0 ? 'known' : 'refused',
+      message: lines.join('\n'),
+    });
+  }
   if (!isArchive) return change(id, resultOf(await postFile(imports.file, { query }, file, onProgress)));
   await postFile(imports.archive, { query }, file, onProgress);
   await refreshed(imports.list);
@@ -76,7 +89,13 @@ export function sendUpload(upload: Upload, given: Given = {}): void {
     await send(upload, given).catch((error: unknown) => {
       const isFinal = error instanceof ApiError && [400, 413].includes(error.status);
       change(upload.id, {
-        state: isFinal ? (error.fields?.startedAt ? 'undated' : 'refused') : 'failed',
+        state: isFinal
+          ? error.fields?.startedAt
+            ? 'undated'
+            : error.fields?.units
+              ? 'unitless'
+              : 'refused'
+          : 'failed',
         message: messageOf(error),
       });
     });

@@ -29,7 +29,7 @@ export function ResultRow({ name, outcome, message, activityId }: Props): ReactN
     <ListRow
       onPress={activityId ? () => navigation.navigate('ActivityDetail', { id: activityId }) : undefined}
     >
-      <RowText title={name} text={text ?? message} />
+      <RowText title={name} text={message || text} />
       <Tag tone={tone} label={label} />
     </ListRow>
   );

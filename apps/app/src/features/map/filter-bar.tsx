@@ -128,7 +128,9 @@ const GROUPS: Record<string, Group> = {
     Editor: TypeFilter,
     keys: ['kinds', 'wanted', 'level'],
     chosen: ({ kinds, wanted, level }) => [
-      ...(kinds.join() === 'events' ? [] : kinds.map((kind) => KIND_NAMES[kind])),
+      ...([...kinds].sort().join() === [...NO_FILTERS.kinds].sort().join()
+        ? []
+        : kinds.map((kind) => KIND_NAMES[kind])),
       ...wanted.map((kind) => WANTED[kind]),
       ...(level === 'any' ? [] : [LEVELS[level]]),
     ],

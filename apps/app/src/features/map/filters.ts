@@ -22,7 +22,7 @@ export interface Filters {
 }
 
 export const NO_FILTERS: Filters = {
-  kinds: ['events'],
+  kinds: ['events', 'clubs', 'coaches', 'wishes'],
   sports: [],
   level: 'any',
   wanted: [],

@@ -1,11 +1,11 @@
-import { LOCAL_RADIUS_M, type Venue } from '@fieldday/core';
+import { type LatLng, LOCAL_RADIUS_M, type Venue } from '@fieldday/core';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useMyLocation } from '@/data/my-location';
 import { useHandOver } from '@/features/events';
 import { InboxButton } from '@/features/notifications';
-import { PlaceSearchSheet, useHome, useMapLook } from '@/features/places';
+import { creditLine, PlaceSearchSheet, useHome, useMapLook } from '@/features/places';
 import { MapView } from '@/platform/map';
 import { Button, IconButton } from '@/ui/button';
 import { Segments } from '@/ui/choices';
@@ -39,7 +39,13 @@ export function MapScreen(): ReactNode {
   );
 
   const openers = useMemo(
-    () => ({ event: (id: string) => navigation.navigate('Event', { id }), venue: setVenue }),
+    () => ({
+      event: (id: string) => navigation.navigate('Event', { id }),
+      club: (id: string) => navigation.navigate('Club', { id }),
+      person: (id: string) => navigation.navigate('Person', { id }),
+      demand: ({ lat, lng }: LatLng) => navigation.navigate('Demand', { area: `${lat},${lng}` }),
+      venue: setVenue,
+    }),
     [navigation],
   );
   const exploring = useExploring(useHome(), openers);
@@ -53,6 +59,10 @@ export function MapScreen(): ReactNode {
     });
     setVenue(undefined);
     navigation.navigate('NewEvent');
+  }
+  function makeWish(): void {
+    useHandOver.setState({ near: center });
+    navigation.navigate('NewWish', { from: 'map' });
   }
   function pressPins(ids: string[]): void {
     if (ids.length === 1 && ids[0]) exploring.open(ids[0]);
@@ -70,6 +80,7 @@ export function MapScreen(): ReactNode {
       initialZoom={exploring.zoom ?? camera.townZoom}
       pins={exploring.pins}
       clusters={exploring.clusters}
+      credit={!wide && detent === 'low' ? creditLine(exploring.venues) : undefined}
       circle={useMemo(
         () => (reach === 'local' ? { center, radiusM: LOCAL_RADIUS_M } : undefined),
         [reach, center],
@@ -109,7 +120,7 @@ export function MapScreen(): ReactNode {
     <IconButton floating icon="crosshairs-gps" label="Go to my location" onPress={camera.findMe} />
   );
   const heading = <ResultHeading exploring={exploring} />;
-  const list = <ResultList exploring={exploring} onCreate={createEvent} />;
+  const list = <ResultList exploring={exploring} onCreate={createEvent} onWish={makeWish} />;
   const sheets = (
     <>
       {searching && (

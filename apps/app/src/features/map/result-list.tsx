@@ -1,6 +1,7 @@
 import { LOCAL_RADIUS_M } from '@fieldday/core';
 import type { ReactNode } from 'react';
 import { useConnection } from '@/data/connection';
+import { VenueCredits } from '@/features/places';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { List } from '@/ui/list';
@@ -12,6 +13,8 @@ import { SPACE } from '@/ui/tokens';
 import { useFormat } from '@/ui/use-format';
 import { NO_FILTERS, narrows } from './filters';
 import type { Exploring } from './use-exploring';
+
+const CENTRED = { justifyContent: 'center' } as const;
 
 export function ResultHeading({ exploring }: { exploring: Exploring }): ReactNode {
   const format = useFormat();
@@ -55,16 +58,31 @@ export function ResultHeading({ exploring }: { exploring: Exploring }): ReactNod
   );
 }
 
-export function ResultList({ exploring, onCreate }: { exploring: Exploring; onCreate(): void }): ReactNode {
+export function ResultList({
+  exploring,
+  onCreate,
+  onWish,
+}: {
+  exploring: Exploring;
+  onCreate(): void;
+  onWish(): void;
+}): ReactNode {
   const offline = !useConnection(({ reachable }) => reachable);
   const { list, beyond, spot, filters } = exploring;
+  const wish = <Button icon="hand-back-right" label="Make a wish" onPress={onWish} />;
   const empty = narrows(filters) ? (
     <Empty title="Nothing matches" text="Try fewer filters, or another area.">
-      <Button label="Clear filters" onPress={() => exploring.changeFilters(NO_FILTERS)} />
+      <Row wrap style={CENTRED}>
+        <Button label="Clear filters" onPress={() => exploring.changeFilters(NO_FILTERS)} />
+        {wish}
+      </Row>
     </Empty>
   ) : (
     <Empty title="No games here yet" text="Put one on the map, and people nearby can join.">
-      <Button kind="primary" icon="plus" label="Create an event" onPress={onCreate} />
+      <Row wrap style={CENTRED}>
+        <Button kind="primary" label="Create an event" onPress={onCreate} />
+        {wish}
+      </Row>
     </Empty>
   );
   const more = (
@@ -77,11 +95,20 @@ export function ResultList({ exploring, onCreate }: { exploring: Exploring; onCr
       {offline && list.items && (
         <Notice icon="cloud-off-outline" text="You're offline. The map shows what was last loaded." />
       )}
+      <VenueCredits places={exploring.venues} />
       <List
         source={list}
         row={(result) => result.row()}
         empty={empty}
-        footer={beyond > 0 && !spot ? more : undefined}
+        footer={
+          beyond > 0 && !spot ? (
+            more
+          ) : list.items?.length ? (
+            <Empty title="Not your game?" text="Say what you'd play, and hear when it is on.">
+              {wish}
+            </Empty>
+          ) : undefined
+        }
       />
     </Column>
   );

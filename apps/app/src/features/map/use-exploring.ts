@@ -1,4 +1,4 @@
-import type { Cluster, LatLng } from '@fieldday/core';
+import type { Cluster, LatLng, Venue } from '@fieldday/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import type { MapPin, Viewport } from '@/platform/map';
@@ -24,6 +24,7 @@ export interface Exploring {
   setSoonest(soonest: boolean): void;
   list: ListSource<Result>;
   pins: MapPin[];
+  venues: Venue[] | undefined;
   clusters: Cluster[] | undefined;
   /** How many results are only counted, in clusters. */
   beyond: number;
@@ -63,6 +64,7 @@ export function useExploring(start: LatLng, openers: Openers): Exploring {
       setSpot(undefined);
     },
     list: { items, error, reload: refetch },
+    venues: data?.venues,
     clusters: data?.clusters,
     beyond: data?.clusters.reduce((sum, { count }) => sum + count, 0) ?? 0,
     open: (id) => results?.find((result) => result.id === id)?.open(),

@@ -5,5 +5,9 @@ export const TARGET_NAMES: Record<TargetType, string> = {
   comment: 'comment',
   message: 'message',
   event: 'event',
+  club: 'club',
+  listing: 'listing',
+  order: 'order',
+  review: 'review',
   user: 'profile',
 };

@@ -65,13 +65,25 @@ function OpenCase({ item }: { item: Reported }): ReactNode {
   const format = useFormat();
   const [note, setNote] = useState('');
   const name = TARGET_NAMES[item.targetType];
+  const isOrder = item.targetType === 'order';
+  const remove = isOrder ? 'Refund' : 'Remove';
   const settle = useAction(async (action: Verdict) => {
+    const fate = isOrder ? 'refunded' : 'removed';
     const text =
       action === 'remove'
-        ? "It can't be brought back. Its author is told."
-        : 'It is removed, their coming events are cancelled, and they are hidden and signed out until you lift it.';
-    const title = action === 'remove' ? `Remove this ${name}?` : 'Suspend its author?';
-    if (action !== 'restore' && !(await ask({ title, text, answers: { yes: `Yes, ${action}` } }))) return;
+        ? `It is ${fate} for good, and its ${isOrder ? 'buyer and seller are' : 'author is'} told.`
+        : `It is ${fate}, their coming events are cancelled, and they are hidden and signed out until you lift it.`;
+    const title =
+      action === 'remove' ? `${remove} this ${name}?` : `Suspend its ${isOrder ? 'seller' : 'author'}?`;
+    if (
+      action !== 'restore' &&
+      !(await ask({
+        title,
+        text,
+        answers: { yes: `Yes, ${action === 'remove' ? remove.toLowerCase() : action}` },
+      }))
+    )
+      return;
     await api(decide, { body: { targetType: item.targetType, targetId: item.id, action, note } }).finally(
       refreshEverything,
     );
@@ -89,7 +101,7 @@ function OpenCase({ item }: { item: Reported }): ReactNode {
       </Text>
       <Input
         label="Note to the author"
-        placeholder="Note to the author (optional)"
+        placeholder={`Note to ${isOrder ? 'buyer and seller' : 'the author'} (optional)`}
         value={note}
         onChangeText={setNote}
       />
@@ -99,7 +111,7 @@ function OpenCase({ item }: { item: Reported }): ReactNode {
           onPress={() => settle.run('restore')}
           style={{ flexGrow: 1 }}
         />
-        <Button kind="danger" label="Remove" onPress={() => settle.run('remove')} style={{ flexGrow: 1 }} />
+        <Button kind="danger" label={remove} onPress={() => settle.run('remove')} style={{ flexGrow: 1 }} />
         <Button kind="danger" label="Suspend" onPress={() => settle.run('suspend')} style={{ flexGrow: 1 }} />
       </Row>
     </Case>

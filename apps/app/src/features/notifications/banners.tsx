@@ -12,11 +12,12 @@ import { registerForPush } from '@/data/push';
 import { refresh } from '@/data/reads';
 import { useOpenThread } from '@/features/chat';
 import { refreshEvents } from '@/features/events';
+import { refreshMarket } from '@/features/orders';
 import { notifier } from '@/platform/notifier';
 import { toast } from '@/ui/toast';
 import { useFormat } from '@/ui/use-format';
 
-const { notifications, feed, people, follows } = contract;
+const { notifications, feed, people, follows, clubs, clubPosts } = contract;
 
 /** A delivery job may run twice; nothing is announced twice. */
 const announced = new Set<string>();
@@ -24,7 +25,10 @@ const announced = new Set<string>();
 function refreshSubject({ kind }: Notification): void {
   const { topic } = NOTIFICATION_KINDS[kind];
   refresh(notifications.list);
-  if (topic === 'events' || !topic) refreshEvents();
+  if (topic === 'events' || topic === 'clubs' || !topic) refreshEvents();
+  if (topic === 'clubs') refresh(clubs.get, clubs.mine, clubs.members, clubPosts.list, feed.home);
+  if (topic === 'market' || topic === 'clubs') refreshMarket();
+  if (topic === 'wishes' || topic === 'invitations') refresh(contract.wishes.proposals, contract.map.search);
   if (topic === 'follows') refresh(people.me, people.get, follows.requests, feed.byAuthor);
   if (topic === 'likes' || topic === 'comments' || !topic)
     refresh(feed.get, feed.comments, feed.home, feed.byAuthor);

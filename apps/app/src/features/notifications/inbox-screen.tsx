@@ -1,4 +1,5 @@
 import {
+  NOTIFICATION_KINDS,
   type Notification,
   type NotificationKind,
   notificationHeadline,
@@ -30,11 +31,24 @@ const ICONS: Partial<Record<NotificationKind, IconName>> = {
   event_time_and_place_changed: 'clock-outline',
   event_cancelled: 'calendar-remove',
   event_reminder: 'clock-outline',
+  event_on: 'calendar-check',
+  event_called_off: 'calendar-remove',
+  seat_offered: 'bullhorn-outline',
+  wish_fits: 'hand-back-right',
+  game_proposed: 'hand-back-right',
   post_hidden: 'flag-outline',
   post_restored: 'gavel',
   content_removed: 'gavel',
   gear_worn: 'shoe-sneaker',
   import_finished: 'tray-arrow-down',
+  club_invited: 'shield-star',
+  club_approved: 'shield-star',
+  club_made_staff: 'shield-star',
+  club_handed_over: 'shield-star',
+  club_posted: 'bullhorn-outline',
+  session_added: 'calendar-check',
+  session_published: 'map-marker',
+  reply_due: 'help-circle-outline',
 };
 
 function NotificationRow({
@@ -48,10 +62,16 @@ function NotificationRow({
   const format = useFormat();
   const { kind, actor, read, subjectTime, createdAt } = notification;
   const icon = ICONS[kind];
-  const detail = subjectTime ? format.moment(subjectTime) : notification.excerpt;
+  const detail = [subjectTime && format.moment(subjectTime), notification.excerpt]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <ListRow onPress={onPress}>
-      {actor && !icon ? <Avatar person={actor} /> : <IconTile name={icon ?? 'bell'} />}
+      {actor && !icon ? (
+        <Avatar person={actor} />
+      ) : (
+        <IconTile name={icon ?? (NOTIFICATION_KINDS[kind].topic === 'market' ? 'tag-outline' : 'bell')} />
+      )}
       <Column fill>
         <Text variant={read ? 'body' : 'strong'}>{notificationHeadline(notification)}</Text>
         {detail ? (

@@ -10,6 +10,7 @@ import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/tokens';
 import { useFormat } from '@/ui/use-format';
 import { usePlaceSearch } from './place-search';
+import { VenueCredits } from './venue-credits';
 
 interface Props {
   near: LatLng | undefined;
@@ -42,6 +43,7 @@ export function PlaceResults({ near, onPick, alternative }: Props): ReactNode {
         />
       </Column>
       {alternative}
+      <VenueCredits places={source.items} />
       <List
         source={source}
         row={(place) => (

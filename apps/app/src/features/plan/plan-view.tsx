@@ -1,4 +1,4 @@
-import { type Day, daysOf, periodOf, weekdayOf } from '@fieldday/core';
+import { type Day, daysOf, periodOf, type Week, type WeekEvent, weekdayOf } from '@fieldday/core';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -7,6 +7,7 @@ import { MonthGrid, monthPage, PeriodPager, weekdayName } from '@/ui/calendar';
 import { Segments } from '@/ui/choices';
 import { Column, Row } from '@/ui/layout';
 import { counted } from '@/ui/measures';
+import { Notice } from '@/ui/notice';
 import { Panels } from '@/ui/panels';
 import { Footer } from '@/ui/screen';
 import { SportTile } from '@/ui/sports';
@@ -15,22 +16,36 @@ import { Text } from '@/ui/text';
 import { themed, useWide } from '@/ui/theme';
 import { RADIUS, SPACE } from '@/ui/tokens';
 import { useFormat } from '@/ui/use-format';
-import { type PlannedSession, useSessions } from './queries';
+import { type PlannedSession, useSessions, useWeek } from './queries';
 import { SessionRow } from './session-row';
+import { DayLoad, EventEntry, WeekSummary } from './week-parts';
 
 interface DayProps {
   day: Day;
   sessions: PlannedSession[];
+  week: Week | undefined;
   onAdd(day: Day): void;
   stacked?: boolean;
 }
 
-function PlanDay({ day, sessions, onAdd, stacked = false }: DayProps): ReactNode {
+/** A day's sessions and events by the clock, after those that have no time. */
+function entriesOn(
+  day: Day,
+  sessions: PlannedSession[],
+  week: Week | undefined,
+): (PlannedSession | WeekEvent)[] {
+  return [...sessions, ...(week?.events ?? [])]
+    .filter((entry) => entry.day === day)
+    .sort((a, b) => (a.time ?? '').localeCompare(b.time ?? ''));
+}
+
+function PlanDay({ day, sessions, week, onAdd, stacked = false }: DayProps): ReactNode {
   const styles = useStyles();
   const format = useFormat();
   const isToday = day === format.today();
   const date = format.date(format.local(day));
-  const own = sessions.filter((session) => session.day === day);
+  const own = entriesOn(day, sessions, week);
+  const load = week && <DayLoad days={week.days} day={day} />;
   return (
     <View role="group" aria-label={date} style={stacked ? styles.column : styles.row}>
       <View style={[styles.date, isToday && styles.today]}>
@@ -41,11 +56,17 @@ function PlanDay({ day, sessions, onAdd, stacked = false }: DayProps): ReactNode
           {Number(day.slice(8))}
         </Text>
       </View>
+      {stacked && <Column style={{ minHeight: 16 }}>{load}</Column>}
       <Column fill={!stacked} gap={stacked ? 'l' : 's'} style={{ justifyContent: 'center' }}>
-        {own.map((session) => (
-          <SessionRow key={session.id} session={session} stacked={stacked} />
-        ))}
+        {own.map((entry, index) =>
+          'part' in entry ? (
+            <EventEntry key={entry.id ?? index} event={entry} stacked={stacked} />
+          ) : (
+            <SessionRow key={entry.id} session={entry} stacked={stacked} />
+          ),
+        )}
         {own.length === 0 && !stacked && <Text color="quiet">Rest</Text>}
+        {!stacked && load}
       </Column>
       {(stacked || own.length === 0) && (
         <IconButton icon="plus" color="quiet" label={`Schedule on ${date}`} onPress={() => onAdd(day)} />
@@ -54,12 +75,13 @@ function PlanDay({ day, sessions, onAdd, stacked = false }: DayProps): ReactNode
   );
 }
 
-function MonthCell({ sessions }: { sessions: PlannedSession[] }): ReactNode {
+function MonthCell({ entries }: { entries: (PlannedSession | WeekEvent)[] }): ReactNode {
   const isWide = useWide();
+  const shown = entries.slice(0, 4).map((entry) => ({ status: 'planned', ...entry }));
   return (
     <Row wrap style={{ gap: 2, justifyContent: isWide ? 'flex-start' : 'center' }}>
-      {sessions.slice(0, 4).map(({ id, sport, title, status }) => (
-        <Row key={id} gap="xs" style={[isWide && { width: '100%' }]}>
+      {shown.map(({ id, sport, title, status }, index) => (
+        <Row key={id ?? index} gap="xs" style={[isWide && { width: '100%' }]}>
           <View style={status === 'missed' && { opacity: 0.35 }}>
             <SportTile sport={sport ?? 'other'} size={18} />
           </View>
@@ -78,7 +100,7 @@ function MonthCell({ sessions }: { sessions: PlannedSession[] }): ReactNode {
   );
 }
 
-/** Someone's sessions by week or month. `top` comes before them. */
+/** Someone's sessions, events and load by week or month. `top` comes before them. */
 export function PlanView({
   userId,
   top,
@@ -95,30 +117,32 @@ export function PlanView({
   const { firstWeekday } = format.region;
   const span = period === 'week' ? periodOf('week', day, firstWeekday) : monthPage(day, firstWeekday);
   const query = useSessions(span, userId);
+  const joined = useWeek(span, userId);
+  const week = joined.data;
   const onAdd = (on: Day): void =>
     navigation.navigate('NewSession', { day: on, ...(userId && { user: userId }) });
 
   function calendar(sessions: PlannedSession[]): ReactNode {
-    const on = (date: Day): PlannedSession[] => sessions.filter((session) => session.day === date);
+    const on = (date: Day): (PlannedSession | WeekEvent)[] => entriesOn(date, sessions, week);
     if (period === 'week') {
       const days = daysOf(span).map((date) => (
-        <PlanDay key={date} day={date} sessions={sessions} onAdd={onAdd} stacked={isWide} />
+        <PlanDay key={date} day={date} sessions={sessions} week={week} onAdd={onAdd} stacked={isWide} />
       ));
       return isWide ? <Row style={{ alignItems: 'stretch' }}>{days}</Row> : <Column>{days}</Column>;
     }
     return (
       <>
         <MonthGrid selected={day} onSelect={setDay} describe={(date) => counted(on(date).length, 'session')}>
-          {(date) => <MonthCell sessions={on(date)} />}
+          {(date) => <MonthCell entries={on(date)} />}
         </MonthGrid>
-        <PlanDay day={day} sessions={sessions} onAdd={onAdd} />
+        <PlanDay day={day} sessions={sessions} week={week} onAdd={onAdd} />
       </>
     );
   }
   return (
     <>
       <Panels
-        onRefresh={query.refetch}
+        onRefresh={() => Promise.all([query.refetch(), joined.refetch()])}
         top={
           <>
             {top}
@@ -135,6 +159,12 @@ export function PlanView({
                 <PeriodPager period={period} day={day} onChange={setDay} />
               </Column>
             </Row>
+            {week && period === 'week' && <WeekSummary week={week} />}
+            {!week && joined.isError && query.data && (
+              <Notice text="Games and load couldn't be fetched.">
+                <Button kind="plain" label="Retry" onPress={joined.refetch} />
+              </Notice>
+            )}
             <Loaded query={query}>{calendar}</Loaded>
           </>
         }

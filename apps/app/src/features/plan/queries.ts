@@ -5,16 +5,17 @@ import {
   type Page,
   type ScheduledSession,
   sessionStatus,
+  type Week,
 } from '@fieldday/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { enqueue, useQueued, whenSent } from '@/data/outbox';
 import { KEPT } from '@/data/query-client';
 import { useRead } from '@/data/reads';
-import { refreshTraining } from '@/data/training';
+import { refreshTraining, useQueuedActivities } from '@/data/training';
 import { useFormat } from '@/ui/use-format';
 
-const { plan, activities } = contract;
+const { plan } = contract;
 
 export interface Query<Data> {
   data: Data | undefined;
@@ -35,8 +36,8 @@ function useUpToDate(): (session: ScheduledSession) => PlannedSession {
     ...useQueued(plan.complete).flatMap(({ input, refusal }) =>
       refusal ? [] : [[input.params.id, input.body?.completedAt] as const],
     ),
-    ...useQueued(activities.create).map(
-      ({ input: { body } }) => [body.scheduledSessionId, body.startedAt] as const,
+    ...useQueuedActivities().flatMap(({ input: { body }, refusal }) =>
+      refusal ? [] : [[body.scheduledSessionId, body.startedAt] as const],
     ),
   ]);
   return (session) => {
@@ -64,6 +65,13 @@ export function useSessions(span: DaySpan, userId?: string): Query<PlannedSessio
     error,
     refetch,
   };
+}
+
+/** Events and load. One's own present week stays on the device. */
+export function useWeek(span: DaySpan, userId?: string): UseQueryResult<Week> {
+  const today = useFormat().today();
+  const isKept = !userId && span.from <= today && today <= span.to;
+  return useRead(contract.week.get, { query: { ...span, userId } }, { ...(isKept && KEPT), staleTime: 2000 });
 }
 
 export function usePlannedSession(id: string): Query<PlannedSession> {

@@ -1,27 +1,31 @@
-import { contract } from '@fieldday/core';
+import { contract, isHard } from '@fieldday/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
 import { api } from '@/data/api';
 import { useSession } from '@/data/session';
 import { refreshTraining } from '@/data/training';
 import type { Format } from '@/ui/format';
-import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
-import { spoken, timeSpent } from '@/ui/measures';
+import { counted, spoken, timeSpent } from '@/ui/measures';
 import { Tag } from '@/ui/notice';
 import { SportTile } from '@/ui/sports';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
+import { TickMark } from '@/ui/tick-row';
 import { TARGET } from '@/ui/tokens';
 import { type Action, useAction } from '@/ui/use-action';
 import { useFormat } from '@/ui/use-format';
 import { markDone, type PlannedSession } from './queries';
 
-export function aimOf(format: Format, { day, time, distanceM, durationSec, sport }: PlannedSession): string {
+export function aimOf(format: Format, session: PlannedSession): string {
+  const { day, time, distanceM, durationSec, sport, items } = session;
   return [
     time && format.clock(format.local(`${day}T${time}`)),
     distanceM && spoken(format.length(distanceM, sport)),
     durationSec && timeSpent(durationSec),
+    items.length > 0 && counted(items.length, 'exercise'),
+    isHard(session) && 'Hard',
   ]
     .filter(Boolean)
     .join(' · ');
@@ -47,6 +51,12 @@ export function useToggleDone(session: PlannedSession): Action {
   });
 }
 
+export const entryStyle = (stacked = false): ViewStyle => ({
+  minHeight: TARGET,
+  gap: stacked ? 6 : 12,
+  ...(!stacked && { flexDirection: 'row', alignItems: 'center' }),
+});
+
 /** `stacked` is for a narrow column of a week. */
 export function SessionRow({ session, stacked }: { session: PlannedSession; stacked?: boolean }): ReactNode {
   const navigation = useNavigation();
@@ -70,24 +80,12 @@ export function SessionRow({ session, stacked }: { session: PlannedSession; stac
         ...(stacked && { position: 'absolute', top: -8, right: -8 }),
       }}
     >
-      <Icon
-        name={completedAt ? 'check-circle' : 'checkbox-blank-circle-outline'}
-        size={26}
-        color={completedAt ? 'good' : 'edge'}
-      />
+      <TickMark checked={completedAt !== null} />
     </Tap>
   );
   return (
     <Row gap="xs">
-      <Tap
-        onPress={() => navigation.navigate('Session', { id })}
-        style={{
-          flex: 1,
-          minHeight: TARGET,
-          gap: stacked ? 6 : 12,
-          ...(!stacked && { flexDirection: 'row', alignItems: 'center' }),
-        }}
-      >
+      <Tap onPress={() => navigation.navigate('Session', { id })} style={[entryStyle(stacked), { flex: 1 }]}>
         <SportTile sport={sport ?? 'other'} size={stacked ? 28 : 36} />
         <Column fill={!stacked} style={{ alignItems: 'flex-start' }}>
           <Text variant={stacked ? 'smallStrong' : 'strong'}>{title}</Text>

@@ -2,7 +2,11 @@ import { addDays, contract, type Day } from '@fieldday/core';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { api } from '@/data/api';
+import { KEPT } from '@/data/query-client';
+import { useRead } from '@/data/reads';
+import { useSession } from '@/data/session';
 import { refreshTraining } from '@/data/training';
+import { ItemList } from '@/features/exercises';
 import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
@@ -14,6 +18,7 @@ import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useAction } from '@/ui/use-action';
 import { useFormat } from '@/ui/use-format';
+import { SessionCompany } from './company';
 import { type PlannedSession, usePlannedSession } from './queries';
 import { aimOf, StatusTag, useToggleDone } from './session-row';
 
@@ -41,6 +46,10 @@ function SessionMenu({ session }: { session: PlannedSession }): ReactNode {
     void refreshTraining();
   });
   const isOpen = !session.completedAt;
+  const viewerId = useSession((state) => state.session?.userId);
+  const coachId = useRead(contract.followUps.mine, {}, KEPT).data?.coaching?.coach.id;
+  const isCoachs = session.assignedById === (viewerId === session.userId ? coachId : viewerId);
+  if (viewerId !== (isCoachs ? session.assignedById : session.userId)) return null;
   return (
     <MenuButton
       title="Session options"
@@ -69,6 +78,23 @@ function SessionActions({ session }: { session: PlannedSession }): ReactNode {
   const navigation = useNavigation();
   const toggle = useToggleDone(session);
   const params = { session: session.id };
+  const isMine = useSession((state) => state.session?.userId === session.userId);
+  if (!isMine) return null;
+  if (!session.completedAt && session.items.length > 0) {
+    return (
+      <Footer>
+        <Row>
+          <Button label="Mark done" onPress={toggle.run} style={{ flex: 1 }} />
+          <Button
+            kind="primary"
+            label="Start workout"
+            onPress={() => navigation.navigate('Workout', params)}
+            style={{ flex: 1 }}
+          />
+        </Row>
+      </Footer>
+    );
+  }
   if (session.completedAt)
     return session.isPending ? null : (
       <Footer>
@@ -100,6 +126,7 @@ export function SessionScreen({ route: { params } }: StaticScreenProps<{ id: str
   const navigation = useNavigation();
   const format = useFormat();
   const query = usePlannedSession(params.id);
+  const viewerId = useSession((state) => state.session?.userId);
   return (
     <Screen title="Session" actions={query.data && <SessionMenu session={query.data} />}>
       <Loaded query={query}>
@@ -124,6 +151,7 @@ export function SessionScreen({ route: { params } }: StaticScreenProps<{ id: str
                 <Notice text="A session is missed from 23:59 on its day. If you did it in time, log it with that date." />
               )}
               {session.notes ? <Text selectable>{session.notes}</Text> : null}
+              <ItemList items={session.items} />
               {session.activityId && (
                 <Button
                   icon="chart-timeline-variant"
@@ -131,6 +159,7 @@ export function SessionScreen({ route: { params } }: StaticScreenProps<{ id: str
                   onPress={() => navigation.navigate('ActivityDetail', { id: session.activityId ?? '' })}
                 />
               )}
+              {session.userId === viewerId && <SessionCompany session={session} />}
             </Body>
             <SessionActions session={session} />
           </>

@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { api } from '@/data/api';
 import { forgetUnwatched, refreshEverything, useRead } from '@/data/reads';
 import { useSession } from '@/data/session';
+import { CoachCard } from '@/features/coach';
+import { ShopLink } from '@/features/market';
 import { reportItem } from '@/features/moderation';
 import { FollowButton } from '@/features/people';
 import { ask } from '@/ui/ask';
@@ -76,6 +78,8 @@ export function PersonScreen({ route: { params } }: StaticScreenProps<{ id: stri
                   />
                 </Row>
               )}
+              <ShopLink id={profile.id} />
+              <CoachCard userId={profile.id} onEnquire={isMe ? undefined : message.run} />
             </ProfileView>
           );
         }}

@@ -8,6 +8,8 @@ import { ChatsButton } from '@/features/chat';
 import { NextEvents } from '@/features/events';
 import { InboxButton } from '@/features/notifications';
 import { Button, IconButton } from '@/ui/button';
+import { Column } from '@/ui/layout';
+import { MenuRow } from '@/ui/list';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
@@ -51,6 +53,16 @@ export function ProfileScreen(): ReactNode {
             </Notice>
           )}
           <VerifyEmailNotice />
+          <Column>
+            <MenuRow icon="hand-back-right" title="Wishes" onPress={() => navigation.navigate('Wishes')} />
+            <MenuRow icon="shield-star" title="Clubs" onPress={() => navigation.navigate('Clubs')} />
+            <MenuRow
+              icon="storefront"
+              title="My listings and shop"
+              onPress={() => navigation.navigate('Shop', { id: profile.id })}
+            />
+            <MenuRow icon="whistle" title="Coach dashboard" onPress={() => navigation.navigate('Coach')} />
+          </Column>
           <NextEvents />
         </ProfileView>
       )}

@@ -12,7 +12,8 @@ import { SPORT_LOOKS, SportList } from '@/ui/sports';
 import { Text } from '@/ui/text';
 import { READING } from '@/ui/tokens';
 import { useFormat } from '@/ui/use-format';
-import { useLive, useNow } from './live';
+import { useNow } from '@/ui/use-now';
+import { useLive } from './live';
 import { useRecorder } from './recorder';
 import { activeSec, isPaused, type Recording } from './recording';
 

@@ -1,5 +1,5 @@
 import { isPlaced, type Lines, type MeasuredTrack, measureTrack, segmentsOf } from '@fieldday/core';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import type { Fix } from '@/platform/tracker';
 import { type Recording, routeOf } from './recording';
 
@@ -39,14 +39,4 @@ export function useLive(recording: Recording, fixes: Fix[]): Live {
   const progress = Math.floor(fixes.length / step) * step;
   // biome-ignore lint/correctness/useExhaustiveDependencies: `progress` stands for the fixes
   return useMemo(() => measure(recording, fixes), [recording, progress]);
-}
-
-export function useNow(isTicking: boolean): number {
-  const [, tick] = useState(0);
-  useEffect(() => {
-    if (!isTicking) return;
-    const timer = setInterval(() => tick(Date.now()), 500);
-    return () => clearInterval(timer);
-  }, [isTicking]);
-  return Date.now();
 }

@@ -14,6 +14,7 @@ import { Body } from '@/ui/screen';
 import { toast } from '@/ui/toast';
 import { useAction } from '@/ui/use-action';
 import { SettingsPage } from './settings-frame';
+import { UsageStatistics } from './usage-statistics';
 
 const { me: meRoute, saveSettings } = contract.people;
 
@@ -83,6 +84,7 @@ export const PreferencesScreen = (): ReactNode => (
             onChange={(weekStart) => change({ weekStart })}
           />
         </Field>
+        <UsageStatistics />
       </>
     )}
   </Settings>
@@ -96,6 +98,11 @@ const TOPICS: Record<Topic, string> = {
   likes: 'Likes',
   follows: 'Followers',
   training: 'Worn gear and finished imports',
+  coaching: 'My coach or my clients',
+  clubs: 'My clubs and their sessions',
+  wishes: 'Proposals, and games that fit my wishes',
+  invitations: 'Games that are short of players',
+  market: 'Orders and saved searches',
 };
 
 export function NotificationSettingsScreen(): ReactNode {

@@ -1,7 +1,9 @@
+import { PLAN_NAMES } from '@fieldday/core';
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { signOut, useMe } from '@/data/account';
 import { useOutbox } from '@/data/outbox';
+import { usePlanAccess } from '@/features/billing';
 import { LegalLinks } from '@/features/moderation';
 import { ask } from '@/ui/ask';
 import { Column } from '@/ui/layout';
@@ -32,6 +34,8 @@ function Menu(): ReactNode {
   const current = useRoute().name;
   const me = useMe().data;
   const unsent = useOutbox(({ items }) => items.length);
+  const access = { pro: usePlanAccess('pro'), club: usePlanAccess('club') };
+  const running = (['pro', 'club'] as const).filter((plan) => access[plan] === 'full');
   const open = (page: Page): void =>
     current in PAGES ? navigation.dispatch(StackActions.replace(page)) : navigation.navigate(page);
 
@@ -61,6 +65,12 @@ function Menu(): ReactNode {
         />
       ))}
       <Column style={{ height: SPACE.xl }} />
+      <MenuRow
+        icon="medal"
+        title="Subscription"
+        text={running.map((plan) => PLAN_NAMES[plan]).join(' and ') || 'Free'}
+        onPress={() => navigation.navigate('Paywall')}
+      />
       {me?.isModerator && (
         <MenuRow icon="gavel" title="Moderation" onPress={() => navigation.navigate('Moderation')} />
       )}

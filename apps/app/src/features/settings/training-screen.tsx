@@ -4,13 +4,14 @@ import { api } from '@/data/api';
 import { remember, useRead } from '@/data/reads';
 import { refreshTraining } from '@/data/training';
 import { HealthSettings } from '@/features/health';
+import { WeekSwitch } from '@/features/plan';
 import { ask } from '@/ui/ask';
 import { Button, IconButton } from '@/ui/button';
 import { FormError, submitter } from '@/ui/form';
 import { NumberField } from '@/ui/form-fields';
 import { useFormOf } from '@/ui/form-frames';
 import { Icon } from '@/ui/icon';
-import { Row, Section } from '@/ui/layout';
+import { Column, Row, Section } from '@/ui/layout';
 import { RowText } from '@/ui/list';
 import { Body } from '@/ui/screen';
 import { Loaded } from '@/ui/states';
@@ -90,6 +91,12 @@ export const TrainingSettingsScreen = (): ReactNode => (
   <SettingsPage>
     <Body>
       <HealthSettings />
+      <Section title="Plan and events">
+        <Column>
+          <WeekSwitch name="recordsOnce" />
+          <WeekSwitch name="suggestsCompany" />
+        </Column>
+      </Section>
       <Loaded query={useRead(settings, {})}>
         {(stored) => (
           <>

@@ -5,8 +5,9 @@ import { forgetDeviceData, useMe } from '@/data/account';
 import { api } from '@/data/api';
 import { forgetSession, useSession } from '@/data/session';
 import { CURRENT_PASSWORD } from '@/features/auth';
+import { StoreBillingWarning } from '@/features/billing';
 import { discardRecording } from '@/features/recording';
-import { saveFile } from '@/platform/files';
+import { saveFromAddress } from '@/platform/files';
 import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { FormError, submitter, TextField } from '@/ui/form';
@@ -21,7 +22,7 @@ const { privacy } = contract;
 
 export function YourDataScreen(): ReactNode {
   const { id = '', hasPassword } = useMe().data ?? {};
-  const download = useAction(async () => saveFile('fieldday.json', await api(privacy.export)));
+  const download = useAction(async () => saveFromAddress((await api(privacy.exportLink)).url));
   const form = useForm({ defaultValues: { password: '' } });
   const erase = submitter(form, async (body) => {
     if (
@@ -45,7 +46,9 @@ export function YourDataScreen(): ReactNode {
     <SettingsPage>
       <Body>
         <Section title="Download">
-          <Text>Everything that Fieldday stores about you, as one file.</Text>
+          <Text>
+            Everything that Fieldday stores about you, with your routes, photos and videos, as one zip.
+          </Text>
           <Button icon="download" label="Download my data" busy={download.busy} onPress={download.run} />
         </Section>
         <Section title="Delete account">
@@ -53,6 +56,7 @@ export function YourDataScreen(): ReactNode {
             Your profile, posts, messages, training and events are erased. Players of your coming events are
             told that they're cancelled, and your spots go to the waitlist.
           </Text>
+          <StoreBillingWarning />
           {hasPassword && (
             <TextField form={form} name="password" label="Your password" {...CURRENT_PASSWORD} />
           )}

@@ -5,6 +5,7 @@ import {
   ActivityList,
   ActivityView,
   DuplicatesNotice,
+  LatestReceipt,
   useLatestActivity,
 } from '@/features/activities';
 import { HealthBanner, HealthSummary, syncQuietly } from '@/features/health';
@@ -48,6 +49,7 @@ export function LogView({ selectedId, onSelect }: Props): ReactNode {
         onRefresh={syncQuietly}
         header={
           <Column gap="s" style={{ marginBottom: 8 }}>
+            <LatestReceipt besideId={shownId} />
             <HealthSummary />
             <HealthBanner />
             <DuplicatesNotice />

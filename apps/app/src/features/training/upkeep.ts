@@ -1,21 +1,34 @@
-import { contract } from '@fieldday/core';
+import { contract, NOTIFICATION_KINDS } from '@fieldday/core';
 import { useEffect } from 'react';
 import { useMe } from '@/data/account';
 import { api } from '@/data/api';
 import { useConnection } from '@/data/connection';
-import { useInForeground } from '@/data/live';
-import { remember } from '@/data/reads';
+import { useInForeground, useServerMessage } from '@/data/live';
+import { refresh, remember } from '@/data/reads';
 import { refreshTraining } from '@/data/training';
+import { useExercises } from '@/features/exercises';
 import { syncQuietly } from '@/features/health';
+import { useMyCoaching } from '@/features/my-coach';
 import { usePlan } from '@/features/plan';
 import { loadRecording } from '@/features/recording';
+import { useLastSets } from '@/features/workouts';
 import { useFormat } from '@/ui/use-format';
 
-const { people } = contract;
+const { people, followUps, library } = contract;
 
-/** Keeps the plan on the device, finds an unfinished recording, syncs the health store, and follows the device's zone. */
+/** Keeps what a workout needs on the device, finds an unfinished recording, syncs the health store, and follows the device's zone. */
 export function useTrainingUpkeep(): void {
   usePlan();
+  useExercises();
+  useLastSets();
+  useMyCoaching();
+  useServerMessage((message) => {
+    if (message.type !== 'notification') return;
+    const { topic } = NOTIFICATION_KINDS[message.notification.kind];
+    if (topic !== 'coaching' && topic !== 'training') return;
+    void refreshTraining();
+    refresh(followUps.mine, followUps.checkIns, library.exercises);
+  });
   const me = useMe().data;
   const timeZone = useFormat().region.zone;
   const [isInForeground, isReachable] = [useInForeground(), useConnection(({ reachable }) => reachable)];

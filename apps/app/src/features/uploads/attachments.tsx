@@ -58,7 +58,7 @@ function Tile({
       ) : file.uploaded ? (
         <Photo small photo={file.uploaded} />
       ) : (
-        <Image source={file.uri} alt="" style={StyleSheet.absoluteFill} />
+        <Image source={file.uri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       )}
       {!file.uploaded && !file.error && (
         <View

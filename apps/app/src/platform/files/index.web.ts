@@ -1,12 +1,13 @@
 import type { SendFile } from './types';
 
+export async function saveFromAddress(href: string, download = ''): Promise<void> {
+  Object.assign(document.createElement('a'), { href, download }).click();
+}
+
 export async function saveFile(name: string, content: Blob): Promise<void> {
-  const link = Object.assign(document.createElement('a'), {
-    href: URL.createObjectURL(content),
-    download: name,
-  });
-  link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
+  const url = URL.createObjectURL(content);
+  await saveFromAddress(url, name);
+  setTimeout(() => URL.revokeObjectURL(url), 60_000);
 }
 
 /** `fetch` cannot report how much of a body it has sent. */

@@ -11,6 +11,7 @@ import AppleMap, {
 } from 'react-native-maps';
 import { type Camera, degreesAcross, zoomToSpan } from './camera';
 import { LocationDot, layerOf, MarkFace } from './mark-face';
+import { PinCredit } from './pin-credit';
 import { ROUTE_WIDTH } from './route-line';
 import { circleStroke } from './search-circle';
 import type { MapViewProps } from './types';
@@ -109,6 +110,7 @@ export function MapView(props: MapViewProps): ReactElement {
           ))}
         </AppleMap>
       )}
+      <PinCredit credit={props.credit} scheme={scheme} inset={inset} />
     </View>
   );
 }

@@ -14,6 +14,7 @@ import { useMapStyle } from './android/use-map-style';
 import { MAX_ZOOM, toLngLat } from './camera';
 import { MapFooter } from './map-footer';
 import { LocationDot, MarkFace } from './mark-face';
+import { PinCredit } from './pin-credit';
 import { ROUTE_LAYOUT, ROUTE_PAINT, routeShape } from './route-line';
 import { circleOutline, circlePaint } from './search-circle';
 import type { MapViewProps } from './types';
@@ -111,6 +112,7 @@ export function MapView(props: MapViewProps): ReactElement {
         ))}
       </MapLibre>
       <MapFooter camera={camera} scheme={scheme} bottom={inset.bottom} isBundled={isBundled} />
+      <PinCredit credit={props.credit} scheme={scheme} inset={inset} />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { WIDE } from '@/ui/tokens';
 import { MapFooter } from './map-footer';
 import { LocationDot } from './mark-face';
+import { PinCredit } from './pin-credit';
 import type { MapViewProps } from './types';
 import { useHostedStyle } from './use-hosted-style';
 import { useMarks } from './use-marks';
@@ -78,6 +79,7 @@ export function MapView(props: MapViewProps): ReactElement {
               />
             ))}
             <MapFooter camera={camera} scheme={scheme} bottom={inset.bottom} isBundled={!url} />
+            <PinCredit credit={props.credit} scheme={scheme} inset={inset} />
             {interactive && isWide && <ZoomButtons onZoom={engine.zoomBy} />}
           </>
         )}

@@ -58,6 +58,11 @@ test('a pin opens itself, and pins on one spot open together', async () => {
   expect(onPinPress.mock.calls.map(([ids]) => ids.sort())).toEqual([['run'], ['padel', 'tennis']]);
 });
 
+test("the pins' source is named on the map", async () => {
+  await showMap({ credit: 'Venues: © OpenStreetMap contributors' });
+  expect(screen.getByText(/OpenStreetMap/)).toBeTruthy();
+});
+
 if (!isIos) {
   test('a style that fails gives way to the bundled map and its credit', async () => {
     await showMap({ styleUrl: 'https://tiles.test/style' });

@@ -1,12 +1,16 @@
+import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { ClubLogo, initialsOf } from '@/ui/avatar';
+import { Badge } from '@/ui/button';
 import { COLORS, FLOATING, FONTS, RADIUS, type Scheme, TARGET } from '@/ui/tokens';
 import { MARK_HEIGHT, type Mark, shortCount } from './marks';
 
-const PIN_SIDES = { minor: 22, usual: 32, selected: 40 } as const;
+const PIN_SIDES = { minor: 22, usual: 32, promoted: 38, selected: 40 } as const;
 const POINTER = 6;
 const EDGE = 1.5;
+const LOGO_MARGIN = 2.5;
 const LOCATION_BLUE = '#1F6FEB';
 
 export function layerOf(mark: Mark): number {
@@ -16,18 +20,37 @@ export function layerOf(mark: Mark): number {
 }
 
 export function MarkFace({ mark, scheme }: { mark: Mark; scheme: Scheme }): ReactElement {
+  // A club's sessions are mostly at its own ground, where they would otherwise hide its logo.
+  if (mark.kind === 'cluster' && mark.ofClub?.club)
+    return (
+      <View style={styles.target}>
+        <View style={styles.framed}>
+          <ClubLogo club={mark.ofClub.club} size={PIN_SIDES.usual} />
+        </View>
+        <Badge count={mark.count} />
+      </View>
+    );
   if (mark.kind === 'cluster') return <ClusterTile count={mark.count} scheme={scheme} />;
-  const size = mark.selected ? 'selected' : mark.pin.minor ? 'minor' : 'usual';
-  return <Pin iconPath={mark.pin.iconPath} color={mark.pin.color} size={size} />;
+  const size = mark.selected
+    ? 'selected'
+    : mark.pin.minor
+      ? 'minor'
+      : mark.pin.promoted
+        ? 'promoted'
+        : 'usual';
+  const { iconPath, color, club } = mark.pin;
+  return <Pin iconPath={iconPath} color={color} size={size} clubName={club?.name} logoUrl={club?.logoUrl} />;
 }
 
 interface PinProps {
   iconPath: string;
   color: string;
   size: keyof typeof PIN_SIDES;
+  clubName: string | undefined;
+  logoUrl: string | null | undefined;
 }
 
-const Pin = memo(function Pin({ iconPath, color, size }: PinProps): ReactElement {
+const Pin = memo(function Pin({ iconPath, color, size, clubName, logoUrl }: PinProps): ReactElement {
   const { amber, onAmber, onSport, board } = COLORS.light;
   const [fill, ink] = size === 'selected' ? [amber, onAmber] : [color, onSport];
   const side = PIN_SIDES[size];
@@ -38,16 +61,44 @@ const Pin = memo(function Pin({ iconPath, color, size }: PinProps): ReactElement
   const outline = pinOutline(left, top, side, pointer);
   const icon = side * 0.66;
   const margin = (side - icon) / 2;
-  return (
+  const frame = (
     <Svg width={width} height={MARK_HEIGHT}>
       <Path d={outline} fill={board} stroke={board} strokeWidth={4} strokeLinejoin="round" opacity={0.16} />
-      <Path d={outline} fill={fill} stroke={ink} strokeWidth={EDGE} strokeLinejoin="round" />
       <Path
-        d={iconPath}
-        fill={ink}
-        transform={`translate(${left + margin} ${top + margin}) scale(${icon / 24})`}
+        d={outline}
+        fill={fill}
+        stroke={size === 'promoted' ? amber : ink}
+        strokeWidth={size === 'promoted' ? 2 * EDGE : EDGE}
+        strokeLinejoin="round"
       />
+      {!clubName && (
+        <Path
+          d={iconPath}
+          fill={ink}
+          transform={`translate(${left + margin} ${top + margin}) scale(${icon / 24})`}
+        />
+      )}
     </Svg>
+  );
+  if (!clubName) return frame;
+  const inside = {
+    left: left + LOGO_MARGIN,
+    top: top + LOGO_MARGIN,
+    width: side - 2 * LOGO_MARGIN,
+    height: side - 2 * LOGO_MARGIN,
+  };
+  return (
+    <View>
+      {frame}
+      <View style={[styles.logo, inside]}>
+        <Text allowFontScaling={false} style={[styles.initials, { color: ink }]}>
+          {initialsOf(clubName)}
+        </Text>
+        {logoUrl && (
+          <Image source={logoUrl} accessibilityLabel="" contentFit="cover" style={StyleSheet.absoluteFill} />
+        )}
+      </View>
+    </View>
   );
 });
 
@@ -104,6 +155,15 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   figures: { fontFamily: FONTS.bold, fontSize: 16, lineHeight: 22, fontVariant: ['tabular-nums'] },
+  logo: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 1,
+    overflow: 'hidden',
+  },
+  framed: { ...FLOATING, borderWidth: EDGE, borderRadius: RADIUS, borderColor: COLORS.light.surface },
+  initials: { fontFamily: FONTS.bold, fontSize: 14, lineHeight: 20 },
   halo: { padding: 8, borderRadius: 16, backgroundColor: `${LOCATION_BLUE}33` },
   dot: {
     width: 16,

@@ -16,7 +16,12 @@ interface Placed extends LatLng {
 /** What is drawn at one spot. */
 export type Mark =
   | (Placed & { kind: 'pin'; pin: MapPin; selected: boolean })
-  | (Placed & { kind: 'cluster'; count: number; splitsAtZoom: number });
+  | (Placed & {
+      kind: 'cluster';
+      count: number;
+      splitsAtZoom: number /** One of its pins, when all are of one club. */;
+      ofClub: MapPin | undefined;
+    });
 
 export interface Results {
   pins?: MapPin[];
@@ -118,8 +123,10 @@ function pinMark(pin: MapPin, selected: boolean): Mark {
 
 function clusterMark(members: Member[], position: LatLng, splitsAtZoom: number): Mark {
   const count = members.reduce((sum, member) => sum + member.count, 0);
+  const club = members[0]?.pin?.club;
   return {
     kind: 'cluster',
+    ofClub: club && members.every(({ pin }) => pin?.club?.id === club.id) ? members[0]?.pin : undefined,
     key: `cluster:${members.map(({ key }) => key).sort()[0]}`,
     label: count === 1 ? '1 result here' : `${count} results here`,
     ...position,

@@ -1,4 +1,4 @@
-import type { Box, Cluster, LatLng, Lines } from '@fieldday/core';
+import type { Box, ClubBadge, Cluster, LatLng, Lines } from '@fieldday/core';
 import type { Ref } from 'react';
 
 /** A pin of any kind: the map draws it and knows nothing of what it stands for. */
@@ -12,6 +12,10 @@ export interface MapPin extends LatLng {
   color: string;
   /** Smaller, and without a pointer: for an optional layer. */
   minor?: boolean;
+  /** Larger, with an amber edge. */
+  promoted?: boolean;
+  /** Shown in place of the icon: its logo, or else its initials. */
+  club?: ClubBadge | null;
 }
 
 export interface Viewport {
@@ -36,6 +40,8 @@ export interface MapViewProps {
   pins?: MapPin[];
   /** Results that the server grouped; they merge with pins that overlap on screen. */
   clusters?: Cluster[];
+  /** The pins' source, where its licence asks to be named. */
+  credit?: string | undefined;
   selectedId?: string;
   /** Outlines the area that is being searched. */
   circle?: { center: LatLng; radiusM: number };

@@ -1,0 +1,3 @@
+export { DietScreen } from './diet-builder';
+export { ProgrammeScreen, useProgrammes } from './programme-builder';
+export { TrainingScreen } from './training-builder';

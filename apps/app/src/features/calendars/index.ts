@@ -1,0 +1,2 @@
+export { CalendarFeedsScreen } from './feeds-screen';
+export { FixturesScreen } from './fixtures-screen';

@@ -1,0 +1,1 @@
+export { ClubCalendar } from './club-calendar';

@@ -1,0 +1,163 @@
+import { type CoachedClient, contract } from '@fieldday/core';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { api } from '@/data/api';
+import { refresh, useRead } from '@/data/reads';
+import { ActivityList } from '@/features/activities';
+import { AnalysisView, Goals } from '@/features/analysis';
+import { PlanGate } from '@/features/billing';
+import { ThreadView } from '@/features/chat';
+import { PlanView } from '@/features/plan';
+import { Button } from '@/ui/button';
+import { Segments } from '@/ui/choices';
+import { Column } from '@/ui/layout';
+import { ListRow, RowText } from '@/ui/list';
+import { MenuButton } from '@/ui/menu';
+import { Panels } from '@/ui/panels';
+import { Screen } from '@/ui/screen';
+import { Empty, Loaded } from '@/ui/states';
+import { TabStrip, useTabParam } from '@/ui/tab-strip';
+import { READING, SPACE } from '@/ui/tokens';
+import { useDeletion } from '@/ui/use-action';
+import { AssignSheet } from './assign-sheet';
+import { CheckInsPanel } from './check-ins-panel';
+import { AdherenceRing } from './client-row';
+import { DietTab } from './diet-tab';
+import { NotesTab } from './notes-tab';
+import { TasksPanel } from './tasks-panel';
+
+const { coaching, followUps } = contract;
+
+const TABS = {
+  plan: 'Plan',
+  diet: 'Diet',
+  goals: 'Goals',
+  performance: 'Performance',
+  notes: 'Notes',
+  chat: 'Chat',
+};
+
+function PlanTab({ client }: { client: CoachedClient }): ReactNode {
+  const [isAssigning, setAssigning] = useState(false);
+  const { userId, done, missed } = client;
+  return (
+    <PlanView
+      userId={userId}
+      action="Assign a session"
+      top={
+        <ListRow>
+          <AdherenceRing client={client} />
+          <RowText
+            title="Adherence"
+            text={done + missed > 0 ? `${done} of ${done + missed} in 28 days` : 'Nothing was due yet'}
+          />
+          <Button label="Programme" icon="plus" onPress={() => setAssigning(true)} />
+          {isAssigning && <AssignSheet clientId={userId} onClose={() => setAssigning(false)} />}
+        </ListRow>
+      }
+    />
+  );
+}
+
+function PerformanceTab({ userId }: { userId: string }): ReactNode {
+  const navigation = useNavigation();
+  const [view, setView] = useState<'analysis' | 'log'>('analysis');
+  return (
+    <>
+      <Column style={[READING, { paddingHorizontal: SPACE.l, paddingVertical: SPACE.s }]}>
+        <Segments
+          label="Performance"
+          options={{ analysis: 'Analysis', log: 'Activities' }}
+          value={view}
+          onChange={setView}
+        />
+      </Column>
+      {view === 'analysis' ? (
+        <AnalysisView userId={userId} />
+      ) : (
+        <Column fill style={READING}>
+          <ActivityList
+            userId={userId}
+            onOpen={(id) => navigation.navigate('ActivityDetail', { id })}
+            empty={<Empty title="No activities yet" text="What they log or record shows here." />}
+          />
+        </Column>
+      )}
+    </>
+  );
+}
+
+function RoutineTabs({ client, tab }: { client: CoachedClient; tab: 'diet' | 'goals' }): ReactNode {
+  const { userId } = client;
+  return (
+    <Loaded query={useRead(followUps.routine, { params: { id: userId } })}>
+      {(routine) =>
+        tab === 'diet' ? (
+          <DietTab clientId={userId} routine={routine} />
+        ) : (
+          <Panels main={<CheckInsPanel client={client} />}>
+            <Goals userId={userId} />
+            <TasksPanel clientId={userId} routine={routine} />
+          </Panels>
+        )
+      }
+    </Loaded>
+  );
+}
+
+export function ClientScreen({
+  route: {
+    params: { id },
+  },
+}: StaticScreenProps<{ id: string; tab?: string }>): ReactNode {
+  const navigation = useNavigation();
+  const [tab, setTab] = useTabParam('tab', TABS);
+  const query = useRead(coaching.client, { params: { id } }, { staleTime: 0 });
+  const name = query.data?.person.displayName;
+  const end = useDeletion(
+    `Stop coaching ${name}?`,
+    'You lose access to their training at once. They keep their sessions and logs, and are told.',
+    async () => {
+      await api(coaching.endClient, { params: { id } });
+      navigation.goBack();
+      refresh(coaching.clients);
+    },
+    'Yes, stop',
+  );
+  return (
+    <Screen
+      title={name ?? 'Client'}
+      actions={
+        query.data && (
+          <MenuButton
+            title="Client options"
+            color="onBoard"
+            items={[
+              {
+                icon: 'account',
+                title: 'See their profile',
+                onPress: () => navigation.navigate('Person', { id }),
+              },
+              { icon: 'logout', title: 'Stop coaching', danger: true, onPress: end.run },
+            ]}
+          />
+        )
+      }
+    >
+      {query.data && <TabStrip label="Client" options={TABS} value={tab} onChange={setTab} />}
+      <PlanGate plan="pro">
+        <Loaded query={query}>
+          {(client) => (
+            <>
+              {tab === 'plan' && <PlanTab client={client} />}
+              {(tab === 'diet' || tab === 'goals') && <RoutineTabs client={client} tab={tab} />}
+              {tab === 'performance' && <PerformanceTab userId={id} />}
+              {tab === 'notes' && <NotesTab clientId={id} />}
+              {tab === 'chat' && <ThreadView id={client.threadId} />}
+            </>
+          )}
+        </Loaded>
+      </PlanGate>
+    </Screen>
+  );
+}

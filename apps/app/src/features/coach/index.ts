@@ -1,0 +1,3 @@
+export { ClientScreen } from './client-screen';
+export { CoachCard, CoachProfileScreen } from './coach-profile';
+export { CoachScreen } from './dashboard-screen';

@@ -1,0 +1,1 @@
+export { FeesView } from './fees-view';

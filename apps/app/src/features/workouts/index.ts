@@ -1,0 +1,3 @@
+export { WorkoutScreen } from './player';
+export { CorrectSetsScreen, FinishWorkoutScreen } from './save-screens';
+export { useLastSets, useWorkout } from './store';
