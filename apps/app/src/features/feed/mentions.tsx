@@ -5,6 +5,7 @@ import { ScrollView } from 'react-native';
 import { usePeopleSearch } from '@/features/people';
 import { Avatar } from '@/ui/avatar';
 import { Chip } from '@/ui/choices';
+import { LinkedText } from '@/ui/linked-text';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/tokens';
 
@@ -53,16 +54,7 @@ export function MentionPicker({
   );
 }
 
-/** Text in which each mention opens that person's profile. */
-export function MentionText({
-  text,
-  mentions,
-  lines,
-}: {
-  text: string;
-  mentions: Mention[];
-  lines?: number | undefined;
-}): ReactNode {
+function Mentions({ text, mentions }: { text: string; mentions: Mention[] }): ReactNode {
   const navigation = useNavigation();
   const longestFirst = [...mentions].sort((a, b) => b.displayName.length - a.displayName.length);
   const parts: ReactNode[] = [];
@@ -84,10 +76,22 @@ export function MentionText({
     );
     plainFrom = at + 1 + person.displayName.length;
   }
+  return [...parts, text.slice(plainFrom)];
+}
+
+/** Text in which each mention opens that person's profile, and each link its page. */
+export function MentionText({
+  text,
+  mentions,
+  lines,
+}: {
+  text: string;
+  mentions: Mention[];
+  lines?: number | undefined;
+}): ReactNode {
   return (
     <Text selectable numberOfLines={lines}>
-      {parts}
-      {text.slice(plainFrom)}
+      <LinkedText text={text} plain={(words) => <Mentions text={words} mentions={mentions} />} />
     </Text>
   );
 }
