@@ -10,7 +10,10 @@ import {
   tcx,
   zipOf,
 } from '../apps/server/test/tracks';
-import { expect, inHours, member, test, WIDE } from './people';
+import { member, ZONE } from './midday';
+import { expect, inHours, test, WIDE } from './people';
+
+test.use({ timezoneId: ZONE });
 
 const GPS = { permissions: ['geolocation'], geolocation: { latitude: 47, longitude: 8, accuracy: 5 } };
 const file = (name, buffer) => ({ name, mimeType: 'application/octet-stream', buffer });
@@ -34,7 +37,7 @@ async function startWalk(person) {
   await person.sees('GPS is good');
 }
 
-test('8. Offline queue: a GPS walk recorded offline is pending, and syncs after reconnecting', async ({
+test('Acceptance check 8, offline queue: a GPS walk recorded offline is pending, and syncs after reconnecting', async ({
   browse,
 }) => {
   const account = await member('Wanda Walker');
@@ -102,8 +105,7 @@ test('a typed activity keeps its decimal comma and its 26 hours through editing,
   await uwe.press('Save activity');
   await expect.poll(() => activitiesOf(account)).toHaveLength(1);
   await uwe.go('activity');
-  await uwe.sees('Add manually');
-  await expect(uwe.text('Pending')).toBeHidden();
+  await expect(uwe.control(/Running 160,1 km · 26:40:00 · 10:00 \/km$/)).toBeVisible();
   await uwe.press(/Running 160,1 km · 26:40:00 · 10:00/);
   await uwe.press('Edit activity');
   await uwe.fill({ Title: 'The long one' });
@@ -195,7 +197,7 @@ test('a plan is scheduled, repeated, moved, and ticked off offline', async ({ br
   await pia.sees('Tomorrow');
   const { items } = await account.call(contract.plan.list);
   expect(items.map(({ status }) => status)).toEqual(['done', 'planned', 'planned', 'planned']);
-  expect(items[1].day).toBe(addDays(dayIn('Europe/Berlin', new Date()), 1));
+  expect(items[1].day).toBe(addDays(dayIn(ZONE, new Date()), 1));
 });
 
 test('gear collects a run, and the run is shared without its ends', async ({ browse }) => {

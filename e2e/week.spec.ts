@@ -1,9 +1,11 @@
 import { addDays, contract, dayIn, instantOf } from '@fieldday/core';
 import { link, subscribe } from '../apps/server/test/coaching';
 import { planRun, record, statusOf } from '../apps/server/test/week';
-import { expect, hostEvent, inHours, member, test, WIDE } from './people';
+import { member, ZONE } from './midday';
+import { expect, hostEvent, inHours, test, WIDE } from './people';
 
-const ZONE = 'Europe/Berlin';
+test.use({ timezoneId: ZONE });
+
 const inDays = (days) => addDays(dayIn(ZONE, new Date()), days);
 const evening = (day) => ({
   startsAt: instantOf(ZONE, day, '19:00').toISOString(),

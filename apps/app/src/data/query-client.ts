@@ -35,3 +35,6 @@ export const persistence: Omit<PersistQueryClientOptions, 'queryClient'> = {
   },
   hydrateOptions: { defaultOptions: { queries: { gcTime: KEPT.gcTime } } },
 };
+
+/** However young a kept reply is, the app may have missed a change while it was closed. */
+export const distrustKept = (): Promise<void> => queryClient.invalidateQueries({ refetchType: 'none' });

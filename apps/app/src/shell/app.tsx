@@ -8,7 +8,7 @@ import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useMe } from '@/data/account';
 import { useLiveConnection } from '@/data/live';
-import { persistence, queryClient } from '@/data/query-client';
+import { distrustKept, persistence, queryClient } from '@/data/query-client';
 import { restoreSession, useSession } from '@/data/session';
 import { QuestionHost } from '@/ui/ask';
 import { Failed } from '@/ui/states';
@@ -44,7 +44,7 @@ export function App(): ReactNode {
   if (Platform.OS !== 'web' && !fontsLoaded && !fontError) return null;
   return (
     <SafeAreaProvider>
-      <PersistQueryClientProvider client={queryClient} persistOptions={persistence}>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistence} onSuccess={distrustKept}>
         <StatusBar style="light" />
         <StatusStrip>
           <ErrorBoundary

@@ -21,9 +21,9 @@ const SEARCH_FROM = 10;
 export const useLatestActivity = (): Activity | undefined =>
   useList(activities.list, { query: {} }, KEPT).items?.[0];
 
-function Pending(): ReactNode {
+function Pending({ writes }: { writes: ReturnType<typeof useQueuedActivities> }): ReactNode {
   const navigation = useNavigation();
-  return [...useQueuedActivities()].reverse().map(({ id, input, refusal }) => (
+  return [...writes].reverse().map(({ id, input, refusal }) => (
     <ActivityRow key={id} activity={input.body} onPress={() => navigation.navigate('Outbox')}>
       <Tag tone={refusal ? 'danger' : 'info'} label={refusal ? 'Refused' : 'Pending'} />
     </ActivityRow>
@@ -49,7 +49,9 @@ export function ActivityList({ userId, header, empty, selectedId, onOpen, onRefr
     { query: { userId, q: q || undefined, sport: sport ?? undefined } },
     isFiltered || userId ? {} : KEPT,
   );
-  const isWaiting = useQueuedActivities().length > 0 && !userId;
+  // A write stays queued until its reply is in, by when the list may have it already.
+  const waiting = useQueuedActivities().filter(({ id }) => !source.items?.some((sent) => sent.id === id));
+  const isWaiting = waiting.length > 0 && !userId;
   return (
     <List
       source={{ ...source, reload: () => Promise.all([source.reload(), onRefresh?.()]) }}
@@ -61,7 +63,7 @@ export function ActivityList({ userId, header, empty, selectedId, onOpen, onRefr
               <SportInput label="Sport" none="All sports" value={sport} onChange={setSport} />
             </SearchBar>
           )}
-          {isWaiting && <Pending />}
+          {isWaiting && <Pending writes={waiting} />}
         </>
       }
       row={(activity) => (

@@ -16,7 +16,7 @@ beforeEach(() => {
   gps.reset();
 });
 
-test('7. Manual activity: a 5 km run is in the list and the health store, and a later sync does not double it', async () => {
+test('Acceptance check 7, manual activity: a 5 km run is in the list and the health store, and a later sync does not double it', async () => {
   const ada = await member('Ada Example');
   launch(ada, 'activity');
   await press('Connect');
