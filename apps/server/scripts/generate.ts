@@ -11,7 +11,7 @@ const dataDir = mkdtempSync(join(tmpdir(), 'fieldday-'));
 const database = await openDatabase({ dataDir, databaseUrl: undefined }, createLog('warn'));
 writeFileSync(
   new URL('../src/platform/db/tables.generated.ts', import.meta.url),
-  await tableTypes(database.db),
+  await tableTypes(database.pool),
 );
 await database.close();
 rmSync(dataDir, { recursive: true });

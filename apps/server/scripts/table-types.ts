@@ -1,5 +1,6 @@
-import type { Kysely } from 'kysely';
+import { PostgresDialect as Driver, Kysely } from 'kysely';
 import { generate, PostgresDialect } from 'kysely-codegen';
+import type pg from 'pg';
 
 /** Text columns that hold one of the contract's fixed values, and JSON columns that hold one of its shapes. */
 const NARROWED = {
@@ -82,12 +83,12 @@ const NARROWED = {
 };
 
 /** The text of `tables.generated.ts`, read from a migrated database. */
-export function tableTypes<Tables>(db: Kysely<Tables>): Promise<string> {
+export function tableTypes(pool: pg.Pool): Promise<string> {
   const imported = Object.values(NARROWED)
     .flatMap((type) => type.match(/^[A-Z]\w+/) ?? [])
     .map((name) => [name, '@fieldday/core']);
   return generate({
-    db: db.withoutPlugins(),
+    db: new Kysely({ dialect: new Driver({ pool }) }),
     dialect: new PostgresDialect({ dateParser: 'string' }),
     camelCase: true,
     excludePattern: '(pgboss.*|public.spatial_ref_sys|public.geography_columns|public.geometry_columns)',

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { contract } from '@fieldday/core';
 import { BERLIN } from './berlin';
 
@@ -28,4 +29,18 @@ export const inbox = async (person) => (await person.call(contract.notifications
 export async function shareToken(person, { id }) {
   const { url } = await person.call(contract.events.shareLink, { params: { id } });
   return url.split('/').at(-1);
+}
+
+/** Copies of one real event, each with some columns changed, which is quicker than creating each. */
+export async function scatter(world, host, changes) {
+  const { id } = await create(world, host);
+  const { cell: _cell, ...model } = await world.db
+    .deleteFrom('events')
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+  for (let n = 0; n < changes.length; n += 500) {
+    const copies = changes.slice(n, n + 500).map((change) => ({ ...model, ...change, id: randomUUID() }));
+    await world.db.insertInto('events').values(copies).execute();
+  }
 }

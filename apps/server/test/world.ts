@@ -122,6 +122,7 @@ export function setUpWorld(options = () => ({})) {
   beforeEach(async () => {
     world.now = START;
     await emptyTables(world.db);
+    world.server.context().hub.tell({ type: 'gap' });
     earlierMails = mailFiles();
     world.server.logs.length = 0;
   });

@@ -1,10 +1,13 @@
 import { ApiError } from '@fieldday/core';
-import { type Kysely, sql, type Transaction } from 'kysely';
+import { type Kysely, sql } from 'kysely';
+import type pg from 'pg';
 import type { Config } from './config';
 import type { DB } from './db/tables.generated';
+import { runTransaction, type Transaction } from './db/transaction';
 import type { JobQueue } from './jobs';
 import type { Log } from './log';
 import type { Mailer } from './mail';
+import type { Hub } from './realtime/hub';
 import type { Signer } from './signer';
 import type { Storage } from './storage';
 
@@ -13,6 +16,8 @@ export type Clock = () => Date;
 /** What a request or job works with. `now` is read once, when it starts. */
 export interface Ctx {
   db: Kysely<DB>;
+  /** Where `transact` gets its connection. Absent inside a transaction, since those don't nest. */
+  pool: pg.Pool | undefined;
   now: Date;
   config: Config;
   log: Log;
@@ -21,11 +26,11 @@ export interface Ctx {
   /** Absent when mail is off. */
   mailer: Mailer | undefined;
   jobs: JobQueue;
+  hub: Hub;
 }
 
 /** A context inside a transaction. A function that takes one commits or rolls back with its caller. */
-export interface Tx extends Ctx {
-  db: Transaction<DB>;
+export interface Tx extends Ctx, Transaction {
   afterCommit(effect: () => void): void;
 }
 
@@ -50,12 +55,13 @@ export async function transact<Result>(
   work: (tx: Tx) => Promise<Result>,
   attempts = 3,
 ): Promise<Result> {
+  if (!ctx.pool) throw new Error('A transaction is already open.');
   const effects: (() => void)[] = [];
   let result: Result;
   try {
-    result = await ctx.db
-      .transaction()
-      .execute((db) => work({ ...ctx, db, afterCommit: (effect) => effects.push(effect) }));
+    result = await runTransaction(ctx.pool, ({ db, send }) =>
+      work({ ...ctx, db, send, pool: undefined, afterCommit: (effect) => effects.push(effect) }),
+    );
   } catch (error) {
     if (attempts > 1 && (error as { code?: unknown }).code === DEADLOCK)
       return transact(ctx, work, attempts - 1);

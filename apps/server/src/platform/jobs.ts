@@ -93,6 +93,7 @@ export function createJobRunner(pool: pg.Pool, log: Log): JobRunner {
   const boss = new PgBoss({ db, archiveCompletedAfterSeconds: 3600, deleteAfterDays: 1 });
   const leases = createLeases(db, log, wake);
   boss.on('error', (err) => log.error({ err }, 'job queue failed'));
+  const listed = new Set<string>();
   const workers = new Map<string, string>();
 
   function wake(name: string): void {
@@ -126,16 +127,20 @@ export function createJobRunner(pool: pg.Pool, log: Log): JobRunner {
 
   return {
     async enqueue(tx, job, payload) {
+      if (!listed.has(job.name)) throw new Error(`No module lists the job ${job.name}`);
       const db: PgBoss.Db = {
-        executeSql: (text, values) => tx.db.executeQuery(CompiledQuery.raw(text, values)),
+        async executeSql(text, values) {
+          tx.send(CompiledQuery.raw(text, values));
+          return { rows: [] };
+        },
       };
-      const id = await boss.send(job.name, payload, { ...RETRIES, db, startAfter: job.delaySec });
-      if (!id) throw new Error(`No module lists the job ${job.name}`);
+      await boss.send(job.name, payload, { ...RETRIES, db, startAfter: job.delaySec });
       if (!job.delaySec) tx.afterCommit(() => wake(job.name));
     },
     async start(jobs, context) {
       await boss.start();
       await transact(context(), (tx) => createQueues(tx, jobs));
+      for (const { name } of jobs) listed.add(name);
       for (const job of jobs) await work(job, context);
       leases.start();
     },

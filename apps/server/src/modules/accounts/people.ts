@@ -6,7 +6,7 @@ import { idCursor, type Paging, pageOf, readCursor } from '../../platform/db/pag
 import { ANYONE, mediaUrl } from '../media';
 import { visibleTo } from './visibility';
 
-interface PersonRow {
+export interface PersonRow {
   id: string;
   displayName: string;
   avatarKey: string | null;
@@ -16,6 +16,10 @@ interface PersonRow {
 export function people<Alias extends string>(alias: Alias): AliasedRawBuilder<PersonRow, Alias> {
   return sql<PersonRow>`(select user_id as id, display_name, avatar_key from profiles)`.as(alias);
 }
+
+/** A row of `people(alias)` as one value, for loading it with the record that it belongs to. */
+export const personJson = (alias: string): RawBuilder<PersonRow> =>
+  sql`json_build_object('id', ${sql.ref(`${alias}.id`)}, 'displayName', ${sql.ref(`${alias}.displayName`)}, 'avatarKey', ${sql.ref(`${alias}.avatarKey`)})`;
 
 export function presentPerson(ctx: Ctx, { id, displayName, avatarKey }: PersonRow): Person {
   return { id, displayName, avatarUrl: avatarKey && mediaUrl(ctx, avatarKey, 'thumb', ANYONE) };

@@ -5,13 +5,12 @@ import { idCursor, type Paging, pageOf, readCursor } from '../../platform/db/pag
 import type { Viewer } from '../../platform/http/endpoint';
 import { logSecurity } from '../../platform/log';
 import { broadcast } from '../../platform/realtime/bus';
-import { digest, randomToken } from '../../platform/signer';
+import { digestOfToken, newToken } from './tokens';
 
 const IDLE_DAYS = 180;
 
 export const idleSince = (now: Date): Date => new Date(now.getTime() - IDLE_DAYS * DAY_MS);
 
-/** The signature turns away made-up tokens without a query; the row is what makes a token revocable. */
 export async function startSession(tx: Tx, userId: string, deviceName = 'Unknown device'): Promise<SignedIn> {
   const { suspendedAt } = await tx.db
     .selectFrom('users')
@@ -25,31 +24,31 @@ export async function startSession(tx: Tx, userId: string, deviceName = 'Unknown
       'suspended',
       'A moderator suspended this account. The contact page says how to appeal.',
     );
-  const secret = randomToken();
+  const { token, tokenDigest } = newToken(tx.signer);
   await tx.db
     .insertInto('sessions')
     .values({
       id: uuid(),
       userId,
-      tokenDigest: digest(secret),
+      tokenDigest,
       deviceName,
       createdAt: tx.now,
       lastSeenAt: tx.now,
     })
     .execute();
   tx.afterCommit(() => logSecurity(tx.log, 'signed in', userId));
-  return { token: `${secret}.${tx.signer.sign('session', secret)}`, userId };
+  return { token, userId };
 }
 
 export async function authenticate(ctx: Ctx, token: string): Promise<Viewer | undefined> {
-  const [secret = '', signature = '', extra] = token.split('.');
-  if (extra !== undefined || !ctx.signer.verify('session', secret, signature)) return undefined;
+  const tokenDigest = digestOfToken(ctx.signer, token);
+  if (!tokenDigest) return undefined;
   const session = await ctx.db
     .selectFrom('sessions')
     .leftJoin('profiles', 'profiles.userId', 'sessions.userId')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['sessions.id', 'sessions.userId', 'isModerator', 'lastSeenAt', 'profiles.userId as profileId'])
-    .where('tokenDigest', '=', digest(secret))
+    .where('tokenDigest', '=', tokenDigest)
     .executeTakeFirst();
   if (!session || session.lastSeenAt < idleSince(ctx.now)) return undefined;
   if (ctx.now.getTime() - session.lastSeenAt.getTime() > HOUR_MS) {
@@ -93,11 +92,11 @@ export async function listSessions(ctx: Ctx, viewer: Viewer, paging: Paging): Pr
   );
 }
 
-function closeSockets(tx: Tx, userId: string, sessions: { id: string }[]): Promise<void> {
-  return broadcast(
-    tx,
-    sessions.map(({ id }) => ({ type: 'session-ended', userId, sessionId: id })),
-  );
+/** This process learns of it at once, so that the very next request is refused. */
+function announceEnd(tx: Tx, userId: string, sessions: { id: string }[]): Promise<void> {
+  const ends = sessions.map(({ id }) => ({ type: 'session-ended' as const, userId, sessionId: id }));
+  for (const end of ends) tx.afterCommit(() => tx.hub.tell(end));
+  return broadcast(tx, ends);
 }
 
 export async function endSession(tx: Tx, userId: string, sessionId: string): Promise<void> {
@@ -108,7 +107,7 @@ export async function endSession(tx: Tx, userId: string, sessionId: string): Pro
     .returning('id')
     .execute();
   if (ended.length === 0) throw notFound('device');
-  await closeSockets(tx, userId, ended);
+  await announceEnd(tx, userId, ended);
 }
 
 export async function endAllSessions(tx: Tx, userId: string, exceptId?: string): Promise<void> {
@@ -118,5 +117,5 @@ export async function endAllSessions(tx: Tx, userId: string, exceptId?: string):
     .where('id', 'is distinct from', exceptId ?? null)
     .returning('id')
     .execute();
-  await closeSockets(tx, userId, ended);
+  await announceEnd(tx, userId, ended);
 }

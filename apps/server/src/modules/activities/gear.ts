@@ -183,5 +183,5 @@ export async function deleteGear(tx: Tx, userId: string, id: string): Promise<vo
   await lockActivities(tx, userId);
   if (!(await owns(tx, userId, id))) throw notFound('gear');
   await tx.db.deleteFrom('gear').where('id', '=', id).execute();
-  await retract(tx, [id]);
+  retract(tx, [id]);
 }

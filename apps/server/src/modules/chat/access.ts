@@ -35,12 +35,14 @@ export async function requireMembership(ctx: Ctx, viewerId: string, threadId: st
   return membership;
 }
 
+export interface Listener {
+  userId: string;
+  state: string;
+  muted: boolean;
+}
+
 /** Who hears of what this person does in a thread, themselves included. It is worked out anew each time. */
-export function audienceOf(
-  { db }: Ctx,
-  threadId: string,
-  actorId: string,
-): Promise<{ userId: string; state: string; muted: boolean }[]> {
+export function audienceOf({ db }: Ctx, threadId: string, actorId: string): Promise<Listener[]> {
   return db
     .selectFrom('threadMembers')
     .select(['userId', 'state', 'muted'])

@@ -47,7 +47,7 @@ export async function setGroupMembers(tx: Tx, { subjectId, title, memberIds }: G
     .execute();
 
   const userIds = gone.map(({ userId }) => userId);
-  if (userIds.length > 0) await retract(tx, [threadId], { userIds });
+  if (userIds.length > 0) retract(tx, [threadId], { userIds });
   await deliver(tx, userIds, { type: 'thread', threadId });
   return threadId;
 }

@@ -13,16 +13,18 @@ export async function presentMessages(
   viewerId: string,
   rows: Selectable<Messages>[],
 ): Promise<Message[]> {
-  const senders = await loadPeople(
-    ctx,
-    viewerId,
-    rows.map(({ senderId }) => senderId),
-  );
-  const mediaOf = await loadMedia(
-    ctx,
-    viewerId,
-    rows.map(({ id }) => id),
-  );
+  const [senders, mediaOf] = await Promise.all([
+    loadPeople(
+      ctx,
+      viewerId,
+      rows.map(({ senderId }) => senderId),
+    ),
+    loadMedia(
+      ctx,
+      viewerId,
+      rows.map(({ id }) => id),
+    ),
+  ]);
   return rows.flatMap(({ createdAt, ...message }) => {
     const sender = senders.get(message.senderId);
     return sender

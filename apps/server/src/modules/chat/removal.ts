@@ -32,7 +32,7 @@ export const reportableMessages: Reportable = {
     if (!message) return;
     const { threadId, senderId } = message;
     await deleteMediaOf(tx, [id]);
-    await retract(tx, [threadId], { sourceId: id });
+    retract(tx, [threadId], { sourceId: id });
     await deliver(
       tx,
       (await audienceOf(tx, threadId, senderId)).map(({ userId }) => userId),
@@ -55,6 +55,6 @@ export async function deleteThreads(tx: Tx, threadIds: string[]): Promise<void> 
     tx,
     messages.map(({ id }) => id),
   );
-  await retract(tx, threadIds);
+  retract(tx, threadIds);
   await tx.db.deleteFrom('threads').where('id', '=', anyOf(threadIds)).execute();
 }

@@ -1,11 +1,13 @@
 import { conflict, invalid, type Message, type NewMessage, notFound } from '@fieldday/core';
+import type { Selectable } from 'kysely';
 import { v7 as uuid } from 'uuid';
 import type { Tx } from '../../platform/context';
+import type { Messages } from '../../platform/db/tables.generated';
 import { deliver, MAX_MESSAGE_BYTES } from '../../platform/realtime/bus';
 import { type Limit, throttle } from '../../platform/throttle';
 import { attachMedia } from '../media';
 import { notify, retract } from '../notifications';
-import { audienceOf, type Membership, requireMembership } from './access';
+import { audienceOf, type Listener, type Membership, requireMembership } from './access';
 import { askFirst } from './direct';
 import { presentMessages } from './history';
 
@@ -14,9 +16,13 @@ const MESSAGES: Limit = { name: 'messages', max: 600, minutes: 10 };
 /** How many messages a stranger can send before there is an answer. */
 const BEFORE_ACCEPTING = 20;
 
-async function tellOthers(tx: Tx, { kind, title }: Membership, message: Message): Promise<void> {
+async function tellOthers(
+  tx: Tx,
+  { kind, title }: Membership,
+  audience: Listener[],
+  message: Message,
+): Promise<void> {
   const { id, threadId, seq, sender } = message;
-  const audience = await audienceOf(tx, threadId, sender.id);
   const others = audience.filter(({ userId }) => userId !== sender.id);
   const partner = kind === 'direct' ? others[0] : undefined;
   if (partner && seq === 1 && (await askFirst(tx, threadId, sender.id, partner.userId)))
@@ -32,7 +38,7 @@ async function tellOthers(tx: Tx, { kind, title }: Membership, message: Message)
 
   // Each inbox holds only a thread's latest message. A request is announced without its words.
   const told = others.filter(({ state, muted }) => state !== 'declined' && !muted);
-  await retract(tx, [threadId], { kind: 'message', userIds: told.map(({ userId }) => userId) });
+  retract(tx, [threadId], { kind: 'message', userIds: told.map(({ userId }) => userId) });
   const about = { actorId: sender.id, subject: { id: threadId, title } };
   await notify(
     tx,
@@ -44,6 +50,33 @@ async function tellOthers(tx: Tx, { kind, title }: Membership, message: Message)
   );
 }
 
+async function present(tx: Tx, row: Selectable<Messages>): Promise<Message> {
+  const [message] = await presentMessages(tx, row.senderId, [row]);
+  if (!message) throw notFound('chat');
+  return message;
+}
+
+function store({ db, send }: Tx, row: Selectable<Messages>): void {
+  const { threadId, senderId, seq, createdAt } = row;
+  send(db.insertInto('messages').values(row).compile());
+  send(
+    db
+      .updateTable('threads')
+      .set({ lastSeq: seq, lastMessageAt: createdAt })
+      .where('id', '=', threadId)
+      .compile(),
+  );
+  // Answering a request accepts it.
+  send(
+    db
+      .updateTable('threadMembers')
+      .set({ state: 'active', readSeq: seq })
+      .where('threadId', '=', threadId)
+      .where('userId', '=', senderId)
+      .compile(),
+  );
+}
+
 export async function sendMessage(
   tx: Tx,
   senderId: string,
@@ -51,45 +84,34 @@ export async function sendMessage(
   { text, imageKey, clientId }: NewMessage,
 ): Promise<Message> {
   if (!text && !imageKey) throw invalid({ text: 'Write something, or add a photo.' });
-  // The lock lasts until the commit, so sequence numbers become visible in order and a catch-up misses none.
-  await tx.db.selectFrom('threads').select('id').where('id', '=', threadId).forNoKeyUpdate().execute();
-  const membership = await requireMembership(tx, senderId, threadId);
   const fields = { threadId, senderId, clientId: clientId ?? null };
-
-  const before =
+  // The lock lasts until the commit, so sequence numbers become visible in order and a catch-up misses none.
+  tx.send(tx.db.selectFrom('threads').select('id').where('id', '=', threadId).forNoKeyUpdate().compile());
+  const [membership, before] = await Promise.all([
+    requireMembership(tx, senderId, threadId),
     clientId &&
-    (await tx.db
-      .selectFrom('messages')
-      .selectAll()
-      .where((row) => row.and(fields))
-      .executeTakeFirst());
-  const row = before || { ...fields, id: uuid(), seq: membership.lastSeq + 1, text, createdAt: tx.now };
-  if (!before) {
-    await throttle(tx, MESSAGES, senderId);
-    await tx.db.insertInto('messages').values(row).execute();
-    if (imageKey)
-      await attachMedia(tx, {
-        ownerId: senderId,
-        keys: [imageKey],
-        field: 'imageKey',
-        record: { type: 'message', id: row.id },
-      });
-    await tx.db
-      .updateTable('threads')
-      .set({ lastSeq: row.seq, lastMessageAt: tx.now })
-      .where('id', '=', threadId)
-      .execute();
-    // Answering a request accepts it.
-    await tx.db
-      .updateTable('threadMembers')
-      .set({ state: 'active', readSeq: row.seq })
-      .where('threadId', '=', threadId)
-      .where('userId', '=', senderId)
-      .execute();
-  }
+      tx.db
+        .selectFrom('messages')
+        .selectAll()
+        .where((row) => row.and(fields))
+        .executeTakeFirst(),
+  ]);
+  if (before) return present(tx, before);
 
-  const [message] = await presentMessages(tx, senderId, [row]);
-  if (!message) throw notFound('chat');
-  if (!before) await tellOthers(tx, membership, message);
+  const row = { ...fields, id: uuid(), seq: membership.lastSeq + 1, text, createdAt: tx.now };
+  store(tx, row);
+  if (imageKey)
+    await attachMedia(tx, {
+      ownerId: senderId,
+      keys: [imageKey],
+      field: 'imageKey',
+      record: { type: 'message', id: row.id },
+    });
+  const [message, audience] = await Promise.all([
+    present(tx, row),
+    audienceOf(tx, threadId, senderId),
+    throttle(tx, MESSAGES, senderId),
+  ]);
+  await tellOthers(tx, membership, audience, message);
   return message;
 }

@@ -130,7 +130,7 @@ export async function deleteClub(tx: Tx, effects: ClubEffects, clubId: string): 
     tx,
     teams.map(({ id }) => id),
   );
-  await retract(tx, [clubId]);
+  retract(tx, [clubId]);
   await tx.db.deleteFrom('clubs').where('id', '=', clubId).execute();
   if (club.logoKey) await deleteMedia(tx, [club.logoKey]);
 }

@@ -151,7 +151,7 @@ export const remindToCheckIn: Job<object> = {
           }),
       );
       // A new reminder replaces the one before, also when the job is run again.
-      await retract(
+      retract(
         tx,
         due.map(({ coachId }) => coachId),
         { kind: 'check_in_due', userIds: due.map(({ clientId }) => clientId) },

@@ -64,7 +64,7 @@ export async function deleteRoutine(tx: Tx, linkId: string): Promise<void> {
   await tx.db.deleteFrom('ticks').where('linkId', '=', linkId).execute();
   for (const table of ['diets', 'tasks'] as const) {
     const gone = await tx.db.deleteFrom(table).where('linkId', '=', linkId).returning('id').execute();
-    await retract(
+    retract(
       tx,
       gone.map(({ id }) => id),
     );
@@ -100,7 +100,7 @@ export async function deleteTask(tx: Tx, coachId: string, id: string): Promise<v
   await requireClient(tx, coachId, task.clientId, 'write');
   await tx.db.deleteFrom('tasks').where('id', '=', id).execute();
   await tx.db.deleteFrom('ticks').where('linkId', '=', task.linkId).where('itemId', '=', id).execute();
-  await retract(tx, [id]);
+  retract(tx, [id]);
 }
 
 /** A tick that was made offline for something since removed has nothing left to say, and is no error. */

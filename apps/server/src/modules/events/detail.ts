@@ -1,10 +1,9 @@
 import { type EventDetail, notFound, type Page, type Participant } from '@fieldday/core';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import type { Ctx } from '../../platform/context';
-import { anyOf } from '../../platform/db/any';
 import { type Paging, pageOf, readCursor } from '../../platform/db/paging';
-import { people, presentPerson, visibleTo } from '../accounts';
+import { type PersonRow, people, personJson, presentPerson, visibleTo } from '../accounts';
 import { clubsOf } from '../clubs';
 import { eventVisibleTo, findEvent } from './access';
 import { presentSummary, selectSummaries } from './queries';
@@ -13,24 +12,27 @@ import { sessionDetails } from './sessions/details';
 const FACES = 8;
 
 /** Only members learn who is at a club's session. */
-async function inTurn(
+const seated = (viewerId: string): RawBuilder<boolean> => sql`
+  seat.event_id = events.id and ${visibleTo(viewerId, 'seat.userId')}
+  and (events.club_id is null or events.club_id in ${clubsOf(viewerId)})`;
+
+export async function listParticipants(
   ctx: Ctx,
   viewerId: string,
-  { id: eventId, clubId }: { id: string; clubId: string | null },
-  statuses: Participant['status'][],
+  eventId: string,
   paging: Paging,
 ): Promise<Page<Participant>> {
+  await findEvent(ctx, viewerId, eventId);
   const rows = await ctx.db
-    .selectFrom('eventParticipants')
-    .innerJoin(people('person'), 'person.id', 'userId')
+    .selectFrom(['events', 'eventParticipants as seat'])
+    .innerJoin(people('person'), 'person.id', 'seat.userId')
     .selectAll('person')
     .select(['status', 'turn'])
     .$narrowType<{ status: Participant['status'] }>()
-    .where('eventId', '=', eventId)
-    .where('status', '=', anyOf(statuses))
+    .where('events.id', '=', eventId)
+    .where(seated(viewerId))
+    .where(sql<boolean>`status in ('joined', 'waitlist')`)
     .where('turn', '>', readCursor(paging, z.int()) ?? 0)
-    .where(visibleTo(viewerId, 'userId'))
-    .$if(clubId !== null, (query) => query.where(sql<boolean>`${clubId} in ${clubsOf(viewerId)}`))
     .orderBy('turn')
     .limit(paging.limit + 1)
     .execute();
@@ -42,14 +44,10 @@ async function inTurn(
   );
 }
 
-export async function listParticipants(
-  ctx: Ctx,
-  viewerId: string,
-  eventId: string,
-  paging: Paging,
-): Promise<Page<Participant>> {
-  return inTurn(ctx, viewerId, await findEvent(ctx, viewerId, eventId), ['joined', 'waitlist'], paging);
-}
+const firstPlayers = (viewerId: string): RawBuilder<PersonRow[]> => sql`to_json(array(
+  select ${personJson('person')} from event_participants seat join ${people('person')} on person.id = seat.user_id
+  where ${seated(viewerId)} and seat.status = 'joined' order by seat.turn limit ${sql.lit(FACES)}
+))`;
 
 const waitlistPosition = sql<number | null>`case when mine.status = 'waitlist' then (
   select count(*) from event_participants ahead
@@ -68,12 +66,12 @@ export async function getEvent(ctx: Ctx, viewerId: string, eventId: string): Pro
       'coachId',
       'replyHours',
       waitlistPosition.as('waitlistPosition'),
+      firstPlayers(viewerId).as('players'),
     ])
     .where('events.id', '=', eventId)
     .where(eventVisibleTo(viewerId))
     .executeTakeFirst();
   if (!row) throw notFound('event');
-  const players = await inTurn(ctx, viewerId, row, ['joined'], { limit: FACES });
   return {
     ...presentSummary(ctx, row),
     description: row.description,
@@ -81,7 +79,7 @@ export async function getEvent(ctx: Ctx, viewerId: string, eventId: string): Pro
     decideHours: row.decideHours,
     decided: row.decidedAt !== null,
     waitlistPosition: row.waitlistPosition,
-    players: players.items,
+    players: row.players.map((player) => presentPerson(ctx, player)),
     session: row.clubId ? await sessionDetails(ctx, viewerId, row.clubId, row) : null,
   };
 }

@@ -1,34 +1,66 @@
-import { type EventSummary, LINGER_MS } from '@fieldday/core';
+import {
+  type EventSummary,
+  type Level,
+  LINGER_MS,
+  type MapFilter,
+  type Sport,
+  type Wanted,
+} from '@fieldday/core';
 import { sql } from 'kysely';
 import { anyOf } from '../../platform/db/any';
 import type { MapLayer } from '../../platform/map-layer';
 import { visibleTo } from '../accounts';
 import { presentSummary, selectSummaries } from './queries';
 
-const later = (time: number, other: string | undefined): Date =>
-  new Date(Math.max(time, other ? Date.parse(other) : 0));
+export const LISTED = sql<boolean>`visibility = 'public' and cancelled_at is null`;
+
+/** Which listed events a filter lets through. Each list means any of its entries. */
+export interface EventWindow {
+  endsAfter: Date;
+  /** A series shows only its next date. */
+  previousEndsBy: Date;
+  startsBefore: Date | undefined;
+  sports: Sport[] | undefined;
+  levels: Level[] | undefined;
+  wanted: Wanted[] | undefined;
+}
+
+export function windowOf(now: Date, { sports, from, to, level, wanted }: MapFilter): EventWindow {
+  const orFrom = (time: number): Date => new Date(Math.max(time, from ? Date.parse(from) : 0));
+  return {
+    endsAfter: orFrom(now.getTime() - LINGER_MS),
+    previousEndsBy: orFrom(now.getTime()),
+    startsBefore: to ? new Date(to) : undefined,
+    sports,
+    levels: level && level !== 'any' ? [level, 'any'] : undefined,
+    wanted,
+  };
+}
 
 export const eventLayer: MapLayer<EventSummary> = {
   // Every column here is in the index `events_on_map`, so the search never visits the table.
-  candidates({ db, now }, viewerId, { sports, from, to, level, wanted }) {
+  candidates({ db, now }, viewerId, filter) {
+    const { endsAfter, previousEndsBy, startsBefore, sports, levels, wanted } = windowOf(now, filter);
     let query = db
       .selectFrom('events')
       .select(['id', 'lat', 'lng', 'cell', 'startsAt'])
-      .where(sql<boolean>`visibility = 'public' and cancelled_at is null`)
-      .where('endsAt', '>', later(now.getTime() - LINGER_MS, from))
-      .where((date) =>
-        date('previousEndsAt', 'is', null).or('previousEndsAt', '<=', later(now.getTime(), from)),
-      )
+      .where(LISTED)
+      .where('endsAt', '>', endsAfter)
+      .where((date) => date('previousEndsAt', 'is', null).or('previousEndsAt', '<=', previousEndsBy))
       .where(visibleTo(viewerId, 'hostId'));
-    if (to) query = query.where('startsAt', '<', new Date(to));
+    if (startsBefore) query = query.where('startsAt', '<', startsBefore);
     if (sports) query = query.where(sql<boolean>`sports && ${sports}`);
     if (wanted) query = query.where(sql<boolean>`wanted && ${wanted}`);
-    if (level && level !== 'any') query = query.where('level', 'in', [level, 'any']);
+    if (levels) query = query.where('level', 'in', levels);
     return query;
   },
 
   async load(ctx, viewerId, ids) {
-    const rows = await selectSummaries(ctx, viewerId).where('events.id', '=', anyOf(ids)).execute();
+    const rows = await selectSummaries(ctx, viewerId)
+      .where('events.id', '=', anyOf(ids))
+      .where(LISTED)
+      .where(visibleTo(viewerId, 'hostId'))
+      .execute();
     return rows.map((row) => presentSummary(ctx, row));
   },
 };

@@ -28,7 +28,7 @@ async function callOff(tx: Tx, events: EventRow[]): Promise<void> {
 
 export async function deleteEvents(tx: Tx, events: EventRow[]): Promise<void> {
   const ids = events.map(({ id }) => id);
-  await retract(tx, ids);
+  retract(tx, ids);
   await callOff(tx, events);
   await deleteGroups(tx, ids);
   await tx.db.deleteFrom('events').where('id', '=', anyOf(ids)).execute();

@@ -53,15 +53,12 @@ export async function looksAfter(
   );
 }
 
-export async function adjustCount(
-  { db }: Tx,
-  postId: string,
-  column: 'likeCount' | 'commentCount',
-  by: 1 | -1,
-): Promise<void> {
-  await db
-    .updateTable('posts')
-    .set(column, (count) => count(column, '+', by))
-    .where('id', '=', postId)
-    .execute();
+export function adjustCount(tx: Tx, postId: string, column: 'likeCount' | 'commentCount', by: 1 | -1): void {
+  tx.send(
+    tx.db
+      .updateTable('posts')
+      .set(column, (count) => count(column, '+', by))
+      .where('id', '=', postId)
+      .compile(),
+  );
 }

@@ -122,7 +122,7 @@ export async function deleteClubPosts(tx: Tx, clubId: string): Promise<void> {
     ({ id }) => id,
   );
   await deleteMediaOf(tx, ids);
-  await retract(tx, ids);
+  retract(tx, ids);
 }
 
 /** No inbox goes on quoting members' posts to someone whose last entry has left. */
@@ -134,7 +134,7 @@ export async function withdrawClubPosts(tx: Tx, clubId: string, entries: Entry[]
       .where('clubId', '=', clubId)
       .where(sql<boolean>`members_only and club_id not in ${clubsOf(userId)}`)
       .execute();
-    await retract(
+    retract(
       tx,
       closed.map(({ id }) => id),
       { userIds: [userId] },

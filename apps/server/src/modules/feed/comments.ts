@@ -1,4 +1,11 @@
-import { type Comment, type CommentFields, forbidden, notFound, type Page } from '@fieldday/core';
+import {
+  type Comment,
+  type CommentFields,
+  forbidden,
+  notFound,
+  type Page,
+  type Person,
+} from '@fieldday/core';
 import type { Selectable } from 'kysely';
 import { NIL as FIRST_UUID, v7 as uuid } from 'uuid';
 import type { Ctx, Tx } from '../../platform/context';
@@ -6,26 +13,34 @@ import { idCursor, type Paging, pageOf, readCursor } from '../../platform/db/pag
 import type { Comments } from '../../platform/db/tables.generated';
 import type { Reportable } from '../../platform/reportable';
 import { type Limit, throttle } from '../../platform/throttle';
-import { visibleTo } from '../accounts';
+import { loadPeople, visibleTo } from '../accounts';
 import { notify, requote, retract } from '../notifications';
 import { adjustCount, findPost, lockPost, looksAfter, type PostRow, requirePost } from './access';
 import { authorNotice, mentionNotices, realMentions } from './mentions';
-import { peopleIn, presentWritten } from './present';
+import { presentWritten } from './present';
 
 type CommentRow = Selectable<Comments>;
 
 const COMMENTS: Limit = { name: 'comments', max: 300, minutes: 10 };
 
-async function presentComments(ctx: Ctx, viewerId: string, rows: CommentRow[]): Promise<Comment[]> {
-  const people = await peopleIn(ctx, viewerId, rows);
-  return rows.flatMap((row) => {
-    const written = presentWritten(people, row);
-    return written ? { ...written, postId: row.postId } : [];
-  });
+const peopleIn = (
+  ctx: Ctx,
+  viewerId: string,
+  rows: Pick<CommentRow, 'authorId' | 'mentionIds'>[],
+): Promise<Map<string, Person>> =>
+  loadPeople(
+    ctx,
+    viewerId,
+    rows.flatMap(({ authorId, mentionIds }) => [authorId, ...mentionIds]),
+  );
+
+function presentComment(people: Map<string, Person>, row: CommentRow): Comment | undefined {
+  const author = people.get(row.authorId);
+  return author && { ...presentWritten(author, people, row), postId: row.postId };
 }
 
-async function presentOwn(ctx: Ctx, row: CommentRow): Promise<Comment> {
-  const [comment] = await presentComments(ctx, row.authorId, [row]);
+function presentOwn(people: Map<string, Person>, row: CommentRow): Comment {
+  const comment = presentComment(people, row);
   if (!comment) throw notFound('comment');
   return comment;
 }
@@ -67,7 +82,8 @@ export async function listComments(
     ({ id }) => id,
     (row) => row,
   );
-  return { ...page, items: await presentComments(ctx, viewerId, page.items) };
+  const people = await peopleIn(ctx, viewerId, page.items);
+  return { ...page, items: page.items.flatMap((row) => presentComment(people, row) ?? []) };
 }
 
 export async function addComment(
@@ -76,19 +92,23 @@ export async function addComment(
   postId: string,
   fields: CommentFields,
 ): Promise<Comment> {
-  const post = await lockPost(tx, authorId, postId);
-  await throttle(tx, COMMENTS, authorId);
+  const [post, people, mentionIds] = await Promise.all([
+    lockPost(tx, authorId, postId),
+    peopleIn(tx, authorId, [{ authorId, ...fields }]),
+    realMentions(tx, authorId, fields),
+    throttle(tx, COMMENTS, authorId),
+  ]);
   const comment = {
     id: uuid(),
     postId,
     authorId,
     text: fields.text,
-    mentionIds: await realMentions(tx, authorId, fields),
+    mentionIds,
     createdAt: tx.now,
     editedAt: null,
   };
-  await tx.db.insertInto('comments').values(comment).execute();
-  await adjustCount(tx, postId, 'commentCount', 1);
+  tx.send(tx.db.insertInto('comments').values(comment).compile());
+  adjustCount(tx, postId, 'commentCount', 1);
   await notify(tx, [
     ...(await authorNotice(tx, post, { kind: 'post_commented', actorId: authorId, source: comment })),
     ...(await mentionNotices(
@@ -98,7 +118,7 @@ export async function addComment(
       comment.mentionIds.filter((userId) => userId !== post.authorId),
     )),
   ]);
-  return presentOwn(tx, comment);
+  return presentOwn(people, comment);
 }
 
 export async function editComment(
@@ -120,7 +140,8 @@ export async function editComment(
   await requote(tx, before.postId, { id, text });
   const added = changes.mentionIds.filter((userId) => !before.mentionIds.includes(userId));
   await notify(tx, await mentionNotices(tx, before.postId, { ...before, text }, added));
-  return presentOwn(tx, { ...before, ...changes });
+  const after = { ...before, ...changes };
+  return presentOwn(await peopleIn(tx, viewerId, [after]), after);
 }
 
 export const reportableComments: Reportable = {
@@ -138,8 +159,8 @@ export const reportableComments: Reportable = {
       .returning('postId')
       .executeTakeFirst();
     if (!comment) return;
-    await adjustCount(tx, comment.postId, 'commentCount', -1);
-    await retract(tx, [comment.postId], { sourceId: id });
+    adjustCount(tx, comment.postId, 'commentCount', -1);
+    retract(tx, [comment.postId], { sourceId: id });
   },
 };
 

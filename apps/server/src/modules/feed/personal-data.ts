@@ -25,7 +25,7 @@ export const personalData: PersonalData = {
   async erase(tx, userId) {
     await tx.db.deleteFrom('pollVotes').where('userId', '=', userId).execute();
     const posts = await tx.db.deleteFrom('posts').where('authorId', '=', userId).returning('id').execute();
-    await retract(
+    retract(
       tx,
       posts.map(({ id }) => id),
     );

@@ -96,7 +96,7 @@ export const reportablePosts: Reportable = {
   async remove(tx, id) {
     await tx.db.deleteFrom('posts').where('id', '=', id).execute();
     await deleteMediaOf(tx, [id]);
-    await retract(tx, [id]);
+    retract(tx, [id]);
   },
   async setHidden(tx, id, hidden) {
     const changed = await tx.db
@@ -106,7 +106,7 @@ export const reportablePosts: Reportable = {
       .where('hiddenAt', hidden ? 'is' : 'is not', null)
       .returning('id')
       .execute();
-    if (hidden) await retract(tx, [id], { sourceId: id });
+    if (hidden) retract(tx, [id], { sourceId: id });
     return changed.length > 0;
   },
 };

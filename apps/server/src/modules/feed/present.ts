@@ -1,13 +1,12 @@
 import { type Comment, notFound, type Person, type Post } from '@fieldday/core';
 import { type RawBuilder, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
-import { anyOf } from '../../platform/db/any';
-import { hiddenFrom, loadPeople } from '../accounts';
+import { hiddenFrom, loadPeople, people, presentPerson, visibleTo } from '../accounts';
 import { loadSharedActivities } from '../activities';
 import { loadEvents } from '../events';
 import { loadListings } from '../market';
-import { loadMedia } from '../media';
-import { requirePost } from './access';
+import { mediaJson, presentMedia } from '../media';
+import { postVisibleTo } from './access';
 import { loadClubParts, PERSONAL } from './present-clubs';
 
 interface Written {
@@ -19,52 +18,48 @@ interface Written {
   editedAt: Date | null;
 }
 
-export const peopleIn = (ctx: Ctx, viewerId: string, rows: Written[]): Promise<Map<string, Person>> =>
-  loadPeople(
-    ctx,
-    viewerId,
-    rows.flatMap(({ authorId, mentionIds }) => [authorId, ...mentionIds]),
-  );
-
-/** What posts and comments share. Undefined when the author cannot be seen. */
+/** What posts and comments share. Of those whom it mentions, it names the ones in `visible`. */
 export function presentWritten(
-  people: Map<string, Person>,
+  author: Person,
+  visible: Map<string, Person>,
   row: Written,
-): Omit<Comment, 'postId'> | undefined {
+): Omit<Comment, 'postId'> {
   const { id, authorId, text } = row;
-  const author = people.get(authorId);
   const mentions = row.mentionIds
-    .flatMap((userId) => people.get(userId) ?? [])
+    .flatMap((userId) => visible.get(userId) ?? [])
     .map(({ id, displayName }) => ({ id, displayName }));
-  return (
-    author && {
-      id,
-      authorId,
-      author,
-      text,
-      mentions,
-      createdAt: row.createdAt.toISOString(),
-      edited: row.editedAt !== null,
-    }
-  );
+  return {
+    id,
+    authorId,
+    author,
+    text,
+    mentions,
+    createdAt: row.createdAt.toISOString(),
+    edited: row.editedAt !== null,
+  };
 }
 
-/** Posts whose ids were already chosen for this viewer, newest first, in the same few statements however many. */
-export async function loadPosts(ctx: Ctx, viewerId: string, ids: string[]): Promise<Post[]> {
-  if (ids.length === 0) return [];
-  // Counts leave out the people whom the viewer cannot see, so that they match the lists.
-  const seen = (
-    count: string,
-    table: string,
-    person: string,
-  ): RawBuilder<number> => sql`case when ${sql.ref(count)} = 0 then 0 else ${sql.ref(count)} - (
-    select count(*) from ${sql.table(table)} x where x.post_id = posts.id and ${sql.ref(`x.${person}`)} = any(array${hiddenFrom(viewerId)})
-  ) end`;
-  const posts = ctx.db
+/** Up to this many likes or comments, reading them all is quicker than looking for each hidden person among them. */
+const FEW = 500;
+
+/** Counts leave out the people whom the viewer cannot see, so that they match the lists. */
+function seen(viewerId: string, count: string, table: string, person: string): RawBuilder<number> {
+  const counted = sql`select count(*) from ${sql.table(table)} x where x.post_id = posts.id`;
+  return sql`case when ${sql.ref(count)} = 0 then 0
+    when ${sql.ref(count)} <= ${sql.lit(FEW)} then (${counted} and ${visibleTo(viewerId, `x.${person}`)})
+    else ${sql.ref(count)} - (${counted} and ${sql.ref(`x.${person}`)} = any(array${hiddenFrom(viewerId)})) end`;
+}
+
+/** The posts whose ids a query chooses for this viewer, newest first, in the same few statements however many. */
+export async function loadPosts(ctx: Ctx, viewerId: string, ids: RawBuilder<unknown>): Promise<Post[]> {
+  const rows = await ctx.db
     .selectFrom('posts')
+    .innerJoin(people('author'), 'author.id', 'authorId')
     .select([
-      'id',
+      'posts.id',
       'authorId',
+      'displayName',
+      'avatarKey',
       'text',
       'mood',
       'mentionIds',
@@ -77,16 +72,17 @@ export async function loadPosts(ctx: Ctx, viewerId: string, ids: string[]): Prom
       'hiddenAt',
     ])
     .select([
-      seen('likeCount', 'postLikes', 'userId').as('likeCount'),
-      seen('commentCount', 'comments', 'authorId').as('commentCount'),
-      sql<boolean>`(select true from post_likes l where l.post_id = posts.id and l.user_id = ${viewerId}) is not null`.as(
+      seen(viewerId, 'likeCount', 'postLikes', 'userId').as('likeCount'),
+      seen(viewerId, 'commentCount', 'comments', 'authorId').as('commentCount'),
+      sql<boolean>`like_count > 0 and (select true from post_likes l where l.post_id = posts.id and l.user_id = ${viewerId}) is not null`.as(
         'liked',
       ),
+      mediaJson('posts.id').as('media'),
     ])
-    .where('id', '=', anyOf(ids))
-    .orderBy('id', 'desc');
-  const [rows, mediaOf] = await Promise.all([posts.execute(), loadMedia(ctx, viewerId, ids)]);
-  const [listings, clubParts, people, events, activities] = await Promise.all([
+    .where(sql<boolean>`posts.id = any(array(${ids}))`)
+    .orderBy('posts.id', 'desc')
+    .execute();
+  const [listings, clubParts, mentioned, events, activities] = await Promise.all([
     loadListings(
       ctx,
       viewerId,
@@ -97,7 +93,11 @@ export async function loadPosts(ctx: Ctx, viewerId: string, ids: string[]): Prom
       viewerId,
       rows.flatMap(({ id, clubId }) => (clubId ? id : [])),
     ),
-    peopleIn(ctx, viewerId, rows),
+    loadPeople(
+      ctx,
+      viewerId,
+      rows.flatMap(({ mentionIds }) => mentionIds),
+    ),
     loadEvents(
       ctx,
       viewerId,
@@ -108,30 +108,29 @@ export async function loadPosts(ctx: Ctx, viewerId: string, ids: string[]): Prom
       rows.flatMap(({ activityId }) => activityId ?? []),
     ),
   ]);
-  return rows.flatMap((row) => {
-    const { mood, likeCount, commentCount, liked } = row;
-    const written = presentWritten(people, row);
-    return written
-      ? {
-          ...written,
-          ...(clubParts.get(row.id) ?? PERSONAL),
-          mood,
-          likeCount,
-          commentCount,
-          liked,
-          media: mediaOf(row.id),
-          event: events.get(row.eventId ?? '') ?? null,
-          listing: listings.get(row.listingId ?? '') ?? null,
-          activity: activities.get(row.activityId ?? '') ?? null,
-          hidden: row.hiddenAt !== null,
-        }
-      : [];
+  return rows.map((row) => {
+    const { authorId, displayName, avatarKey, mood, likeCount, commentCount, liked } = row;
+    const author = presentPerson(ctx, { id: authorId, displayName, avatarKey });
+    return Object.assign(presentWritten(author, mentioned, row), clubParts.get(row.id) ?? PERSONAL, {
+      mood,
+      likeCount,
+      commentCount,
+      liked,
+      media: row.media?.map((file) => presentMedia(ctx, viewerId, file)) ?? [],
+      event: events.get(row.eventId ?? '') ?? null,
+      listing: listings.get(row.listingId ?? '') ?? null,
+      activity: activities.get(row.activityId ?? '') ?? null,
+      hidden: row.hiddenAt !== null,
+    });
   });
 }
 
 export async function getPost(ctx: Ctx, viewerId: string, id: string): Promise<Post> {
-  await requirePost(ctx, viewerId, id);
-  const [post] = await loadPosts(ctx, viewerId, [id]);
+  const [post] = await loadPosts(
+    ctx,
+    viewerId,
+    sql`select id from posts where id = ${id} and ${postVisibleTo(viewerId)}`,
+  );
   if (!post) throw notFound('post');
   return post;
 }

@@ -14,21 +14,21 @@ import { loadPosts } from './present';
 const MANY_FOLLOWEES = 500;
 const NEWEST = 5000;
 
-async function idsOf(ctx: Ctx, query: RawBuilder<{ id: string }>): Promise<string[]> {
-  return (await query.execute(ctx.db)).rows.map(({ id }) => id);
-}
-
-async function pageOfPosts(ctx: Ctx, viewerId: string, ids: string[], paging: Paging): Promise<Page<Post>> {
-  const page = pageOf(
-    ids,
+async function pageOfPosts(
+  ctx: Ctx,
+  viewerId: string,
+  paging: Paging,
+  ids: RawBuilder<unknown>,
+): Promise<Page<Post>> {
+  return pageOf(
+    await loadPosts(ctx, viewerId, ids),
     paging,
-    (id) => id,
-    (id) => id,
+    ({ id }) => id,
+    (post) => post,
   );
-  return { ...page, items: await loadPosts(ctx, viewerId, page.items) };
 }
 
-export async function homeFeed(ctx: Ctx, viewerId: string, paging: Paging): Promise<Page<Post>> {
+export function homeFeed(ctx: Ctx, viewerId: string, paging: Paging): Promise<Page<Post>> {
   const before = readCursor(paging, idCursor) ?? LAST_UUID;
   const wanted = paging.limit + 1;
   const shown = sql`(club_id is null and (hidden_at is null or author_id = ${viewerId}))`;
@@ -36,8 +36,10 @@ export async function homeFeed(ctx: Ctx, viewerId: string, paging: Paging): Prom
 
   // `recent` is tried for those who follow many. Postgres runs the rest only when that gives no full page.
   // A page holds posts of at most `wanted` people, and none older than the last of those people's latest.
-  const ids = await idsOf(
+  return pageOfPosts(
     ctx,
+    viewerId,
+    paging,
     sql`
       with recent as materialized (
         select id from (select id, author_id, club_id, hidden_at from posts where id < ${before} order by id desc limit ${sql.lit(NEWEST)}) as newest
@@ -62,7 +64,6 @@ export async function homeFeed(ctx: Ctx, viewerId: string, paging: Paging): Prom
       ) as post
       order by id desc limit ${wanted}`,
   );
-  return pageOfPosts(ctx, viewerId, ids, paging);
 }
 
 export async function postsBy(
@@ -74,11 +75,12 @@ export async function postsBy(
   const { isPrivate, myFollow } = await getProfile(ctx, viewerId, authorId);
   if (isPrivate && viewerId !== authorId && myFollow !== 'following') return { items: [], next: null };
   const before = readCursor(paging, idCursor) ?? LAST_UUID;
-  const ids = await idsOf(
+  return pageOfPosts(
     ctx,
+    viewerId,
+    paging,
     sql`select id from posts where author_id = ${authorId} and club_id is null and id < ${before} and ${postVisibleTo(viewerId)} order by id desc limit ${paging.limit + 1}`,
   );
-  return pageOfPosts(ctx, viewerId, ids, paging);
 }
 
 /** The first page starts with the pinned posts, on top of its limit. */
@@ -91,11 +93,12 @@ export async function postsOfClub(
   await findClub(ctx, viewerId, clubId);
   const before = readCursor(paging, idCursor);
   const theirs = sql`select id from posts where club_id = ${clubId} and ${postVisibleTo(viewerId)}`;
-  const pinned = before ? [] : await loadPosts(ctx, viewerId, await idsOf(ctx, sql`${theirs} and pinned`));
-  const ids = await idsOf(
+  const pinned = before ? [] : await loadPosts(ctx, viewerId, sql`${theirs} and pinned`);
+  const page = await pageOfPosts(
     ctx,
+    viewerId,
+    paging,
     sql`${theirs} and not pinned and id < ${before ?? LAST_UUID} order by id desc limit ${paging.limit + 1}`,
   );
-  const page = await pageOfPosts(ctx, viewerId, ids, paging);
   return { ...page, items: [...pinned, ...page.items] };
 }

@@ -1,28 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { contract, distanceM, HOUR_MS, splitBox } from '@fieldday/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { cancel, create, near } from '../../../test/events';
+import { cancel, create, near, scatter } from '../../../test/events';
 import { BERLIN, refusal, setUpWorld } from '../../../test/world';
 
 const world = setUpWorld();
 const titles = ({ items }) => items.map(({ title }) => title);
 const total = ({ events, clusters }) => events.length + clusters.reduce((sum, { count }) => sum + count, 0);
 const search = (person, query) => person.call(contract.map.search, { query: { ...BERLIN, ...query } });
-
-/** Copies of one real event at many points, which is quicker than creating each. */
-async function scatter(host, points) {
-  const { id } = await create(world, host);
-  const { cell: _cell, ...model } = await world.db
-    .deleteFrom('events')
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirst();
-  await world.db
-    .insertInto('events')
-    .values(points.map((point) => ({ ...model, ...point, id: randomUUID() })))
-    .execute();
-}
 
 test('Local is 25 km around the centre, nearest first', async () => {
   const host = await world.member('Host');
@@ -82,7 +67,7 @@ test('empty filters in the address count as none, and a missing centre is refuse
 test('the nearest 200 are pins, and clusters count exactly the rest', async () => {
   const host = await world.member('Host');
   const points = Array.from({ length: 450 }, (_, n) => ({ lat: BERLIN.lat + n * 0.0004, lng: BERLIN.lng }));
-  await scatter(host, points);
+  await scatter(world, host, points);
   const found = await search(host);
   expect(found.events.map(({ lat }) => lat)).toEqual(points.slice(0, 200).map(({ lat }) => lat));
   expect(total(found)).toBe(450);
@@ -92,7 +77,7 @@ test('the nearest 200 are pins, and clusters count exactly the rest', async () =
 test('a view of the world takes its pins from around the centre, and still counts what is far away', async () => {
   const host = await world.member('Host');
   const close = Array.from({ length: 230 }, (_, n) => ({ lat: BERLIN.lat + n * 0.001, lng: BERLIN.lng }));
-  await scatter(host, [...close, ...Array(7).fill({ lat: -33.9, lng: 151.2 })]);
+  await scatter(world, host, [...close, ...Array(7).fill({ lat: -33.9, lng: 151.2 })]);
   const found = await search(host, { west: -180, south: -90, east: 180, north: 90 });
   expect(found.events.map(({ lat }) => lat)).toEqual(close.slice(0, 200).map(({ lat }) => lat));
   expect(found.clusters.map(({ lat, count }) => [Math.round(lat), count]).sort()).toEqual([
@@ -103,7 +88,7 @@ test('a view of the world takes its pins from around the centre, and still count
 
 test("blocked people's events use up none of the 200, and count in no cluster", async () => {
   const [viewer, blocked, friend] = await world.members('Viewer', 'Blocked', 'Friend');
-  await scatter(blocked, Array(250).fill(BERLIN));
+  await scatter(world, blocked, Array(250).fill(BERLIN));
   await create(world, friend, { lat: 52.6 });
   await viewer.call(contract.people.block, { params: { id: blocked.id } });
   expect(await search(viewer)).toMatchObject({ events: [{ hostId: friend.id }], clusters: [] });
@@ -120,7 +105,7 @@ test('any viewport or circle finds exactly what lies in it, across the 180° mer
       .map((n) => n / 20);
   const point = fc.record({ lat: around(90), lng: around(180) });
   const points = fc.sample(point, { seed: 1, numRuns: 600 });
-  await scatter(host, points);
+  await scatter(world, host, points);
 
   const viewports = fc.asyncProperty(point, point, async (a, b) => {
     const box = { west: a.lng, east: b.lng, south: Math.min(a.lat, b.lat), north: Math.max(a.lat, b.lat) };
@@ -148,7 +133,7 @@ test('venues are an optional layer that shares the limit and the sport filter', 
   const host = await world.member('Host');
   const remote = { lat: 60, lng: -40 };
   await host.call(contract.places.saveVenue, { body: { name: 'The Cage', ...remote, sports: ['football'] } });
-  await scatter(host, Array(200).fill({ lat: 60.01, lng: -40 }));
+  await scatter(world, host, Array(200).fill({ lat: 60.01, lng: -40 }));
 
   expect((await search(host, remote)).venues).toEqual([]);
   const both = await search(host, { ...remote, kinds: ['events', 'venues'] });

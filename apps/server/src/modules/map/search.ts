@@ -1,4 +1,4 @@
-import { boxWidth, type Cluster, MAX_PINS, type MapFilter, type MapPins, type PinKind } from '@fieldday/core';
+import { type Cluster, MAX_PINS, type MapFilter, type MapPins, type PinKind } from '@fieldday/core';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
 import { remoteness, remotenessAt } from '../../platform/db/distance';
@@ -9,6 +9,7 @@ import { eventLayer } from '../events';
 import { wishLayer } from '../matching';
 import { venueLayer } from '../places';
 import { type Area, cellRuns, innerCircles } from './area';
+import { clusterSteps } from './clusters';
 
 /** A new kind of pin is one entry here and one list in the contract. */
 const LAYERS: { [Kind in PinKind]: MapLayer<MapPins[Kind][number]> } = {
@@ -19,11 +20,7 @@ const LAYERS: { [Kind in PinKind]: MapLayer<MapPins[Kind][number]> } = {
   venues: venueLayer,
 };
 
-const CLUSTERS_ACROSS = 12;
-
-/** A power of two, so that clusters stay put while the map is panned. */
-const clusterStep = (degrees: number): number =>
-  2 ** Math.round(Math.log2(Math.max(degrees, 1e-4) / CLUSTERS_ACROSS));
+export type MapView = MapPins & { clusters: Cluster[] };
 
 function within({ box, radiusM }: Area): RawBuilder<boolean> {
   if (radiusM !== undefined) return sql`remoteness <= ${remotenessAt(radiusM)}`;
@@ -58,6 +55,7 @@ interface Found {
 /** Takes pins only from the part of the area that is in `reach`, and clusters only when the pins are full. */
 async function findInReach(ctx: Ctx, layers: Layer[], area: Area, reach: Area): Promise<Found | undefined> {
   const limit = sql.lit(MAX_PINS);
+  const steps = clusterSteps(area.box);
   const nearest = layers.map(
     ({ kind, candidates }) => sql`
       select ${sql.lit(kind)} as kind, id::text collate "C", lat, lng, starts_at, remoteness from (
@@ -77,7 +75,7 @@ async function findInReach(ctx: Ctx, layers: Layer[], area: Area, reach: Area): 
       case when (select count(*) from pins) = ${limit} then (select json_agg(rest) from (
         select sum(lat * weight) / sum(weight) as lat, sum(lng * weight) / sum(weight) as lng, sum(weight) as count
         from (${sql.join(everything, sql` union all `)} union all select lat, lng, -1 from pins) as counted
-        group by floor(lat / ${clusterStep(area.box.north - area.box.south)}), floor(lng / ${clusterStep(boxWidth(area.box))}), '0'::xid
+        group by floor(lat / ${steps.lat}), floor(lng / ${steps.lng}), '0'::xid
         having sum(weight) > 0
       ) as rest) end as clusters
   `.execute(ctx.db);
@@ -100,12 +98,12 @@ export async function searchMap(
   area: Area,
   kinds: PinKind[],
   filter: MapFilter,
-): Promise<MapPins & { clusters: Cluster[] }> {
+): Promise<MapView> {
   const layers = [...new Set(kinds)].map((kind) => ({
     kind,
     candidates: LAYERS[kind].candidates(ctx, viewerId, filter),
   }));
-  const found = await findPins(ctx, layers, area);
+  const found = layers.length > 0 ? await findPins(ctx, layers, area) : undefined;
   const lists: Record<string, unknown[]> = {};
   for (const [kind, layer] of Object.entries<MapLayer<{ id: string }>>(LAYERS)) {
     const ids = (found?.pins ?? []).filter((pin) => pin[0] === kind).map(([, id]) => id);

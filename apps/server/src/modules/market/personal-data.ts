@@ -95,7 +95,7 @@ export const personalData: PersonalData = {
     await db.deleteFrom('favourites').where('userId', '=', userId).execute();
     await db.deleteFrom('savedSearches').where('userId', '=', userId).execute();
     const listings = await db.deleteFrom('listings').where('sellerId', '=', userId).returning('id').execute();
-    await retract(
+    retract(
       tx,
       listings.map(({ id }) => id),
     );

@@ -86,7 +86,7 @@ export async function hostProposal(
     .where('proposalId', '=', id)
     .where(visibleTo(hostId, 'userId'))
     .execute();
-  await retract(tx, [id]);
+  retract(tx, [id]);
   await notify(
     tx,
     others.map(({ userId }) => ({
@@ -105,5 +105,5 @@ export async function passOn(tx: Tx, userId: string, proposalId: string): Promis
     .deleteFrom('proposalMembers')
     .where((row) => row.and({ proposalId, userId }))
     .execute();
-  await retract(tx, [proposalId], { userIds: [userId] });
+  retract(tx, [proposalId], { userIds: [userId] });
 }

@@ -7,7 +7,7 @@ import { endpoints } from './routes';
 export { ANYONE, mediaUrl } from './addresses';
 export { attachMedia, deleteMedia, deleteMediaOf, giveMedia, replaceMedia } from './lifetime';
 export { StorageFullError } from './quota';
-export { loadMedia } from './refs';
+export { loadMedia, mediaJson, presentMedia } from './refs';
 export { STORED_MEDIA } from './stored';
 export { importPhoto } from './upload';
 

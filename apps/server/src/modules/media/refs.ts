@@ -1,14 +1,19 @@
 import type { MediaRef } from '@fieldday/core';
-import type { Selectable } from 'kysely';
+import { type RawBuilder, type Selectable, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
 import type { Media } from '../../platform/db/tables.generated';
 import { mediaUrl } from './addresses';
 
+export type MediaRow = Pick<
+  Selectable<Media>,
+  'key' | 'type' | 'width' | 'height' | 'durationSec' | 'placeholder'
+>;
+
 export function presentMedia(
   ctx: Ctx,
   readerId: string,
-  { key, type, width, height, durationSec, placeholder }: Selectable<Media>,
+  { key, type, width, height, durationSec, placeholder }: MediaRow,
 ): MediaRef {
   const thumbUrl = type === 'image' ? mediaUrl(ctx, key, 'thumb', readerId) : null;
   return {
@@ -22,6 +27,13 @@ export function presentMedia(
     url: mediaUrl(ctx, key, 'full', readerId),
   };
 }
+
+/** The files of the record whose id is in `column`, for loading them in the record's own statement. */
+export const mediaJson = (column: string): RawBuilder<MediaRow[] | null> => sql`(
+  select json_agg(json_build_object(
+    'key', key, 'type', type, 'width', width, 'height', height, 'durationSec', duration_sec, 'placeholder', placeholder
+  ) order by position) from media where record_id = ${sql.ref(column)}
+)`;
 
 /** The files of these records in their order, at addresses that work for this reader only. */
 export async function loadMedia(

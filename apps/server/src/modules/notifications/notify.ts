@@ -42,18 +42,18 @@ export async function notify(tx: Tx, notices: Notice[]): Promise<void> {
     }));
   if (rows.length === 0) return;
   // One parameter for any number of rows: Postgres takes at most 65,535 in a statement.
-  const { rows: stored } = await sql<{ id: string; kind: NotificationKind }>`
+  const insert = sql`
     insert into notifications
     select * from json_populate_recordset(null::notifications, ${JSON.stringify(rows)}) as fresh
     where not (kind = any(${TOLD_ONCE}) and exists (
       select from notifications told
       where (told.subject_id, told.user_id, told.kind, told.actor_id) = (fresh.subject_id, fresh.user_id, fresh.kind, fresh.actor_id)
-    ))
-    returning id, kind`.execute(tx.db);
-  if (stored.length === 0) return;
+    ))`;
+  tx.send(insert.compile(tx.db));
 
-  const ids = stored.map(({ id }) => id);
-  const urgent = stored.filter(({ kind }) => NOTIFICATION_KINDS[kind].urgent).map(({ id }) => id);
+  // The jobs pass over the ids that were not stored.
+  const ids = rows.map(({ id }) => id);
+  const urgent = rows.filter(({ kind }) => NOTIFICATION_KINDS[kind].urgent).map(({ id }) => id);
   await tx.jobs.enqueue(tx, deliverNotifications, { ids });
   if (tx.config.expoAccessToken) await tx.jobs.enqueue(tx, pushUnseen, { ids });
   if (tx.mailer && urgent.length > 0) await tx.jobs.enqueue(tx, mailUnseen, { ids: urgent });
@@ -69,16 +69,16 @@ export function notifyOfFollow(
 }
 
 /** Takes back notifications about these subjects, so that no inbox quotes what was deleted or is out of date. */
-export async function retract(
+export function retract(
   tx: Tx,
   subjectIds: string[],
   only: { sourceId?: string; kind?: NotificationKind; userIds?: string[] } = {},
-): Promise<void> {
+): void {
   let query = tx.db.deleteFrom('notifications').where('subjectId', '=', anyOf(subjectIds));
   if (only.sourceId) query = query.where('sourceId', '=', only.sourceId);
   if (only.kind) query = query.where('kind', '=', only.kind);
   if (only.userIds) query = query.where('userId', '=', anyOf(only.userIds));
-  await query.execute();
+  tx.send(query.compile());
 }
 
 /** After an edit, so that no inbox goes on quoting what was taken out. */

@@ -10,7 +10,7 @@ import { openDurablePglite } from './durable-pglite';
 
 test('the generated table types match the migrations', async () => {
   const committed = readFileSync(new URL('tables.generated.ts', import.meta.url), 'utf8');
-  expect(await tableTypes((await workerDatabase()).db), 'run npm run generate').toBe(committed);
+  expect(await tableTypes((await workerDatabase()).pool), 'run npm run generate').toBe(committed);
 });
 
 test('both databases give the same types, and carry on after thousands of errors', async () => {

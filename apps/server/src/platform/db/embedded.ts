@@ -46,6 +46,7 @@ export async function openEmbedded(dataDir: string): Promise<Engine> {
   const pool = new pg.Pool({
     stream: () => socketTo(worker),
     max: 1,
+    pipeline: true,
     idleTimeoutMillis: 0,
     user: 'postgres',
     database: 'postgres',
@@ -60,7 +61,8 @@ export async function openEmbedded(dataDir: string): Promise<Engine> {
       const forward = ({ payload }: pg.Notification): void => onPayload(payload ?? '');
       client.on('notification', forward);
       await client.query(`listen ${channel}`).finally(() => client.release());
-      return async () => void client.off('notification', forward);
+      // A commit's notifications arrive before its answer.
+      return { caughtUp: async () => {}, stop: async () => void client.off('notification', forward) };
     },
     async close() {
       await pool.end();

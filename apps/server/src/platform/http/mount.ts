@@ -9,8 +9,8 @@ import { wordFilter } from './word-filter';
 
 export interface Gate {
   context(): Ctx;
-  /** Who holds this token, if anyone still does. */
-  authenticate(ctx: Ctx, token: string): Promise<Viewer | undefined>;
+  /** Who holds this token, if anyone still does. `afresh` asks the database, whatever is remembered. */
+  authenticate(ctx: Ctx, token: string, afresh?: boolean): Promise<Viewer | undefined>;
 }
 
 const MAX_IDEMPOTENCY_KEY = 255;
@@ -24,7 +24,7 @@ async function admit(
 ): Promise<Viewer | undefined> {
   if (access === 'public') return undefined;
   const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-  const viewer = token && (await gate.authenticate(ctx, token));
+  const viewer = token && (await gate.authenticate(ctx, token, access === 'moderator'));
   if (!viewer) throw signedOut();
   request.userId = viewer.id;
   if (access !== 'account' && !viewer.hasProfile) {

@@ -1,8 +1,8 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet, { type FastifyHelmetOptions } from '@fastify/helmet';
 import { ApiError } from '@fieldday/core';
 import fastify, { type FastifyError, type FastifyInstance } from 'fastify';
+import helmet, { type HelmetOptions } from 'helmet';
 import type { Config } from '../config';
 import type { Log } from '../log';
 import { ownOrigins, refuseOtherSites } from './callers';
@@ -18,7 +18,7 @@ declare module 'fastify' {
 
 const MAX_JSON_BYTES = 256 * 1024;
 
-function securityHeaders(config: Config): FastifyHelmetOptions {
+function securityHeaders(config: Config): HelmetOptions {
   // A style names its own tile hosts, which are not known here.
   const tiles = config.mapStyleUrl ? ['https:', new URL(config.mapStyleUrl).origin] : [];
   const own = ["'self'", config.publicUrl, 'data:', 'blob:', ...tiles];
@@ -74,7 +74,8 @@ export async function createHttpServer(config: Config, log: Log): Promise<Fastif
   });
   if (config.mode !== 'serve') app.addHook('onRequest', refuseOtherSites(config));
 
-  await app.register(helmet, securityHeaders(config));
+  const secure = helmet(securityHeaders(config));
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   await app.register(cors, {
     origin: [...ownOrigins(config), ...config.corsOrigins],
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

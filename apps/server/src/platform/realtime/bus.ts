@@ -1,19 +1,23 @@
-import type { ServerMessage } from '@fieldday/core';
+import type { LatLng, ServerMessage } from '@fieldday/core';
 import { sql } from 'kysely';
-import type { Ctx } from '../context';
+import type { Ctx, Tx } from '../context';
 
 export const CHANNEL = 'fieldday';
 
 /** What one process tells all of them, itself included. Postgres allows 8,000 bytes each. */
 export type Broadcast =
   | { type: 'deliver'; userIds: string[]; message: ServerMessage }
-  | { type: 'session-ended'; userId: string; sessionId: string };
+  | { type: 'session-ended'; userId: string; sessionId: string }
+  // Sent by a trigger, with the place that the event had before.
+  | { type: 'event-pin-changed'; eventId: string; was: LatLng | null };
 
 /** Inside a transaction, nothing is sent unless it commits. */
-export async function broadcast({ db }: Ctx, messages: Broadcast[]): Promise<void> {
+export async function broadcast(ctx: Ctx | Tx, messages: Broadcast[]): Promise<void> {
   if (messages.length === 0) return;
   const payloads = messages.map((message) => JSON.stringify(message));
-  await sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`.execute(db);
+  const notices = sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`;
+  if ('send' in ctx) ctx.send(notices.compile(ctx.db));
+  else await notices.execute(ctx.db);
 }
 
 const PEOPLE_PER_PAYLOAD = 50;

@@ -9,11 +9,9 @@ import {
 } from '@fieldday/core';
 import type { FastifyInstance } from 'fastify';
 import type { WebSocket } from 'ws';
-import type { Engine } from '../db/engine';
 import type { Viewer } from '../http/endpoint';
 import type { Gate } from '../http/mount';
 import type { Module } from '../module';
-import { type Broadcast, CHANNEL } from './bus';
 
 const HELLO_WITHIN_MS = 10_000;
 const MAX_MESSAGE_BYTES = 4096;
@@ -23,12 +21,7 @@ const CLOSE = { badMessage: 1008, tryAgain: 1013 };
 
 const send = (socket: WebSocket, message: ServerMessage): void => socket.send(JSON.stringify(message));
 
-export async function serveSockets(
-  app: FastifyInstance,
-  gate: Gate,
-  engine: Engine,
-  modules: Module[],
-): Promise<void> {
+export async function serveSockets(app: FastifyInstance, gate: Gate, modules: Module[]): Promise<void> {
   /** By account, then by socket, the session that opened it. */
   const open = new Map<string, Map<WebSocket, string>>();
 
@@ -83,24 +76,21 @@ export async function serveSockets(
     });
   }
 
-  function route(payload: string): void {
-    const event = JSON.parse(payload) as Broadcast;
-    for (const userId of event.type === 'deliver' ? event.userIds : [event.userId]) {
-      for (const [socket, sessionId] of open.get(userId) ?? []) {
-        if (event.type === 'deliver') send(socket, event.message);
-        else if (event.sessionId === sessionId) socket.close(SOCKET_SIGNED_OUT);
-      }
-    }
-  }
-
-  /** After a gap, clients reconnect, which checks their tokens and makes them catch up. */
-  function closeAll(): void {
+  const { hub } = gate.context();
+  hub.on('deliver', ({ userIds, message }) => {
+    for (const userId of userIds) for (const socket of open.get(userId)?.keys() ?? []) send(socket, message);
+  });
+  hub.on('session-ended', ({ userId, sessionId }) => {
+    for (const [socket, opener] of open.get(userId) ?? [])
+      if (opener === sessionId) socket.close(SOCKET_SIGNED_OUT);
+  });
+  // Clients then reconnect, which checks their tokens and makes them catch up.
+  hub.on('gap', () => {
     for (const sockets of open.values()) for (const socket of sockets.keys()) socket.close(CLOSE.tryAgain);
-  }
+  });
 
   await app.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
   app.get(SOCKET_PATH, { websocket: true }, accept);
-  app.addHook('onClose', await engine.listen(CHANNEL, route, closeAll));
 }
 
 function parseMessage(text: string): ClientMessage | undefined {

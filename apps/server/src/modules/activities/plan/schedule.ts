@@ -139,7 +139,7 @@ export async function removeSession(
   scope: 'one' | 'later',
 ): Promise<void> {
   const { userId, seriesId, day } = await lockToChange(tx, viewerId, id);
-  await retract(tx, [id]);
+  retract(tx, [id]);
   await tx.db.deleteFrom('scheduledSessions').where('id', '=', id).execute();
   if (scope === 'one' || !seriesId) return;
   await tx.db

@@ -40,7 +40,7 @@ async function shutOut(tx: Tx, clubId: string, coming: string[], userId: string)
     .where('eventId', '=', anyOf(coming))
     .execute();
   const sessions = await tx.db.selectFrom('events').select('id').where('clubId', '=', clubId).execute();
-  await retract(
+  retract(
     tx,
     sessions.map(({ id }) => id),
     { userIds: [userId] },

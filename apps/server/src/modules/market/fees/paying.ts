@@ -115,7 +115,7 @@ export async function deleteFee(tx: Tx, viewerId: string, id: string): Promise<v
       'Someone has paid this fee. Take their payment back first, or stop asking the others one by one.',
     );
   await tx.db.deleteFrom('fees').where('id', '=', id).execute();
-  await retract(tx, [club.id], { sourceId: id });
+  retract(tx, [club.id], { sourceId: id });
 }
 
 /** Paid orders stay with their buyers. */

@@ -72,7 +72,7 @@ async function apply(
     await checkComplete(tx, after);
     await learnWords(tx, terms.filter(isWord));
     if (!before.announced) await tx.jobs.enqueue(tx, announceListing, { id });
-  } else await retract(tx, [id]);
+  } else retract(tx, [id]);
   const createdAt = before.status === 'draft' && !before.announced ? tx.now : before.createdAt;
   const { id: _id, ...row } = after;
   await tx.db
@@ -172,6 +172,6 @@ export const reportableListings: Reportable = {
   async remove(tx, id) {
     await tx.db.updateTable('listings').set({ status: 'removed' }).where('id', '=', id).execute();
     await deleteMediaOf(tx, [id]);
-    await retract(tx, [id]);
+    retract(tx, [id]);
   },
 };

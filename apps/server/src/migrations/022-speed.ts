@@ -1,0 +1,18 @@
+export const speed = `
+-- Each server counts events for wide maps in memory, and hears through this what to read again.
+create function tell_of_event_pin() returns trigger language plpgsql as $$
+begin
+  perform pg_notify('fieldday', json_build_object(
+    'type', 'event-pin-changed',
+    'eventId', coalesce(new.id, old.id),
+    'was', case when old.id is not null then json_build_object('lat', old.lat, 'lng', old.lng) end
+  )::text);
+  return null;
+end $$;
+
+create trigger pin_comes_or_goes after insert or delete on events
+  for each row execute function tell_of_event_pin();
+create trigger pin_changes
+  after update of lat, lng, starts_at, ends_at, previous_ends_at, sports, level, wanted, visibility, cancelled_at on events
+  for each row execute function tell_of_event_pin();
+`;
