@@ -109,21 +109,29 @@ test('memory gives the pins and clusters that Postgres would, for any area, filt
   });
   const kinds = fc.constantFrom(['events'], ['events', 'venues']);
   let clustered = 0;
-  const alike = fc.asyncProperty(place, reach, filter, kinds, async (center, reach, filter, kinds) => {
-    const found = await host.call(contract.map.search, { query: { ...center, ...reach, ...filter, kinds } });
-    const expected = await searchMap(
-      world.server.context(),
-      host.id,
-      areaOf({ ...center, ...reach }),
-      kinds,
-      filter,
-    );
-    expect({ ...found, clusters: sorted(found) }).toEqual({
-      ...expected,
-      clusters: sorted(expected).map(about),
-    });
-    clustered += total(found);
-  });
-  await fc.assert(alike, { seed: 2, numRuns: 60 });
+  const alike = fc.asyncProperty(
+    place,
+    reach,
+    fc.oneof(fc.constant({}), filter),
+    kinds,
+    async (center, reach, filter, kinds) => {
+      const found = await host.call(contract.map.search, {
+        query: { ...center, ...reach, ...filter, kinds },
+      });
+      const expected = await searchMap(
+        world.server.context(),
+        host.id,
+        areaOf({ ...center, ...reach }),
+        kinds,
+        filter,
+      );
+      expect({ ...found, clusters: sorted(found) }).toEqual({
+        ...expected,
+        clusters: sorted(expected).map(about),
+      });
+      clustered += total(found);
+    },
+  );
+  await fc.assert(alike, { seed: 2, numRuns: 80 });
   expect(clustered).toBeGreaterThan(1000);
 });
