@@ -10,7 +10,7 @@ import { ROOT } from './run.mjs';
 import startServer from './test-server.mjs';
 
 const SHIPPED =
-  /^(package\.json|README\.md|docs\/data-credits\.md|bin\/fieldday\.mjs|apps\/server\/(package\.json|dist\/[\w-]+\.js(on)?)|apps\/app\/dist\/.+)$/;
+  /^(package\.json|README\.md|LICENSE|docs\/data-credits\.md|bin\/fieldday\.mjs|apps\/server\/(package\.json|dist\/[\w-]+\.js(on)?)|apps\/app\/dist\/.+)$/;
 
 const scratch = mkdtempSync(join(tmpdir(), 'fieldday-package-'));
 const npm = (cwd, ...words) => execFileSync('npm', [...words, '--loglevel=error'], { cwd, stdio: 'inherit' });
