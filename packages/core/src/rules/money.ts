@@ -23,18 +23,17 @@ export const currencyOfRegion = (region: string): Currency =>
   CURRENCIES.find((currency) => region !== '' && CURRENCY_FACTS[currency][1].split(' ').includes(region)) ??
   'EUR';
 
-const formats = new Map<string, Intl.NumberFormat>();
+const formats = new Map<string, [money: Intl.NumberFormat, plain: Intl.NumberFormat]>();
 
+/** Some locales, such as en-DE, mark a euro's decimals unlike those of every other number. These are the marks that people type. */
 export function formatMoney(cents: number, currency: Currency, locale = 'en'): string {
   const [key, digits] = [`${locale} ${currency}`, decimalsOf(currency)];
-  const format =
-    formats.get(key) ??
-    new Intl.NumberFormat(locale, {
-      style: 'currency',
-      currency,
-      minimumFractionDigits: digits,
-      maximumFractionDigits: digits,
-    });
-  formats.set(key, format);
-  return format.format(cents / 10 ** digits);
+  const fixed = { minimumFractionDigits: digits, maximumFractionDigits: digits };
+  const [money, plain] = formats.get(key) ?? [
+    new Intl.NumberFormat(locale, { ...fixed, style: 'currency', currency }),
+    new Intl.NumberFormat(locale, fixed),
+  ];
+  formats.set(key, [money, plain]);
+  const amount = cents / 10 ** digits;
+  return money.format(amount).replace(/\d(.*\d)?/, plain.format(Math.abs(amount)));
 }
