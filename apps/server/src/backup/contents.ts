@@ -2,6 +2,7 @@ import { json } from 'node:stream/consumers';
 import { z } from 'zod';
 import { SetupError } from '../platform/config';
 import { KNOWN_MIGRATIONS, pendingMigrations } from '../platform/db/schema';
+import { causeOf } from '../platform/system-errors';
 import { type ReadEntry, readArchive } from './archive';
 
 // The entries, in order: manifest.json, tables/<table>/<n>.json, jobs/<n>.json, files/<key> and missing/<key>.
@@ -68,7 +69,7 @@ export async function verifyBackup(file: string): Promise<Contents> {
     if (error instanceof SetupError) throw error;
     throw new SetupError(
       error.syscall
-        ? `Cannot read ${file} (${error.code}).`
+        ? `Cannot read ${file}: ${causeOf(error)}.`
         : `${file} is cut short, altered or not a Fieldday backup (${error.message}).`,
     );
   });

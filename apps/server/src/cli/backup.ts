@@ -15,6 +15,7 @@ import { embeddedFolder } from '../platform/db/embedded';
 import { unlessInUse } from '../platform/db/folder-lock';
 import { createLog } from '../platform/log';
 import { createStorage } from '../platform/storage';
+import { causeOf } from '../platform/system-errors';
 import { askServer } from './operator';
 
 function describe({ version, createdAt, tables, files, missing }: Contents): string {
@@ -40,8 +41,8 @@ export async function backUp(config: Config, file: string): Promise<Contents> {
     throw new SetupError(`${config.dataDir} holds no database. Give the server's DATABASE_URL or DATA_DIR.`);
   const partial = `${file}.${randomUUID()}.partial`;
   const destination = createWriteStream(partial, { mode: 0o600, flush: true });
-  const cannotWrite = ({ code }: NodeJS.ErrnoException): never => {
-    throw new SetupError(`Cannot write ${file} (${code}).`);
+  const cannotWrite = (error: NodeJS.ErrnoException): never => {
+    throw new SetupError(`Cannot write ${file}: ${causeOf(error)}.`);
   };
   try {
     await once(destination, 'ready').catch(cannotWrite);
@@ -98,7 +99,7 @@ export function addBackupCommands(program: Command): void {
       console.log(
         check
           ? `${file} is whole: ${describe(await verifyBackup(file))}`
-          : `Restored ${describe(await restore(config(), file))}`,
+          : `Restored ${describe(await restore(config(), file))}\nStart the server with the same DATA_DIR and DATABASE_URL.`,
       ),
     );
 }
