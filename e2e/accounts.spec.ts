@@ -118,10 +118,10 @@ test('one can download one’s data and delete the account', async ({ browse }) 
   const account = await member('Ada Example');
   const ada = await browse(account, 'settings/data');
   const download = ada.page.waitForEvent('download');
+  await ada.fill({ 'Your password': PASSWORD });
   await ada.press('Download my data');
   expect((await download).suggestedFilename()).toBe('fieldday.zip');
 
-  await ada.fill({ 'Your password': PASSWORD });
   await ada.press('Delete my account');
   await ada.press('Delete for good');
   await ada.signIn(account);

@@ -2,12 +2,17 @@ import { z } from 'zod';
 import { done } from './fields';
 import { route } from './route';
 
+const proof = z.object({
+  password: z.string().max(256).optional().describe('Needed where the account has one'),
+});
+
 export const privacy = {
   exportLink: route({
     method: 'POST',
     path: '/me/export',
     summary: "An address for one's export, good for five minutes while this device is signed in",
     access: 'account',
+    body: proof,
     reply: z.object({ url: z.string() }),
     secret: true,
   }),
@@ -22,9 +27,9 @@ export const privacy = {
   deleteAccount: route({
     method: 'POST',
     path: '/me/delete',
-    summary: "Erase one's account; an account that has a password must give it",
+    summary: "Erase one's account",
     access: 'account',
-    body: z.object({ password: z.string().max(256).optional() }),
+    body: proof,
     reply: done,
     secret: true,
   }),

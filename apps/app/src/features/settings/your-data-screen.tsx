@@ -15,15 +15,16 @@ import { Section } from '@/ui/layout';
 import { Body } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-import { useAction } from '@/ui/use-action';
 import { SettingsPage } from './settings-frame';
 
 const { privacy } = contract;
 
 export function YourDataScreen(): ReactNode {
   const { id = '', hasPassword } = useMe().data ?? {};
-  const download = useAction(async () => saveFromAddress((await api(privacy.exportLink)).url));
   const form = useForm({ defaultValues: { password: '' } });
+  const download = submitter(form, async (body) =>
+    saveFromAddress((await api(privacy.exportLink, { body })).url),
+  );
   const erase = submitter(form, async (body) => {
     if (
       !(await ask({
@@ -45,22 +46,38 @@ export function YourDataScreen(): ReactNode {
   return (
     <SettingsPage>
       <Body>
+        {hasPassword && (
+          <TextField
+            form={form}
+            name="password"
+            label="Your password"
+            hint="Downloading and deleting both need it."
+            {...CURRENT_PASSWORD}
+          />
+        )}
+        <FormError form={form} />
         <Section title="Download">
           <Text>
             Everything that Fieldday stores about you, with your routes, photos and videos, as one zip.
           </Text>
-          <Button icon="download" label="Download my data" busy={download.busy} onPress={download.run} />
+          <Button
+            icon="download"
+            label="Download my data"
+            busy={form.formState.isSubmitting}
+            onPress={download}
+          />
         </Section>
         <Section title="Delete account">
           <Text>
-            Your profile, posts, messages, training and events are erased. Players of your coming events are
-            told that they're cancelled, and your spots go to the waitlist.
+            Your profile, posts, messages, training, listings and events are erased. Players of your coming
+            events are told that they're cancelled, and your spots go to the waitlist.
+          </Text>
+          <Text>
+            Orders stay with the other side, without your name. Sales that you haven't delivered, or that have
+            a reported problem, are refunded. A club that you own passes to its longest-serving staff member,
+            and is deleted if it has none.
           </Text>
           <StoreBillingWarning />
-          {hasPassword && (
-            <TextField form={form} name="password" label="Your password" {...CURRENT_PASSWORD} />
-          )}
-          <FormError form={form} />
           <Button
             kind="danger"
             label="Delete my account"

@@ -9,7 +9,10 @@ import { exportLink, exportZip } from './export';
 export function privacyModule(holders: PersonalData[]): Module {
   return {
     endpoints: [
-      writeDirect(contract.privacy.exportLink, (ctx, { viewer }) => exportLink(ctx, viewer)),
+      writeDirect(contract.privacy.exportLink, async (ctx, { viewer, body }) => {
+        await confirmPassword(ctx, viewer.id, body.password ?? '', 'password');
+        return exportLink(ctx, viewer);
+      }),
       read(contract.privacy.export, (ctx, { params }) => exportZip(ctx, holders, params.token)),
 
       writeDirect(contract.privacy.deleteAccount, async (ctx, { viewer, body }) => {

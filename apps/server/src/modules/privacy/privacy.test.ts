@@ -109,9 +109,10 @@ test('the zip holds each track and photo, and skips an unfinished upload', async
   );
 });
 
-test("an export's address ends after five minutes or with its session, and cannot be altered", async () => {
+test("an export's address needs the password, ends after five minutes or with its session, and cannot be altered", async () => {
   const ada = await world.member('Ada');
-  const address = async () => (await ada.call(privacy.exportLink)).url;
+  expect((await refusal(ada.call(privacy.exportLink))).fields).toHaveProperty('password');
+  const address = async () => (await ada.call(privacy.exportLink, { body: { password: PASSWORD } })).url;
   const early = await address();
   world.advance(5 * 60_000 + 1);
   const late = await address();
