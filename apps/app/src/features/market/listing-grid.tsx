@@ -43,7 +43,7 @@ export function Heart({ listing }: { listing: ListingCard }): ReactNode {
   );
 }
 
-function Tile({ listing }: { listing: ListingCard }): ReactNode {
+function Tile({ listing, inShop }: { listing: ListingCard; inShop: boolean }): ReactNode {
   const styles = useStyles();
   const price = usePrice()(listing);
   const status = statusOf(listing);
@@ -62,7 +62,7 @@ function Tile({ listing }: { listing: ListingCard }): ReactNode {
           )}
           <Row gap="xs" style={styles.tags}>
             {status && <Tag label={status} />}
-            {listing.kind !== 'used_item' && <Tag tone="good" label="Shop" />}
+            {listing.kind !== 'used_item' && !inShop && <Tag tone="good" label="Shop" />}
           </Row>
         </View>
         <Column style={styles.words}>
@@ -86,9 +86,11 @@ function Tile({ listing }: { listing: ListingCard }): ReactNode {
 
 export function ListingGrid({
   source,
+  inShop = false,
   ...parts
 }: {
   source: ListSource<ListingCard>;
+  inShop?: boolean;
   header?: ReactElement;
   empty: ReactElement;
 }): ReactNode {
@@ -111,7 +113,7 @@ export function ListingGrid({
           <Row style={{ gap: 0, paddingHorizontal: SPACE.m, alignItems: 'stretch' }}>
             {tiles.map((listing) => (
               <View key={listing.id} style={{ width: `${100 / across}%`, padding: SPACE.xs }}>
-                <Tile listing={listing} />
+                <Tile listing={listing} inShop={inShop} />
               </View>
             ))}
           </Row>

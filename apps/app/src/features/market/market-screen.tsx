@@ -1,4 +1,4 @@
-import { contract, type MarketSort, roundTo } from '@fieldday/core';
+import { CATEGORY_NAMES, type Category, contract, type MarketSort, roundTo } from '@fieldday/core';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
@@ -12,7 +12,7 @@ import { Button, IconButton } from '@/ui/button';
 import { Chip } from '@/ui/choices';
 import { Icon } from '@/ui/icon';
 import { Column } from '@/ui/layout';
-import { MenuButton, MenuSheet } from '@/ui/menu';
+import { MenuSheet } from '@/ui/menu';
 import { useOwnCurrency } from '@/ui/money';
 import { Notice } from '@/ui/notice';
 import { Footer, Screen } from '@/ui/screen';
@@ -46,17 +46,17 @@ function MarketMenu(): ReactNode {
         color="onBoard"
         onPress={() => navigation.navigate('Purchases')}
       />
-      <MenuButton
-        title="Selling"
+      <IconButton
+        icon="storefront"
+        label="My listings and shop"
         color="onBoard"
-        items={[
-          {
-            icon: 'storefront',
-            title: 'My listings and shop',
-            onPress: () => navigation.navigate('Shop', { id }),
-          },
-          { icon: 'wallet-outline', title: 'Sales', onPress: () => navigation.navigate('Sales') },
-        ]}
+        onPress={() => navigation.navigate('Shop', { id })}
+      />
+      <IconButton
+        icon="wallet-outline"
+        label="Sales"
+        color="onBoard"
+        onPress={() => navigation.navigate('Sales')}
       />
     </>
   );
@@ -126,7 +126,7 @@ export function MarketScreen(): ReactNode {
           <Chip
             role="button"
             label={byPrice ? `${SORTS[sort]} in ${currency}` : SORTS[sort]}
-            aria-label={`Order: ${SORTS[sort]}`}
+            aria-label={`Sort by: ${SORTS[sort]}`}
             selected={false}
             before={<Icon name="swap-vertical" size={18} />}
             onPress={() => setSheet('sort')}
@@ -142,6 +142,16 @@ export function MarketScreen(): ReactNode {
               onPress={() => narrow(off)}
             />
           ))}
+          {!filter.category &&
+            (Object.keys(CATEGORY_NAMES) as Category[]).map((category) => (
+              <Chip
+                key={category}
+                role="button"
+                label={CATEGORY_NAMES[category]}
+                selected={false}
+                onPress={() => narrow({ category })}
+              />
+            ))}
         </ScrollView>
         {!reachable && source.items && (
           <Notice icon="cloud-off-outline" text="You're offline. Some of these may have been sold." />
@@ -184,7 +194,7 @@ export function MarketScreen(): ReactNode {
       {sheet === 'filters' && <FilterSheet filter={filter} onClose={close} />}
       {sheet === 'sort' && (
         <MenuSheet
-          title="Order"
+          title="Sort by"
           onClose={close}
           items={(Object.keys(SORTS) as MarketSort[]).map((one) => ({
             icon: one === sort ? 'check' : 'swap-vertical',

@@ -36,7 +36,7 @@ export function SellerRow({ seller, onPress }: { seller: Seller; onPress(): void
           <Text variant="small" color="quiet">
             {seller.rating === null
               ? 'No ratings yet'
-              : `${format.number(seller.rating, 1)} from ${counted(seller.ratingCount, 'order')}`}
+              : `${format.number(seller.rating, 1)} from ${counted(seller.ratingCount, 'buyer')}`}
           </Text>
         </Row>
       </Column>
@@ -70,10 +70,15 @@ function ReviewRow({
   return (
     <ListRow>
       <Column fill gap="xs">
-        <Stars rating={rating} />
+        <Row>
+          <Stars rating={rating} />
+          <Text variant="small" color="quiet">
+            {format.ago(createdAt)}
+          </Text>
+        </Row>
         {text ? <Text>{text}</Text> : null}
         <Text variant="small" color="quiet">
-          {author?.displayName ?? 'Deleted account'} · {title} · {format.ago(createdAt)}
+          {author?.displayName ?? 'Deleted account'} · {title}
         </Text>
       </Column>
       {text !== '' && !mine && <MenuButton title="Review options" items={[reportItem('review', id)]} />}
@@ -104,6 +109,7 @@ function Shelf({
         <Notice icon="lock" text="Your Pro plan has ended, so only you see your shop. Its orders go on." />
       )}
       <ListingGrid
+        inShop
         source={useList(listings.ofSeller, { params: { id: seller.id }, query: { sellerType } })}
         header={<Column style={{ marginBottom: SPACE.s }}>{header}</Column>}
         empty={
