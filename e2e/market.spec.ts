@@ -55,7 +55,7 @@ test('Acceptance check 9, second-hand sale: bought with a test card, the order i
   await ben.sees('Your rating');
 });
 
-test('a buyer haggles, has a card declined and another time out, and the seller ships and then refunds', async ({
+test('a buyer haggles, has a card declined and another time out, reports a problem, and the seller answers and refunds', async ({
   browse,
 }) => {
   const [seller, buyer] = await neighbours();
@@ -88,6 +88,14 @@ test('a buyer haggles, has a card declined and another time out, and the seller 
   await ada.fill({ 'Carrier and tracking number': 'AB 123' });
   await ada.press("It's sent");
   await ben.sees('Tracking: AB 123');
+  await ben.press('Report a problem');
+  await ben.fill({ 'What went wrong?': 'The frame is cracked' });
+  await ben.press('Send to the moderators');
+  await ada.sees('The frame is cracked');
+  await ada.press('Give your side');
+  await ada.fill({ 'What happened?': 'It left here whole' });
+  await ada.press('Send to the moderators');
+  await ben.sees('It left here whole');
   await ada.press('Refund the order');
   await ada.press('Yes, do it');
   await ben.sees('Money returned to the card');

@@ -120,7 +120,7 @@ test('a moderator named by the operator removes a reported post, and its author 
   await report.getByRole('button', { name: 'Remove' }).click();
   await mo.press('Yes, remove');
   await expect(report).toHaveCount(0);
-  await mo.press('Record', 'radio');
+  await mo.press('Record', 'tab');
   await expect(report).toContainText(/Mo Derator.*Removed.*No adverts/);
 
   const ada = await browse(author, 'inbox');

@@ -95,7 +95,7 @@ export const EXPECTED = {
     own: 'create list sales',
     visible: 'meetings',
     private:
-      'get meet pay confirmPayment ship code handOver confirm useSession cancel refund rate thread coachInvite',
+      'get meet pay confirmPayment ship code handOver confirm useSession cancel refund explain rate thread coachInvite',
   },
   payments: { anyone: 'stripeWebhook', own: 'payouts openPayouts' },
   fees: { private: 'list create$ delete payers order record$ remind$' },

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { byId, done, id, line, listOf, paging, paragraphs, time } from './fields';
 import { mediaRef } from './media';
+import { dispute } from './orders';
 import { person } from './people';
 import { route } from './route';
 
@@ -26,6 +27,7 @@ const reported = z.object({
   /** As it was when last reported, whatever was edited since. */
   excerpt: z.string(),
   media: z.array(mediaRef),
+  order: dispute.nullable(),
   reasons: z.array(z.string()),
   reportCount: z.int(),
   firstReportedAt: time,

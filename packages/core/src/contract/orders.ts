@@ -22,6 +22,8 @@ const stepKind = z.enum([
   'refunded',
   'returned',
   'reported',
+  'buyer_wrote',
+  'seller_wrote',
   'reviewed',
 ]);
 const action = z.enum([
@@ -35,6 +37,7 @@ const action = z.enum([
   'refund',
   'rate',
   'report',
+  'explain',
   'get_coached',
   'choose_meeting',
   'drop_meeting',
@@ -101,6 +104,8 @@ const orderSummary = z.object({
   method,
   delivery: delivery.nullable(),
   shipped: z.boolean(),
+  /** The buyer has reported a problem, and no moderator has decided yet. */
+  disputed: z.boolean(),
   createdAt: time,
 });
 
@@ -137,6 +142,20 @@ const order = orderSummary.extend({
   /** What the viewer can do now. */
   actions: z.array(action),
 });
+
+/** What a moderator is shown of a reported order, as it stands now. Never its address or its thread. */
+export const dispute = order
+  .pick({
+    title: true,
+    amountCents: true,
+    currency: true,
+    status: true,
+    method: true,
+    delivery: true,
+    tracking: true,
+    steps: true,
+  })
+  .extend({ buyer: person.nullable(), description: z.string() });
 
 const sums = { currency: price.currency, count: z.int(), amountCents: z.int() };
 const salesSummary = z.object({
@@ -186,6 +205,7 @@ export type Delivery = z.output<typeof delivery>;
 export type StepKind = z.output<typeof stepKind>;
 export type OrderAction = z.output<typeof action>;
 export type PostalAddress = z.output<typeof postalAddress>;
+export type Dispute = z.output<typeof dispute>;
 export type NewOrder = z.output<typeof newOrder>;
 export type MeetingPlace = z.output<typeof meetingPlace>;
 export type Meeting = z.output<typeof meeting>;
@@ -304,6 +324,12 @@ export const orders = {
     secret: true,
   }),
   refund: route({ ...step, path: '/orders/:id/refund', summary: 'Give the whole amount back (seller)' }),
+  explain: route({
+    ...step,
+    path: '/orders/:id/statements',
+    summary: 'Tell the moderators and the other side more about a reported problem',
+    body: z.object({ text: paragraphs(1000, 1) }),
+  }),
   rate: route({
     ...step,
     path: '/orders/:id/rating',

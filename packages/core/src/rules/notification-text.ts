@@ -156,7 +156,14 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, Kind> = {
   order_failed: { ...ORDER, headline: ({ title }) => `The order of ${title} did not go through` },
   order_refunded: { ...ORDER, headline: ({ title }) => `${title} is refunded` },
   order_meeting: { ...ORDER, headline: ({ title }) => `The handover of ${title} has changed` },
+  order_reported: { ...ORDER, headline: ({ title }) => `The buyer of ${title} reports a problem` },
+  order_explained: { ...ORDER, headline: ({ title }) => `More was said about the problem with ${title}` },
   order_reviewed: { ...ORDER, headline: ({ title }) => `A moderator looked at the order of ${title}` },
+  reports_waiting: {
+    urgent: true,
+    opens: 'moderation',
+    headline: () => 'Reports are waiting for a moderator',
+  },
   content_removed: {
     urgent: true,
     opens: 'legal/terms',

@@ -1,32 +1,21 @@
-import {
-  contract,
-  type Decision,
-  type DecisionAction,
-  type Person,
-  type Reported,
-  type Verdict,
-} from '@fieldday/core';
-import { type ReactNode, useState } from 'react';
+import { contract, type Decision, type DecisionAction } from '@fieldday/core';
+import type { ReactNode } from 'react';
 import { api } from '@/data/api';
 import { refreshEverything, useList } from '@/data/reads';
-import { ask } from '@/ui/ask';
-import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
-import { Segments } from '@/ui/choices';
-import { Input } from '@/ui/field';
-import { Gallery } from '@/ui/gallery';
-import { Card, Column, Row } from '@/ui/layout';
-import { List, RowText } from '@/ui/list';
+import { List } from '@/ui/list';
 import { Tag } from '@/ui/notice';
-import { Reading, Screen } from '@/ui/screen';
+import { Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
+import { TabStrip, useTabParam } from '@/ui/tab-strip';
 import { Text } from '@/ui/text';
-import { SPACE } from '@/ui/tokens';
 import { useAction } from '@/ui/use-action';
 import { useFormat } from '@/ui/use-format';
+import { Case } from './case';
 import { TARGET_NAMES } from './labels';
+import { OpenCase } from './open-case';
 
-const { queue, decide, record, reinstate } = contract.moderation;
+const { queue, record, reinstate } = contract.moderation;
 
 const DONE: Record<DecisionAction, string> = {
   restore: 'Kept',
@@ -35,88 +24,7 @@ const DONE: Record<DecisionAction, string> = {
   reinstate: 'Reinstated',
 };
 
-function Case({
-  author,
-  about,
-  tag,
-  excerpt,
-  children,
-}: {
-  author: Person | null;
-  about: string;
-  tag: ReactNode;
-  excerpt: string;
-  children: ReactNode;
-}): ReactNode {
-  return (
-    <Card gap="m" role="article" style={{ padding: SPACE.l }}>
-      <Row gap="m">
-        {author && <Avatar person={author} />}
-        <RowText title={author?.displayName ?? 'Deleted account'} text={about} />
-        {tag}
-      </Row>
-      {excerpt ? <Text selectable>{excerpt}</Text> : null}
-      {children}
-    </Card>
-  );
-}
-
-function OpenCase({ item }: { item: Reported }): ReactNode {
-  const format = useFormat();
-  const [note, setNote] = useState('');
-  const name = TARGET_NAMES[item.targetType];
-  const isOrder = item.targetType === 'order';
-  const remove = isOrder ? 'Refund' : 'Remove';
-  const settle = useAction(async (action: Verdict) => {
-    const fate = isOrder ? 'refunded' : 'removed';
-    const text =
-      action === 'remove'
-        ? `It is ${fate} for good, and its ${isOrder ? 'buyer and seller are' : 'author is'} told.`
-        : `It is ${fate}, their coming events are cancelled, and they are hidden and signed out until you lift it.`;
-    const title =
-      action === 'remove' ? `${remove} this ${name}?` : `Suspend its ${isOrder ? 'seller' : 'author'}?`;
-    if (
-      action !== 'restore' &&
-      !(await ask({
-        title,
-        text,
-        answers: { yes: `Yes, ${action === 'remove' ? remove.toLowerCase() : action}` },
-      }))
-    )
-      return;
-    await api(decide, { body: { targetType: item.targetType, targetId: item.id, action, note } }).finally(
-      refreshEverything,
-    );
-  });
-  return (
-    <Case
-      author={item.author}
-      about={`Their ${name} · ${format.ago(item.firstReportedAt)}`}
-      excerpt={item.excerpt}
-      tag={<Tag tone="danger" label={`${item.reportCount} report${item.reportCount === 1 ? '' : 's'}`} />}
-    >
-      <Gallery media={item.media} />
-      <Text variant="small" color="quiet">
-        {item.reasons.map((reason) => `• ${reason}`).join('\n')}
-      </Text>
-      <Input
-        label="Note to the author"
-        placeholder={`Note to ${isOrder ? 'buyer and seller' : 'the author'} (optional)`}
-        value={note}
-        onChangeText={setNote}
-      />
-      <Row wrap>
-        <Button
-          label={item.targetType === 'post' ? 'Restore' : 'Keep'}
-          onPress={() => settle.run('restore')}
-          style={{ flexGrow: 1 }}
-        />
-        <Button kind="danger" label={remove} onPress={() => settle.run('remove')} style={{ flexGrow: 1 }} />
-        <Button kind="danger" label="Suspend" onPress={() => settle.run('suspend')} style={{ flexGrow: 1 }} />
-      </Row>
-    </Case>
-  );
-}
+const DONE_TO_ORDER: typeof DONE = { ...DONE, restore: 'Closed', remove: 'Refunded' };
 
 function PastCase({ item: { author, action, ...item } }: { item: Decision }): ReactNode {
   const format = useFormat();
@@ -128,7 +36,10 @@ function PastCase({ item: { author, action, ...item } }: { item: Decision }): Re
       about={about}
       excerpt={item.excerpt}
       tag={
-        <Tag tone={action === 'remove' || action === 'suspend' ? 'danger' : 'good'} label={DONE[action]} />
+        <Tag
+          tone={action === 'remove' || action === 'suspend' ? 'danger' : 'good'}
+          label={(item.targetType === 'order' ? DONE_TO_ORDER : DONE)[action]}
+        />
       }
     >
       {item.note ? (
@@ -146,7 +57,7 @@ function PastCase({ item: { author, action, ...item } }: { item: Decision }): Re
 const Queue = (): ReactNode => (
   <List
     reading
-    source={useList(queue, {})}
+    source={useList(queue, {}, { staleTime: 0 })}
     row={(item) => <OpenCase item={item} />}
     empty={<Empty icon="gavel" title="Nothing to review" text="New reports appear here." />}
   />
@@ -161,20 +72,13 @@ const Record = (): ReactNode => (
   />
 );
 
+const VIEWS = { queue: 'Queue', record: 'Record' };
+
 export function ModerationScreen(): ReactNode {
-  const [view, setView] = useState<'queue' | 'record'>('queue');
+  const [view, setView] = useTabParam('view', VIEWS);
   return (
     <Screen title="Moderation">
-      <Reading>
-        <Column style={{ padding: SPACE.m }}>
-          <Segments<typeof view>
-            label="View"
-            options={{ queue: 'Queue', record: 'Record' }}
-            value={view}
-            onChange={setView}
-          />
-        </Column>
-      </Reading>
+      <TabStrip label="View" options={VIEWS} value={view} onChange={setView} />
       {view === 'queue' ? <Queue /> : <Record />}
     </Screen>
   );

@@ -39,6 +39,7 @@ const ICONS: Partial<Record<NotificationKind, IconName>> = {
   post_hidden: 'flag-outline',
   post_restored: 'gavel',
   content_removed: 'gavel',
+  reports_waiting: 'gavel',
   gear_worn: 'shoe-sneaker',
   import_finished: 'tray-arrow-down',
   club_invited: 'shield-star',

@@ -1,23 +1,14 @@
-import type { Meeting, Order, OrderSummary, StepKind } from '@fieldday/core';
+import type { Meeting, Order, OrderSummary } from '@fieldday/core';
 import type { Format } from '@/ui/format';
 import type { Tone } from '@/ui/notice';
 
-export const STEP_NAMES: Record<StepKind, string> = {
-  placed: 'Ordered',
-  paid: 'Paid',
-  shipped: 'Sent',
-  session_used: 'Session given',
-  fulfilled: 'Completed',
-  declined: 'Payment failed',
-  expired: 'Reservation lapsed',
-  cancelled: 'Cancelled',
-  refunded: 'Refund started',
-  returned: 'Money returned to the card',
-  reported: 'Problem reported',
-  reviewed: 'A moderator decided',
-};
+/** A reported problem matters until it is decided, or the order is undone. */
+export const isContested = ({ disputed, status }: OrderSummary): boolean =>
+  disputed && status !== 'refunded' && status !== 'failed';
 
-export function tagOf({ status, failure, shipped }: OrderSummary): { label: string; tone: Tone } {
+export function tagOf(order: OrderSummary): { label: string; tone: Tone } {
+  const { status, failure, shipped } = order;
+  if (isContested(order)) return { label: 'Problem', tone: 'danger' };
   if (status === 'failed')
     return {
       label: { declined: 'Declined', expired: 'Lapsed', cancelled: 'Cancelled' }[failure ?? 'cancelled'],
@@ -59,19 +50,37 @@ function whilePaid({ side, delivery, shipped, meeting }: Order): string {
     : 'Send it within a week, to the address below.';
 }
 
+function whileContested({ side, status, steps }: Order): string {
+  if (side === 'buyer') return 'A moderator will decide, and the seller can answer or refund you meanwhile.';
+  if (steps.some(({ kind }) => kind === 'seller_wrote'))
+    return 'A moderator will read both sides and decide.';
+  return `The buyer reports a problem, in the timeline below. Give your side before a moderator decides, or ${status === 'pending' ? 'cancel' : 'refund'} the order.`;
+}
+
+function afterRefund({ method, refunding, side, delivery, steps }: Order): string | undefined {
+  const money = {
+    card: refunding
+      ? 'The refund is on its way.'
+      : 'The money has gone back to the card. A bank can take some days to show it.',
+    in_person: 'It was paid in person, so the seller gives the money back in person.',
+    free: undefined,
+  }[method];
+  const hasLeft = delivery !== null && steps.some(({ kind }) => kind === 'shipped' || kind === 'fulfilled');
+  const goods =
+    side === 'buyer'
+      ? 'If you have the item, agree with the seller on its return.'
+      : 'Agree with the buyer on its return, then put it back on sale from the listing.';
+  return [money, hasLeft && goods].filter(Boolean).join(' ') || undefined;
+}
+
 /** Where the order stands, and what happens next. */
 export function adviceOf(order: Order, format: Format): string | undefined {
-  const { status, failure, method, side, kind, refunding, steps } = order;
+  const { status, failure, side, kind, steps } = order;
+  if (isContested(order)) return whileContested(order);
   if (status === 'pending') return whileUnpaid(order, format);
   if (status === 'paid') return whilePaid(order);
   if (status === 'fulfilled')
     return kind === 'program' && side === 'buyer' ? 'Its sessions are in your Plan.' : undefined;
   if (status === 'failed') return (failure === 'declined' && steps.at(-1)?.note) || 'Nothing was charged.';
-  if (method === 'card')
-    return refunding
-      ? 'The refund is on its way.'
-      : 'The money has gone back to the card. A bank can take some days to show it.';
-  return method === 'in_person'
-    ? 'It was paid in person, so the seller gives the money back in person.'
-    : undefined;
+  return afterRefund(order);
 }

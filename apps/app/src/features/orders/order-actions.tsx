@@ -10,9 +10,18 @@ import type { IconName } from '@/ui/icon';
 import { MenuRow } from '@/ui/list';
 import { useMoney } from '@/ui/money';
 import { useAction } from '@/ui/use-action';
+import { isContested } from './labels';
 import { MeetingSheet } from './meeting';
 import { leaveFor, mayBuyHere, orderChanged, refreshMarket } from './queries';
-import { HandOverSheet, ProblemSheet, RateSheet, type SheetProps, ShipSheet, TestCardSheet } from './sheets';
+import {
+  ExplainSheet,
+  HandOverSheet,
+  ProblemSheet,
+  RateSheet,
+  type SheetProps,
+  ShipSheet,
+  TestCardSheet,
+} from './sheets';
 
 const { orders } = contract;
 
@@ -50,6 +59,12 @@ function useOffers(order: Order): Offer[] {
         : `${amount} has to be given back in person.`;
   const awaitsBank = order.paying && !order.checkoutUrl;
   const offers: Record<OrderAction, Offer | false> = {
+    explain: isContested(order) && {
+      leads: true,
+      icon: 'gavel',
+      title: order.side === 'buyer' ? 'Add to your report' : 'Give your side',
+      sheet: ExplainSheet,
+    },
     pay: mayBuyHere(order.kind) &&
       !awaitsBank && {
         leads: true,

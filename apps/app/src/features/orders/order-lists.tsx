@@ -9,7 +9,7 @@ import { Column } from '@/ui/layout';
 import { List, ListRow, RowText } from '@/ui/list';
 import { useMoney } from '@/ui/money';
 import { Tag } from '@/ui/notice';
-import { Body, Screen } from '@/ui/screen';
+import { Body, Pane, Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 import { TabStrip, useTabParam } from '@/ui/tab-strip';
 import { Text } from '@/ui/text';
@@ -19,12 +19,16 @@ import { tagOf } from './labels';
 import { PayoutsPanel } from './payouts';
 import { SalesPanels } from './sales-summary';
 
-function OrderRow({ order }: { order: OrderSummary }): ReactNode {
+function OrderRow({ order, openId }: { order: OrderSummary; openId: string | undefined }): ReactNode {
   const navigation = useNavigation();
+  const params = { id: order.id };
   const format = useFormat();
   const money = useMoney();
   return (
-    <ListRow onPress={() => navigation.navigate('Order', { id: order.id })}>
+    <ListRow
+      selected={order.id === openId}
+      onPress={() => (openId ? navigation.setParams(params as never) : navigation.navigate('Order', params))}
+    >
       <Thumbnail photo={order.photo} icon="receipt-text-outline" />
       <RowText
         title={order.title}
@@ -38,13 +42,15 @@ function OrderRow({ order }: { order: OrderSummary }): ReactNode {
   );
 }
 
-function Orders({ side }: Pick<OrderSummary, 'side'>): ReactNode {
+export const LIST_NAMES = { buyer: 'Purchases', seller: 'Sales' };
+
+export function Orders({ side, openId }: Pick<OrderSummary, 'side'> & { openId?: string }): ReactNode {
   const navigation = useNavigation();
   return (
     <List
       reading
       source={useList(contract.orders.list, { query: { side } }, { ...KEPT, staleTime: 0 })}
-      row={(order) => <OrderRow order={order} />}
+      row={(order) => <OrderRow order={order} openId={openId} />}
       empty={
         side === 'buyer' ? (
           <Empty
@@ -68,7 +74,14 @@ function Orders({ side }: Pick<OrderSummary, 'side'>): ReactNode {
 }
 
 export const PurchasesScreen = (): ReactNode => (
-  <Screen title="Purchases">
+  <Screen
+    title={LIST_NAMES.buyer}
+    beside={
+      <Pane title="Purchase">
+        <Empty icon="receipt-text-outline" title="Your orders" text="Choose one to see where it stands." />
+      </Pane>
+    }
+  >
     <Orders side="buyer" />
   </Screen>
 );
@@ -85,7 +98,7 @@ export function SalesScreen(): ReactNode {
     </Body>
   );
   return (
-    <Screen title="Sales" beside={money}>
+    <Screen title={LIST_NAMES.seller} beside={<Pane title={VIEWS.money}>{money}</Pane>}>
       {!wide && <TabStrip label="Sales views" options={VIEWS} value={view} onChange={setView} />}
       {wide || view === 'orders' ? <Orders side="seller" /> : money}
     </Screen>

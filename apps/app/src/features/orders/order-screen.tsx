@@ -1,7 +1,6 @@
 import { contract, type Order } from '@fieldday/core';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useState } from 'react';
 import { api } from '@/data/api';
 import { KEPT } from '@/data/query-client';
 import { useRead } from '@/data/reads';
@@ -10,21 +9,23 @@ import { reportItem } from '@/features/moderation';
 import { Button } from '@/ui/button';
 import { Thumbnail } from '@/ui/gallery';
 import { Column, Row } from '@/ui/layout';
-import { MenuRow, RowText } from '@/ui/list';
+import { MenuRow } from '@/ui/list';
 import { useMoney } from '@/ui/money';
 import { Notice, Tag } from '@/ui/notice';
+import { OrderTimeline } from '@/ui/order-timeline';
 import { Board, Figure, Figures, Panel } from '@/ui/panels';
-import { Body, Footer, Screen } from '@/ui/screen';
+import { Body, Footer, Pane, Screen } from '@/ui/screen';
 import { Stars } from '@/ui/stars';
 import { Loaded } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { themed } from '@/ui/theme';
+import { useWide } from '@/ui/theme';
 import { SPACE } from '@/ui/tokens';
 import { useAction } from '@/ui/use-action';
 import { useFormat } from '@/ui/use-format';
-import { adviceOf, STEP_NAMES, tagOf } from './labels';
+import { adviceOf, isContested, tagOf } from './labels';
 import { MeetingPanel } from './meeting';
 import { useOrderActions } from './order-actions';
+import { LIST_NAMES, Orders } from './order-lists';
 
 const { orders } = contract;
 
@@ -75,34 +76,6 @@ function History({ order: { gearHistory, gear, side } }: { order: Order }): Reac
   );
 }
 
-function Timeline({ steps }: Pick<Order, 'steps'>): ReactNode {
-  const styles = useStyles();
-  const format = useFormat();
-  return (
-    <Panel title="Timeline">
-      <View role="list">
-        {steps.map(({ kind, at, note }, place) => {
-          const last = place === steps.length - 1;
-          return (
-            <Row
-              key={`${kind} ${at} ${note}`}
-              role="listitem"
-              gap="m"
-              style={[styles.step, last && styles.lastStep]}
-            >
-              <View style={[styles.lamp, last && styles.lit]} />
-              <RowText title={STEP_NAMES[kind]} text={note} />
-              <Text variant="small" color="quiet">
-                {format.moment(at)}
-              </Text>
-            </Row>
-          );
-        })}
-      </View>
-    </Panel>
-  );
-}
-
 function OrderView({ order }: { order: Order }): ReactNode {
   const navigation = useNavigation();
   const money = useMoney();
@@ -114,7 +87,7 @@ function OrderView({ order }: { order: Order }): ReactNode {
   );
   return (
     <>
-      <Body flush>
+      <Body flush wide>
         <Board>
           <Row gap="m">
             <Thumbnail photo={order.photo} icon="receipt-text-outline" size={72} />
@@ -148,7 +121,12 @@ function OrderView({ order }: { order: Order }): ReactNode {
           </Figures>
         </Board>
         <Column gap="s" style={{ paddingBottom: SPACE.xl }}>
-          {advice && <Notice tone={order.status === 'failed' ? 'danger' : 'info'} text={advice} />}
+          {advice && (
+            <Notice
+              tone={order.status === 'failed' || isContested(order) ? 'danger' : 'info'}
+              text={advice}
+            />
+          )}
           {order.meeting && <MeetingPanel order={order} meeting={order.meeting} />}
           {side === 'buyer' && order.status === 'paid' && delivery !== 'shipping' && <HandoverCode id={id} />}
           {(address || order.tracking !== '') && (
@@ -176,7 +154,9 @@ function OrderView({ order }: { order: Order }): ReactNode {
             </Panel>
           )}
           <History order={order} />
-          <Timeline steps={order.steps} />
+          <Panel title="Timeline">
+            <OrderTimeline steps={order.steps} />
+          </Panel>
           <Column>
             {order.kind === 'program' && side === 'buyer' && order.status === 'fulfilled' && (
               <MenuRow
@@ -220,22 +200,18 @@ export function OrderScreen({ route: { params } }: StaticScreenProps<{ id: strin
       refetchInterval: ({ state }) => (state.data?.paying || state.data?.refunding ? POLL_MS : false),
     },
   );
-  return (
-    <Screen title={query.data?.side === 'seller' ? 'Sale' : 'Purchase'}>
-      <Loaded query={query}>{(order) => <OrderView order={order} />}</Loaded>
+  // Remembered, so that the list stays while the next order loads.
+  const [side, setSide] = useState(query.data?.side);
+  if (query.data && query.data.side !== side) setSide(query.data.side);
+  const frame = {
+    title: side === 'seller' ? 'Sale' : 'Purchase',
+    children: <Loaded query={query}>{(order) => <OrderView key={order.id} order={order} />}</Loaded>,
+  };
+  return useWide() && side ? (
+    <Screen title={LIST_NAMES[side]} beside={<Pane {...frame} />}>
+      <Orders side={side} openId={params.id} />
     </Screen>
+  ) : (
+    <Screen {...frame} />
   );
 }
-
-const useStyles = themed((colors) => ({
-  step: {
-    alignItems: 'flex-start',
-    marginLeft: 5,
-    paddingBottom: SPACE.m,
-    borderLeftWidth: 2,
-    borderColor: colors.rule,
-  },
-  lastStep: { paddingBottom: 0, borderColor: 'transparent' },
-  lamp: { width: 12, height: 12, marginLeft: -7, marginTop: 5, backgroundColor: colors.edge },
-  lit: { backgroundColor: colors.text },
-}));

@@ -1,5 +1,6 @@
 import { contract, type Order, TEST_CARDS } from '@fieldday/core';
-import type { ReactNode } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { type ReactNode, useState } from 'react';
 import { api } from '@/data/api';
 import { ChooseOne } from '@/ui/choices';
 import { TextField } from '@/ui/form';
@@ -122,10 +123,30 @@ export function ProblemSheet({ order: { id }, onClose }: SheetProps): ReactNode 
       }
     >
       <Text color="quiet">
-        A moderator reads this and can refund the order. The seller sees that you reported it, but not your
-        words.
+        The seller sees this and can answer. A moderator reads both sides, but not your chat, and can refund
+        the order.
       </Text>
       <TextField form={form} name="reason" label="What went wrong?" multiline />
+    </FormSheet>
+  );
+}
+
+export function ExplainSheet({ order: { id, side }, onClose }: SheetProps): ReactNode {
+  const [idempotencyKey] = useState(randomUUID);
+  const form = useFormOf(orders.explain.body, { text: '' });
+  return (
+    <FormSheet
+      title="Your side"
+      form={form}
+      action="Send to the moderators"
+      onClose={onClose}
+      save={(body) => api(orders.explain, { params: { id }, body, idempotencyKey }).then(orderChanged)}
+    >
+      <Text color="quiet">
+        The {side === 'buyer' ? 'seller' : 'buyer'} sees this too. A moderator can't read your chat, so say
+        here what you agreed.
+      </Text>
+      <TextField form={form} name="text" label="What happened?" multiline />
     </FormSheet>
   );
 }

@@ -28,7 +28,7 @@ export {
 } from './people';
 export { getProfile } from './profiles';
 export { authenticate, holderOfSession } from './sessions';
-export { isSuspended, reportableProfiles, setModerator, setSuspended } from './standing';
+export { isSuspended, moderatorIds, reportableProfiles, setModerator, setSuspended } from './standing';
 export { hiddenFrom, openTo, visibleTo } from './visibility';
 
 export function accountsModule(effects: AccountEffects & AccountPlans): Module {

@@ -1,6 +1,6 @@
 import { type Kysely, type RawBuilder, sql } from 'kysely';
 import { SetupError } from '../../platform/config';
-import type { Tx } from '../../platform/context';
+import type { Ctx, Tx } from '../../platform/context';
 import type { DB } from '../../platform/db/tables.generated';
 import type { Reportable } from '../../platform/reportable';
 import { deleteMedia } from '../media';
@@ -17,9 +17,16 @@ export async function setModerator(db: Kysely<DB>, address: string, isModerator:
     .executeTakeFirst();
   if (!user) throw new SetupError(`No account has the address ${email}.`);
   if (isModerator && !user.emailVerifiedAt)
-    throw new SetupError(`${email} is not verified yet. Its owner has to open the mailed link first.`);
+    throw new SetupError(
+      `${email} is not verified yet. Its owner has to open the mailed link first, which needs SMTP_URL under serve.`,
+    );
   await db.updateTable('users').set({ isModerator }).where('id', '=', user.id).execute();
   return `${email} is ${isModerator ? 'now' : 'no longer'} a moderator.`;
+}
+
+export async function moderatorIds({ db }: Ctx): Promise<string[]> {
+  const rows = await db.selectFrom('users').select('id').where(sql<boolean>`is_moderator`).execute();
+  return rows.map(({ id }) => id);
 }
 
 /** A suspended person is signed out and hidden from everyone. True when that changed anything. */

@@ -12,7 +12,7 @@ export { maySeeListing } from './listings/access';
 export { reportableListings } from './listings/edit';
 export { loadListings } from './listings/present';
 export { reportableReviews } from './listings/sellers';
-export { reportableOrders } from './orders/ending';
+export { loadDisputes, reportableOrders } from './orders/disputes';
 export { orderEffects } from './orders/settlement';
 
 export const marketModule: Module = {

@@ -2,6 +2,7 @@ import type { PersonalData } from '../../platform/module';
 import { retract } from '../notifications';
 import { listSavedSearches } from './listings/saved-searches';
 import { lockOrder } from './orders/access';
+import { leaveDisputes, statementsOf } from './orders/disputes';
 import { undoOrder } from './orders/ending';
 
 const ORDER = [
@@ -58,6 +59,7 @@ export const personalData: PersonalData = {
       .where('buyerId', '=', userId)
       .execute(),
     sales: await ctx.db.selectFrom('orders').select(ORDER).where('sellerId', '=', userId).execute(),
+    orderStatements: await statementsOf(ctx, userId),
   }),
 
   /** Orders stay with the other side, without a name or an address. What can no longer be delivered is refunded. */
@@ -76,6 +78,7 @@ export const personalData: PersonalData = {
       if (order.status === 'paid' ? undeliverable : order.status !== 'fulfilled')
         await undoOrder(tx, order, userId, 'An account was deleted.');
     }
+    await leaveDisputes(tx, userId);
     await db
       .updateTable('orders')
       .set({ buyerId: null, address: null, tracking: '', review: '', meeting: null })

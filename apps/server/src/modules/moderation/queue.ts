@@ -5,6 +5,7 @@ import type { Ctx } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
 import { idCursor, type Paging, pageOf, readCursor, timeCursor } from '../../platform/db/paging';
 import { isSuspended, people, presentPerson } from '../accounts';
+import { loadDisputes } from '../market';
 import { ANYONE, loadMedia } from '../media';
 
 /** A moderator sees authors whatever the blocks, or an author could hide by blocking them. */
@@ -32,25 +33,31 @@ export async function listQueue(ctx: Ctx, paging: Paging): Promise<Page<Reported
     from reports where not settled group by target_id, target_type, author_id
     having (min(created_at), target_id) > (${time}, ${id})
     order by first, target_id limit ${paging.limit + 1}`.execute(ctx.db);
+  const disputes = await loadDisputes(
+    ctx,
+    rows.flatMap((row) => (row.targetType === 'order' ? row.id : [])),
+  );
+  const disputeOf = (row: OpenCase) => (row.targetType === 'order' ? disputes.get(row.id) : undefined);
+  const picturedBy = (row: OpenCase): string => disputeOf(row)?.listingId ?? row.id;
   const personOf = await loadAnyone(
     ctx,
-    rows.map(({ authorId }) => authorId),
+    rows.flatMap((row) => [row.authorId, disputeOf(row)?.buyerId ?? null]),
   );
-  const mediaOf = await loadMedia(
-    ctx,
-    ANYONE,
-    rows.map((row) => row.id),
-  );
+  const mediaOf = await loadMedia(ctx, ANYONE, rows.map(picturedBy));
   return pageOf(
     rows,
     paging,
     (row) => [row.first, row.id],
-    ({ authorId, first, ...row }) => ({
-      ...row,
-      author: personOf(authorId),
-      media: mediaOf(row.id),
-      firstReportedAt: first.toISOString(),
-    }),
+    (row) => {
+      const dispute = disputeOf(row);
+      return {
+        ...row,
+        author: personOf(row.authorId),
+        media: mediaOf(picturedBy(row)),
+        order: dispute ? { ...dispute, buyer: personOf(dispute.buyerId) } : null,
+        firstReportedAt: row.first.toISOString(),
+      };
+    },
   );
 }
 

@@ -2,6 +2,7 @@ import { invalid, notFound } from '@fieldday/core';
 import type { Tx } from '../../platform/context';
 import { type Limit, throttle } from '../../platform/throttle';
 import { notify } from '../notifications';
+import { callModerators } from './call';
 import { lockTarget, TARGETS, type Target } from './targets';
 
 const REPORTS: Limit = { name: 'reports', max: 100, minutes: 60 };
@@ -33,7 +34,10 @@ export async function report(
     .onConflict((again) => again.doNothing())
     .returning('targetId')
     .executeTakeFirst();
-  if (isNew) await target.record?.(tx, targetId, 'reported', '');
+  if (isNew) {
+    await target.record?.(tx, targetId, 'reported', reason);
+    await callModerators(tx, [reporterId, found.authorId]);
+  }
 
   const open = await tx.db
     .selectFrom('reports')

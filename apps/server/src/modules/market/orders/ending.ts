@@ -1,12 +1,10 @@
-import { formatMoney } from '@fieldday/core';
 import { type Ctx, type Tx, transact } from '../../../platform/context';
 import type { Job } from '../../../platform/jobs';
-import type { Reportable } from '../../../platform/reportable';
 import { abandonPayment, undoPayments } from '../../payments';
-import { findOrder, lockFor, lockOrder, requireAction, requireOrder } from './access';
-import { actionsOf, type OrderRow, sideOf } from './rules';
+import { lockFor, lockOrder, requireAction, requireOrder } from './access';
+import type { OrderRow } from './rules';
 import { orderEffects } from './settlement';
-import { addStep, fail, markRefunded, othersThan, tell } from './transitions';
+import { fail, markRefunded, othersThan, tell } from './transitions';
 
 /** Cancels an unpaid order or refunds a paid one, whichever it is. Does nothing to one that is over. */
 export async function undoOrder(tx: Tx, order: OrderRow, actorId?: string, note = ''): Promise<void> {
@@ -65,29 +63,5 @@ export const expireOrders: Job<object> = {
         );
       });
     }
-  },
-};
-
-/** Only the buyer reports an order, so that a decision about its author is about the seller. Removing it refunds it. */
-export const reportableOrders: Reportable = {
-  async inspect(ctx, reporterId, id) {
-    const order = await findOrder(ctx, reporterId, id);
-    if (!order?.sellerId || !actionsOf(order, sideOf(order, reporterId), ctx.now).includes('report'))
-      return undefined;
-    const { title, amountCents, currency, status, method, delivery, shippedAt, tracking } = order;
-    const facts = [
-      formatMoney(amountCents, currency),
-      status,
-      method.replace('_', ' '),
-      delivery,
-      shippedAt && `sent ${shippedAt.toISOString().slice(0, 10)} ${tracking}`,
-    ];
-    return { authorId: order.sellerId, text: `${title}\n${facts.filter(Boolean).join(', ')}` };
-  },
-  remove: async (tx, id) => undoOrder(tx, await lockOrder(tx, id)),
-  async record(tx, id, event, note) {
-    const order = await lockOrder(tx, id);
-    await addStep(tx, order, event, undefined, note);
-    if (event === 'reviewed') await tell(tx, order, 'order_reviewed', othersThan(order, undefined));
   },
 };

@@ -12,6 +12,7 @@ import { mayGetCoached } from './fulfilment';
 import { gearStateOf } from './gear';
 import { meetingOf } from './meetings';
 import { actionsOf, type OrderRow, type Side, sideOf } from './rules';
+import { loadSteps } from './steps';
 
 async function presenter(
   ctx: Ctx,
@@ -48,12 +49,7 @@ export async function getOrder(ctx: Ctx, viewerId: string, id: string): Promise<
   const summary = (await presenter(ctx, viewerId, [row]))(row);
   const [isBuyer, payments] = [summary.side === 'buyer', await paymentsOf(ctx, id)];
   const open = row.status === 'pending' ? payments.find(({ status }) => status === 'open') : undefined;
-  const steps = await ctx.db
-    .selectFrom('orderSteps')
-    .select(['kind', 'at', 'note'])
-    .where('orderId', '=', id)
-    .orderBy('id')
-    .execute();
+  const stepsOf = await loadSteps(ctx, [id], isBuyer ? 'buyer' : 'other');
   const coachable = row.kind === 'program' && (await mayGetCoached(ctx, row));
   return {
     ...row,
@@ -66,12 +62,7 @@ export async function getOrder(ctx: Ctx, viewerId: string, id: string): Promise<
     paying: open !== undefined,
     checkoutUrl: (isBuyer && open?.url) || null,
     refunding: payments.some(({ status }) => status === 'refunding'),
-    // Why a card was declined is its holder's business.
-    steps: steps.map(({ kind, at, note }) => ({
-      kind,
-      at: at.toISOString(),
-      note: kind === 'declined' && !isBuyer ? '' : note,
-    })),
+    steps: stepsOf(id),
     actions: actionsOf(row, summary.side, ctx.now).filter((action) => action !== 'get_coached' || coachable),
   };
 }

@@ -3,6 +3,7 @@ import type { Ctx } from '../../../platform/context';
 import { wholeList } from '../../../platform/db/paging';
 import { read, type Viewer, write, writeDirect } from '../../../platform/http/endpoint';
 import { buy, pay } from './buying';
+import { explain } from './disputes';
 import { cancelOrder, refundOrder } from './ending';
 import {
   confirmPayment,
@@ -62,6 +63,7 @@ export const orderEndpoints = [
   write(orders.useSession, step(countSession)),
   writeDirect(orders.cancel, step(cancelOrder)),
   write(orders.refund, step(refundOrder)),
+  write(orders.explain, step(explain)),
   write(orders.rate, step(rate)),
   write(orders.thread, (tx, { viewer, params }) => threadOfOrder(tx, viewer.id, params.id)),
   write(orders.coachInvite, (tx, { viewer, params }) => inviteFromCoach(tx, viewer.id, params.id)),

@@ -37,6 +37,7 @@ export function actionsOf(order: OrderRow, side: Side, now: Date): OrderAction[]
       report:
         (paid || fulfilled || status === 'refunded' || (pending && method === 'in_person')) &&
         order.sellerId !== null,
+      explain: order.disputed,
     },
     seller: {
       // Otherwise a seller could read the address of a buyer who never paid.
@@ -47,6 +48,7 @@ export function actionsOf(order: OrderRow, side: Side, now: Date): OrderAction[]
       drop_meeting: toCollect && order.meeting !== null,
       cancel: pending,
       refund: paid || fulfilled,
+      explain: order.disputed,
     },
   };
   return (Object.keys(allowed[side]) as OrderAction[]).filter((action) => allowed[side][action]);
