@@ -40,14 +40,17 @@ export function presentWritten(
 }
 
 /** Up to this many likes or comments, reading them all is quicker than looking for each hidden person among them. */
-const FEW = 500;
+const FEW = 1500;
 
 /** Counts leave out the people whom the viewer cannot see, so that they match the lists. */
 function seen(viewerId: string, count: string, table: string, person: string): RawBuilder<number> {
   const counted = sql`select count(*) from ${sql.table(table)} x where x.post_id = posts.id`;
   return sql`case when ${sql.ref(count)} = 0 then 0
     when ${sql.ref(count)} <= ${sql.lit(FEW)} then (${counted} and ${visibleTo(viewerId, `x.${person}`)})
-    else ${sql.ref(count)} - (${counted} and ${sql.ref(`x.${person}`)} = any(array${hiddenFrom(viewerId)})) end`;
+    else ${sql.ref(count)} - (
+      select coalesce(sum((${counted} and ${sql.ref(`x.${person}`)} = hidden.id)), 0)::integer
+      from (select distinct * from ${hiddenFrom(viewerId)} as everyone) as hidden (id)
+    ) end`;
 }
 
 /** The posts whose ids a query chooses for this viewer, newest first, in the same few statements however many. */

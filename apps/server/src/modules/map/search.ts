@@ -39,7 +39,7 @@ function hitsIn(area: Area, candidates: Expression<PinCandidate>): RawBuilder<un
       where cell >= lower(run) and cell < upper(run) offset 0
     ) as hit
     where ${within(area)}
-  ) as hits`;
+  )`;
 }
 
 interface Layer {
@@ -56,20 +56,24 @@ interface Found {
 async function findInReach(ctx: Ctx, layers: Layer[], area: Area, reach: Area): Promise<Found | undefined> {
   const limit = sql.lit(MAX_PINS);
   const steps = clusterSteps(area.box);
-  const nearest = layers.map(
-    ({ kind, candidates }) => sql`
-      select ${sql.lit(kind)} as kind, id::text collate "C", lat, lng, starts_at, remoteness from (
-        select * from ${hitsIn(reach, candidates)} where ${reach === area ? sql`true` : within(area)}
+  const hitsOf = (where: Area): RawBuilder<unknown>[] =>
+    layers.map(({ candidates }) => hitsIn(where, candidates));
+  const all = layers.map((_, n) => sql.id(`hits${n}`));
+  // Postgres reads these only as far as they are used, and once.
+  const found = hitsOf(area).map((hits, n) => sql`${all[n]} as materialized ${hits}`);
+  const nearest = (reach === area ? all : hitsOf(reach)).map(
+    (hits, n) => sql`
+      select ${sql.lit(layers[n]?.kind)} as kind, id::text collate "C", lat, lng, starts_at, remoteness from (
+        select * from ${hits} as hits where ${reach === area ? sql`true` : within(area)}
         order by remoteness, starts_at, id limit ${limit}
       ) as nearest`,
   );
-  const everything = layers.map(
-    ({ candidates }) => sql`select lat, lng, 1 as weight from ${hitsIn(area, candidates)}`,
-  );
+  const everything = all.map((hits) => sql`select lat, lng, 1 as weight from ${hits}`);
   // Counting every hit and then each pin as minus one spares comparing each hit with the pins.
   // An `xid` cannot be sorted, so it forces hashing: Postgres expects few hits, and would sort them on disk.
   const { rows } = await sql<Found>`
-    with pins as materialized (${sql.join(nearest, sql` union all `)} order by remoteness, starts_at, id limit ${limit})
+    with ${sql.join(found)},
+    pins as materialized (${sql.join(nearest, sql` union all `)} order by remoteness, starts_at, id limit ${limit})
     select
       (select json_agg(json_build_array(kind, id) order by remoteness, starts_at, id) from pins) as pins,
       case when (select count(*) from pins) = ${limit} then (select json_agg(rest) from (
