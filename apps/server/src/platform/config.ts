@@ -1,6 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { resolve } from 'node:path';
+import { decodeBuffer } from 'encoding-sniffer';
 import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 import { S3_GROUP, S3_OPTIONS, type S3Config, s3Config, s3Settings } from './storage-config';
@@ -76,7 +77,8 @@ const proxy = z
 const textFile = z
   .string()
   .refine(existsSync, { error: 'names a file that does not exist', abort: true })
-  .transform((path) => new TextDecoder().decode(readFileSync(path)));
+  .transform((path) => decodeBuffer(readFileSync(path), { defaultEncoding: 'utf8' }))
+  .refine((text) => !text.includes('\ufffd'), 'names a file that is not UTF-8 text');
 
 const GROUPS = [
   ['SMTP_URL', 'MAIL_FROM'],

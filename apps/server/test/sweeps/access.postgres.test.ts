@@ -2,7 +2,7 @@ import { allRoutes, clientMessage, contract, DAY_MS } from '@fieldday/core';
 import { expect, test } from 'vitest';
 import { inbox } from '../events';
 import { say } from '../social';
-import { connect } from '../socket';
+import { connect, openSocket } from '../socket';
 import { setUpWorld } from '../world';
 import { BODIES, EXPECTED } from './expectations';
 import { partsOf, requestsFor, send } from './requests';
@@ -175,6 +175,15 @@ test("no socket of an outsider hears of the holder's threads, or is heard in the
     clientMessage.options.map(({ shape }) => shape.type.value).sort(),
   );
   const { hello: _, ...whileSignedIn } = attempts;
+  const revoked = await world.member('Rita');
+  await revoked.call(contract.auth.signOut);
+  for (const greeting of [[], [{ type: 'hello', token: revoked.token }]])
+    for (const [type, [fields]] of Object.entries(whileSignedIn)) {
+      const socket = await openSocket(world.url);
+      for (const message of [...greeting, { type, ...fields }]) socket.send(message);
+      await socket.closed;
+      expect(socket.messages.filter((heard) => heard.type !== 'pong')).toEqual([]);
+    }
   for (const socket of theirs)
     for (const [type, messages] of Object.entries(whileSignedIn))
       for (const fields of messages) socket.send({ type, ...fields });

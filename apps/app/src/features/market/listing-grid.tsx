@@ -6,7 +6,7 @@ import { useSession } from '@/data/session';
 import { Photo, Thumbnail } from '@/ui/gallery';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
-import { List, ListRow, type ListSource, RowText } from '@/ui/list';
+import { List, ListRow, type ListSource } from '@/ui/list';
 import { Tag } from '@/ui/notice';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
@@ -129,7 +129,14 @@ export function ListingRow({ listing }: { listing: ListingCard }): ReactNode {
   return (
     <ListRow onPress={useOpen(listing)}>
       <Thumbnail photo={listing.photo} icon="tag-outline" />
-      <RowText title={listing.title} text={factsOf(listing).join(' · ')} />
+      <Column fill>
+        <Text variant="strong" numberOfLines={2}>
+          {listing.title}
+        </Text>
+        <Text variant="small" color="quiet" numberOfLines={1}>
+          {factsOf(listing).join(' · ')}
+        </Text>
+      </Column>
       <Column gap="xs" style={{ alignItems: 'flex-end' }}>
         <Text variant="heading">{usePrice()(listing)}</Text>
         {status && <Tag label={status} />}

@@ -69,7 +69,7 @@ function afterRefund({ method, refunding, side, delivery, steps }: Order): strin
   const goods =
     side === 'buyer'
       ? 'If you have the item, agree with the seller on its return.'
-      : 'Agree with the buyer on its return, then put it back on sale from the listing.';
+      : "Agree with the buyer on the item's return, then put it back on sale from the listing.";
   return [money, hasLeft && goods].filter(Boolean).join(' ') || undefined;
 }
 

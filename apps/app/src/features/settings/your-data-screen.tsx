@@ -1,6 +1,6 @@
 import { contract } from '@fieldday/core';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { z } from 'zod';
 import { forgetDeviceData, useMe } from '@/data/account';
 import { api } from '@/data/api';
 import { forgetSession, useSession } from '@/data/session';
@@ -11,6 +11,7 @@ import { saveFromAddress } from '@/platform/files';
 import { ask } from '@/ui/ask';
 import { Button } from '@/ui/button';
 import { FormError, submitter, TextField } from '@/ui/form';
+import { useFormOf } from '@/ui/form-frames';
 import { Section } from '@/ui/layout';
 import { Body } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -21,7 +22,10 @@ const { privacy } = contract;
 
 export function YourDataScreen(): ReactNode {
   const { id = '', hasPassword } = useMe().data ?? {};
-  const form = useForm({ defaultValues: { password: '' } });
+  const form = useFormOf(
+    z.object({ password: z.string().min(hasPassword ? 1 : 0, 'Enter your password first.') }),
+    { password: '' },
+  );
   const download = submitter(form, async (body) =>
     saveFromAddress((await api(privacy.exportLink, { body })).url),
   );

@@ -19,6 +19,7 @@ import {
   verify,
 } from '../../../test/social';
 import { PASSWORD, refusal, setUpWorld } from '../../../test/world';
+import { readConfig } from '../../platform/config';
 import { setModerator } from '../accounts';
 
 const world = setUpWorld(() => {
@@ -213,4 +214,12 @@ test('the terms, privacy and contact pages need no sign-in', async () => {
     expect.stringContaining('What is stored'),
     expect.stringMatching(/Example Sports[\s\S]*help@example.org/),
   ]);
+});
+
+test('a word list saved as UTF-16 is read, and one whose accents would be garbled stops the start', () => {
+  const WORD_FILTER_FILE = joinPath(scratchFolder(), 'words.txt');
+  writeFileSync(WORD_FILTER_FILE, '\ufefffälschung', 'utf16le');
+  expect(readConfig('local', { WORD_FILTER_FILE }).bannedWords).toEqual(['fälschung']);
+  writeFileSync(WORD_FILTER_FILE, 'fälschung', 'latin1');
+  expect(() => readConfig('local', { WORD_FILTER_FILE })).toThrow(/WORD_FILTER_FILE.*not UTF-8/);
 });

@@ -1,5 +1,6 @@
 import { conflict, type FeeFields, formatMoney, invalid } from '@fieldday/core';
 import { sql } from 'kysely';
+import { DateTime } from 'luxon';
 import { v7 as uuid } from 'uuid';
 import type { Tx } from '../../../platform/context';
 import { eachOrRetry, type Job } from '../../../platform/jobs';
@@ -38,7 +39,8 @@ async function ask(
   kind: 'fee_requested' | 'fee_reminder',
 ): Promise<number> {
   const unpaid = (await payersOf(tx, fee.id)).filter(({ paid }) => !paid);
-  const text = `${fee.title}: ${formatMoney(fee.amountCents, fee.currency)}, due ${fee.dueDate}`;
+  const due = DateTime.fromISO(fee.dueDate, { locale: 'en' }).toFormat('d LLLL yyyy');
+  const text = `${fee.title}: ${formatMoney(fee.amountCents, fee.currency)}, due ${due}`;
   const userIds = new Set(unpaid.flatMap(({ userId }) => userId ?? []));
   await notify(
     tx,

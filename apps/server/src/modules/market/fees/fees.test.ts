@@ -53,7 +53,7 @@ test('members pay by card, staff record cash, and only the rest are reminded', a
     (await world.mailsTo(address)).filter((mail) => mail.includes('Reminder')).length;
   expect([await reminders('late@example.org'), await reminders('cash@example.org')]).toEqual([1, 0]);
   expect((await inbox(member)).filter(({ kind }) => kind.startsWith('fee'))).toMatchObject([
-    { kind: 'fee_requested', excerpt: 'Season fee: €60.00, due 2027-04-01' },
+    { kind: 'fee_requested', excerpt: 'Season fee: €60.00, due 1 April 2027' },
   ]);
 });
 
