@@ -3,6 +3,7 @@ import { type AliasedRawBuilder, type Expression, type RawBuilder, sql } from 'k
 import type { Ctx } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
 import { idCursor, type Paging, pageOf, readCursor } from '../../platform/db/paging';
+import { prepared } from '../../platform/db/prepared';
 import { ANYONE, mediaUrl } from '../media';
 import { visibleTo } from './visibility';
 
@@ -25,15 +26,18 @@ export function presentPerson(ctx: Ctx, { id, displayName, avatarKey }: PersonRo
   return { id, displayName, avatarUrl: avatarKey && mediaUrl(ctx, avatarKey, 'thumb', ANYONE) };
 }
 
+const visibleAmong = prepared(({ db }, { viewerId, ids }: { viewerId: string; ids: string[] }) =>
+  db
+    .selectFrom(people('person'))
+    .selectAll()
+    .where('id', '=', anyOf(ids))
+    .where(visibleTo(viewerId, 'person.id')),
+);
+
 /** Those of these people whom the viewer may see. */
 export async function loadPeople(ctx: Ctx, viewerId: string, ids: string[]): Promise<Map<string, Person>> {
   if (ids.length === 0) return new Map();
-  const rows = await ctx.db
-    .selectFrom(people('person'))
-    .selectAll()
-    .where('id', '=', anyOf([...new Set(ids)]))
-    .where(visibleTo(viewerId, 'person.id'))
-    .execute();
+  const rows = await visibleAmong.rows(ctx, { viewerId, ids: [...new Set(ids)] });
   return new Map(rows.map((row) => [row.id, presentPerson(ctx, row)]));
 }
 

@@ -2,6 +2,7 @@ import { ApiError, DAY_MS, HOUR_MS, notFound, type Page, type Session, type Sign
 import { v7 as uuid } from 'uuid';
 import type { Ctx, Tx } from '../../platform/context';
 import { idCursor, type Paging, pageOf, readCursor } from '../../platform/db/paging';
+import { prepared } from '../../platform/db/prepared';
 import type { Viewer } from '../../platform/http/endpoint';
 import { logSecurity } from '../../platform/log';
 import { broadcast } from '../../platform/realtime/bus';
@@ -40,16 +41,19 @@ export async function startSession(tx: Tx, userId: string, deviceName = 'Unknown
   return { token, userId };
 }
 
-export async function authenticate(ctx: Ctx, token: string): Promise<Viewer | undefined> {
-  const tokenDigest = digestOfToken(ctx.signer, token);
-  if (!tokenDigest) return undefined;
-  const session = await ctx.db
+const sessionOf = prepared(({ db }, { tokenDigest }: { tokenDigest: string }) =>
+  db
     .selectFrom('sessions')
     .leftJoin('profiles', 'profiles.userId', 'sessions.userId')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['sessions.id', 'sessions.userId', 'isModerator', 'lastSeenAt', 'profiles.userId as profileId'])
-    .where('tokenDigest', '=', tokenDigest)
-    .executeTakeFirst();
+    .where('tokenDigest', '=', tokenDigest),
+);
+
+export async function authenticate(ctx: Ctx, token: string): Promise<Viewer | undefined> {
+  const tokenDigest = digestOfToken(ctx.signer, token);
+  if (!tokenDigest) return undefined;
+  const [session] = await sessionOf.rows(ctx, { tokenDigest });
   if (!session || session.lastSeenAt < idleSince(ctx.now)) return undefined;
   if (ctx.now.getTime() - session.lastSeenAt.getTime() > HOUR_MS) {
     await ctx.db.updateTable('sessions').set({ lastSeenAt: ctx.now }).where('id', '=', session.id).execute();

@@ -3,6 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import type { Ctx } from '../../platform/context';
 import { type Paging, pageOf, readCursor } from '../../platform/db/paging';
+import { prepared } from '../../platform/db/prepared';
 import { type PersonRow, people, personJson, presentPerson, visibleTo } from '../accounts';
 import { clubsOf } from '../clubs';
 import { eventVisibleTo, findEvent } from './access';
@@ -54,8 +55,8 @@ const waitlistPosition = sql<number | null>`case when mine.status = 'waitlist' t
   where ahead.event_id = events.id and ahead.status = 'waitlist' and ahead.turn <= mine.turn
 ) end`;
 
-export async function getEvent(ctx: Ctx, viewerId: string, eventId: string): Promise<EventDetail> {
-  const row = await selectSummaries(ctx, viewerId)
+const oneEvent = prepared((ctx, { viewerId, eventId }: { viewerId: string; eventId: string }) =>
+  selectSummaries(ctx, viewerId)
     .select([
       'description',
       'minimum',
@@ -69,17 +70,25 @@ export async function getEvent(ctx: Ctx, viewerId: string, eventId: string): Pro
       firstPlayers(viewerId).as('players'),
     ])
     .where('events.id', '=', eventId)
-    .where(eventVisibleTo(viewerId))
-    .executeTakeFirst();
+    .where(eventVisibleTo(viewerId)),
+);
+
+export async function getEvent(ctx: Ctx, viewerId: string, eventId: string): Promise<EventDetail> {
+  const [row] = await oneEvent.rows(ctx, { viewerId, eventId });
   if (!row) throw notFound('event');
-  return {
-    ...presentSummary(ctx, row),
+  return Object.assign(presentSummary(ctx, row), {
     description: row.description,
     minimum: row.minimum,
     decideHours: row.decideHours,
     decided: row.decidedAt !== null,
     waitlistPosition: row.waitlistPosition,
     players: row.players.map((player) => presentPerson(ctx, player)),
-    session: row.clubId ? await sessionDetails(ctx, viewerId, row.clubId, row) : null,
-  };
+    session: row.clubId
+      ? await sessionDetails(ctx, viewerId, row.clubId, {
+          ...row,
+          id: eventId,
+          startsAt: new Date(row.summary.startsAt),
+        })
+      : null,
+  });
 }

@@ -3,6 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
 import { type Paging, pageOf, readCursor, timeCursor } from '../../platform/db/paging';
+import { prepared } from '../../platform/db/prepared';
 import { clubsOf } from '../clubs';
 import { eventVisibleTo, findEvent } from './access';
 import { presentSummary, selectSummaries } from './queries';
@@ -28,7 +29,7 @@ async function inTimeOrder(
   return pageOf(
     rows,
     paging,
-    ({ startsAt, id }) => [startsAt, id],
+    ({ summary }) => [summary.startsAt, summary.id],
     (row) => presentSummary(ctx, row),
   );
 }
@@ -58,6 +59,10 @@ export async function listDates(
   return inTimeOrder(ctx, dates, 'upcoming', paging);
 }
 
+const visibleAmong = prepared((ctx, { viewerId, ids }: { viewerId: string; ids: string[] }) =>
+  selectSummaries(ctx, viewerId).where('events.id', '=', anyOf(ids)).where(eventVisibleTo(viewerId)),
+);
+
 /** For showing events inside other records: those of these that the viewer may see. */
 export async function loadEvents(
   ctx: Ctx,
@@ -65,11 +70,8 @@ export async function loadEvents(
   ids: string[],
 ): Promise<Map<string, EventSummary>> {
   if (ids.length === 0) return new Map();
-  const rows = await selectSummaries(ctx, viewerId)
-    .where('events.id', '=', anyOf(ids))
-    .where(eventVisibleTo(viewerId))
-    .execute();
-  return new Map(rows.map((row) => [row.id, presentSummary(ctx, row)]));
+  const rows = await visibleAmong.rows(ctx, { viewerId, ids });
+  return new Map(rows.map((row) => [row.summary.id, presentSummary(ctx, row)]));
 }
 
 /** People who have a seat in one of the viewer's latest events, as `id`, with one such event's `title`. */

@@ -8,6 +8,7 @@ import {
 } from '@fieldday/core';
 import { sql } from 'kysely';
 import { anyOf } from '../../platform/db/any';
+import { prepared } from '../../platform/db/prepared';
 import type { MapLayer } from '../../platform/map-layer';
 import { visibleTo } from '../accounts';
 import { presentSummary, selectSummaries } from './queries';
@@ -37,6 +38,13 @@ export function windowOf(now: Date, { sports, from, to, level, wanted }: MapFilt
   };
 }
 
+const listedAmong = prepared((ctx, { viewerId, ids }: { viewerId: string; ids: string[] }) =>
+  selectSummaries(ctx, viewerId)
+    .where('events.id', '=', anyOf(ids))
+    .where(LISTED)
+    .where(visibleTo(viewerId, 'hostId')),
+);
+
 export const eventLayer: MapLayer<EventSummary> = {
   // Every column here is in the index `events_on_map`, so the search never visits the table.
   candidates({ db, now }, viewerId, filter) {
@@ -56,11 +64,7 @@ export const eventLayer: MapLayer<EventSummary> = {
   },
 
   async load(ctx, viewerId, ids) {
-    const rows = await selectSummaries(ctx, viewerId)
-      .where('events.id', '=', anyOf(ids))
-      .where(LISTED)
-      .where(visibleTo(viewerId, 'hostId'))
-      .execute();
+    const rows = await listedAmong.rows(ctx, { viewerId, ids });
     return rows.map((row) => presentSummary(ctx, row));
   },
 };

@@ -1,6 +1,7 @@
 import { notFound } from '@fieldday/core';
 import { type RawBuilder, type Selectable, sql } from 'kysely';
 import type { Ctx, Tx } from '../../platform/context';
+import { prepared } from '../../platform/db/prepared';
 import type { Posts } from '../../platform/db/tables.generated';
 import { openTo, visibleTo } from '../accounts';
 import { clubsOf, findClub, holdsRole } from '../clubs';
@@ -29,15 +30,13 @@ export async function requirePost(ctx: Ctx, viewerId: string, id: string): Promi
   return post;
 }
 
+const lockedPost = prepared(({ db }, { viewerId, id }: { viewerId: string; id: string }) =>
+  db.selectFrom('posts').selectAll().where('id', '=', id).where(postVisibleTo(viewerId)).forNoKeyUpdate(),
+);
+
 /** Whatever changes a post or its counts locks it first, so that none of it can meet a deletion. */
-export async function lockPost({ db }: Tx, viewerId: string, id: string): Promise<PostRow> {
-  const post = await db
-    .selectFrom('posts')
-    .selectAll()
-    .where('id', '=', id)
-    .where(postVisibleTo(viewerId))
-    .forNoKeyUpdate()
-    .executeTakeFirst();
+export async function lockPost(tx: Tx, viewerId: string, id: string): Promise<PostRow> {
+  const [post] = await lockedPost.rows(tx, { viewerId, id });
   if (!post) throw notFound('post');
   return post;
 }
@@ -53,12 +52,11 @@ export async function looksAfter(
   );
 }
 
-export function adjustCount(tx: Tx, postId: string, column: 'likeCount' | 'commentCount', by: 1 | -1): void {
-  tx.send(
-    tx.db
-      .updateTable('posts')
-      .set(column, (count) => count(column, '+', by))
-      .where('id', '=', postId)
-      .compile(),
-  );
+const recount = prepared(
+  (_, { id, likes, comments }: { id: string; likes: number; comments: number }) =>
+    sql`update posts set like_count = like_count + ${likes}, comment_count = comment_count + ${comments} where id = ${id}`,
+);
+
+export function adjustCounts(tx: Tx, id: string, by: { likes?: number; comments?: number }): void {
+  tx.send(recount.compile(tx, { id, likes: 0, comments: 0, ...by }));
 }

@@ -10,12 +10,13 @@ import type { Selectable } from 'kysely';
 import { NIL as FIRST_UUID, v7 as uuid } from 'uuid';
 import type { Ctx, Tx } from '../../platform/context';
 import { idCursor, type Paging, pageOf, readCursor } from '../../platform/db/paging';
+import { prepared } from '../../platform/db/prepared';
 import type { Comments } from '../../platform/db/tables.generated';
 import type { Reportable } from '../../platform/reportable';
 import { type Limit, throttle } from '../../platform/throttle';
 import { loadPeople, visibleTo } from '../accounts';
 import { notify, requote, retract } from '../notifications';
-import { adjustCount, findPost, lockPost, looksAfter, type PostRow, requirePost } from './access';
+import { adjustCounts, findPost, lockPost, looksAfter, type PostRow, requirePost } from './access';
 import { authorNotice, mentionNotices, realMentions } from './mentions';
 import { presentWritten } from './present';
 
@@ -86,6 +87,10 @@ export async function listComments(
   return { ...page, items: page.items.flatMap((row) => presentComment(people, row) ?? []) };
 }
 
+const newComment = prepared(({ db }, { id, postId, authorId, text, mentionIds, createdAt }: CommentRow) =>
+  db.insertInto('comments').values({ id, postId, authorId, text, mentionIds, createdAt }),
+);
+
 export async function addComment(
   tx: Tx,
   authorId: string,
@@ -107,8 +112,8 @@ export async function addComment(
     createdAt: tx.now,
     editedAt: null,
   };
-  tx.send(tx.db.insertInto('comments').values(comment).compile());
-  adjustCount(tx, postId, 'commentCount', 1);
+  tx.send(newComment.compile(tx, comment));
+  adjustCounts(tx, postId, { comments: 1 });
   await notify(tx, [
     ...(await authorNotice(tx, post, { kind: 'post_commented', actorId: authorId, source: comment })),
     ...(await mentionNotices(
@@ -159,7 +164,7 @@ export const reportableComments: Reportable = {
       .returning('postId')
       .executeTakeFirst();
     if (!comment) return;
-    adjustCount(tx, comment.postId, 'commentCount', -1);
+    adjustCounts(tx, comment.postId, { comments: -1 });
     retract(tx, [comment.postId], { sourceId: id });
   },
 };

@@ -3,7 +3,7 @@ import type { Ctx, Tx } from '../../platform/context';
 import type { Paging } from '../../platform/db/paging';
 import { listPeople } from '../accounts';
 import { notify } from '../notifications';
-import { adjustCount, lockPost, requirePost } from './access';
+import { adjustCounts, lockPost, requirePost } from './access';
 import { authorNotice } from './mentions';
 import { getPost } from './present';
 
@@ -22,7 +22,7 @@ export async function setLike(tx: Tx, userId: string, postId: string, liked: boo
         .where('userId', '=', userId)
         .returning('postId')
         .execute());
-  if (changed.length > 0) adjustCount(tx, postId, 'likeCount', liked ? 1 : -1);
+  if (changed.length > 0) adjustCounts(tx, postId, { likes: liked ? 1 : -1 });
   if (changed.length > 0 && liked)
     await notify(tx, await authorNotice(tx, post, { kind: 'post_liked', actorId: userId, source: post }));
   return getPost(tx, userId, postId);

@@ -1,12 +1,13 @@
 import { type Comment, notFound, type Person, type Post } from '@fieldday/core';
 import { type RawBuilder, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
-import { hiddenFrom, loadPeople, people, presentPerson, visibleTo } from '../accounts';
+import { prepared } from '../../platform/db/prepared';
+import { hiddenFrom, loadPeople, type PersonRow, people, presentPerson, visibleTo } from '../accounts';
 import { loadSharedActivities } from '../activities';
 import { loadEvents } from '../events';
 import { loadListings } from '../market';
-import { mediaJson, presentMedia } from '../media';
-import { postVisibleTo } from './access';
+import { type MediaRow, mediaJson, presentMedia } from '../media';
+import { type PostRow, postVisibleTo } from './access';
 import { loadClubParts, PERSONAL } from './present-clubs';
 
 interface Written {
@@ -17,6 +18,16 @@ interface Written {
   createdAt: Date;
   editedAt: Date | null;
 }
+
+type Row = Written &
+  Omit<PersonRow, 'id'> &
+  Pick<
+    PostRow,
+    'mood' | 'eventId' | 'activityId' | 'clubId' | 'listingId' | 'hiddenAt' | 'likeCount' | 'commentCount'
+  > & {
+    liked: boolean;
+    media: MediaRow[] | null;
+  };
 
 /** What posts and comments share. Of those whom it mentions, it names the ones in `visible`. */
 export function presentWritten(
@@ -53,38 +64,46 @@ function seen(viewerId: string, count: string, table: string, person: string): R
     ) end`;
 }
 
-/** The posts whose ids a query chooses for this viewer, newest first, in the same few statements however many. */
-export async function loadPosts(ctx: Ctx, viewerId: string, ids: RawBuilder<unknown>): Promise<Post[]> {
-  const rows = await ctx.db
-    .selectFrom('posts')
-    .innerJoin(people('author'), 'author.id', 'authorId')
-    .select([
-      'posts.id',
-      'authorId',
-      'displayName',
-      'avatarKey',
-      'text',
-      'mood',
-      'mentionIds',
-      'eventId',
-      'activityId',
-      'clubId',
-      'listingId',
-      'createdAt',
-      'editedAt',
-      'hiddenAt',
-    ])
-    .select([
-      seen(viewerId, 'likeCount', 'postLikes', 'userId').as('likeCount'),
-      seen(viewerId, 'commentCount', 'comments', 'authorId').as('commentCount'),
-      sql<boolean>`like_count > 0 and (select true from post_likes l where l.post_id = posts.id and l.user_id = ${viewerId}) is not null`.as(
-        'liked',
-      ),
-      mediaJson('posts.id').as('media'),
-    ])
-    .where(sql<boolean>`posts.id = any(array(${ids}))`)
-    .orderBy('posts.id', 'desc')
-    .execute();
+/** Makes a loader of the posts whose ids `choose` selects for a viewer: newest first, in the same few statements however many. */
+export function postsChosenBy<Values extends { viewerId: string }>(
+  choose: (values: Values) => RawBuilder<unknown>,
+): (ctx: Ctx, values: Values) => Promise<Post[]> {
+  const statement = prepared((ctx, values: Values) => {
+    const { viewerId } = values;
+    return ctx.db
+      .selectFrom('posts')
+      .innerJoin(people('author'), 'author.id', 'authorId')
+      .select([
+        'posts.id',
+        'authorId',
+        'displayName',
+        'avatarKey',
+        'text',
+        'mood',
+        'mentionIds',
+        'eventId',
+        'activityId',
+        'clubId',
+        'listingId',
+        'createdAt',
+        'editedAt',
+        'hiddenAt',
+      ])
+      .select([
+        seen(viewerId, 'likeCount', 'postLikes', 'userId').as('likeCount'),
+        seen(viewerId, 'commentCount', 'comments', 'authorId').as('commentCount'),
+        sql<boolean>`like_count > 0 and (select true from post_likes l where l.post_id = posts.id and l.user_id = ${viewerId}) is not null`.as(
+          'liked',
+        ),
+        mediaJson('posts.id').as('media'),
+      ])
+      .where(sql<boolean>`posts.id = any(array(${choose(values)}))`)
+      .orderBy('posts.id', 'desc');
+  });
+  return async (ctx, values) => presentPosts(ctx, values.viewerId, await statement.rows(ctx, values));
+}
+
+async function presentPosts(ctx: Ctx, viewerId: string, rows: Row[]): Promise<Post[]> {
   const [listings, clubParts, mentioned, events, activities] = await Promise.all([
     loadListings(
       ctx,
@@ -128,12 +147,13 @@ export async function loadPosts(ctx: Ctx, viewerId: string, ids: RawBuilder<unkn
   });
 }
 
-export async function getPost(ctx: Ctx, viewerId: string, id: string): Promise<Post> {
-  const [post] = await loadPosts(
-    ctx,
-    viewerId,
+const visiblePost = postsChosenBy(
+  ({ viewerId, id }: { viewerId: string; id: string }) =>
     sql`select id from posts where id = ${id} and ${postVisibleTo(viewerId)}`,
-  );
+);
+
+export async function getPost(ctx: Ctx, viewerId: string, id: string): Promise<Post> {
+  const [post] = await visiblePost(ctx, { viewerId, id });
   if (!post) throw notFound('post');
   return post;
 }

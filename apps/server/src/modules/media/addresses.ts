@@ -23,10 +23,14 @@ export const uploadUrl = (ctx: Ctx, key: string): string =>
  * An image tag cannot send a token, so the address names its reader, whose right to the file is checked
  * at each download. It stays the same all day, which lets caches work, and lasts one day more.
  */
-export function mediaUrl(ctx: Ctx, key: string, size: Size, reader: string): string {
+export function mediaUrls(ctx: Ctx, key: string, reader: string): Record<Size, string> {
   const expires = (Math.floor(ctx.now.getTime() / DAY_MS) + 2) * DAY_MS;
-  return `${signedUrl(ctx, `download for ${reader}`, key, expires)}&for=${reader}&size=${size}`;
+  const signed = `${signedUrl(ctx, `download for ${reader}`, key, expires)}&for=${reader}`;
+  return { full: `${signed}&size=full`, thumb: `${signed}&size=thumb` };
 }
+
+export const mediaUrl = (ctx: Ctx, key: string, size: Size, reader: string): string =>
+  mediaUrls(ctx, key, reader)[size];
 
 export function checkSignature(
   ctx: Ctx,

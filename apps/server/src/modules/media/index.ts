@@ -7,7 +7,7 @@ import { endpoints } from './routes';
 export { ANYONE, mediaUrl } from './addresses';
 export { attachMedia, deleteMedia, deleteMediaOf, giveMedia, replaceMedia } from './lifetime';
 export { StorageFullError } from './quota';
-export { loadMedia, mediaJson, presentMedia } from './refs';
+export { loadMedia, type MediaRow, mediaJson, presentMedia } from './refs';
 export { STORED_MEDIA } from './stored';
 export { importPhoto } from './upload';
 

@@ -3,7 +3,7 @@ import { type RawBuilder, type Selectable, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
 import type { Media } from '../../platform/db/tables.generated';
-import { mediaUrl } from './addresses';
+import { mediaUrls } from './addresses';
 
 export type MediaRow = Pick<
   Selectable<Media>,
@@ -15,7 +15,7 @@ export function presentMedia(
   readerId: string,
   { key, type, width, height, durationSec, placeholder }: MediaRow,
 ): MediaRef {
-  const thumbUrl = type === 'image' ? mediaUrl(ctx, key, 'thumb', readerId) : null;
+  const { full, thumb } = mediaUrls(ctx, key, readerId);
   return {
     key,
     type,
@@ -23,8 +23,8 @@ export function presentMedia(
     height: height ?? 0,
     durationSec,
     placeholder,
-    thumbUrl,
-    url: mediaUrl(ctx, key, 'full', readerId),
+    thumbUrl: type === 'image' ? thumb : null,
+    url: full,
   };
 }
 

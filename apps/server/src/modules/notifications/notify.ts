@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { v7 as uuid } from 'uuid';
 import type { Tx } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
+import { prepared } from '../../platform/db/prepared';
 import { deliverNotifications } from './deliver';
 import { mailUnseen } from './mail';
 import { pushUnseen } from './push';
@@ -23,6 +24,17 @@ const EXCERPT_LENGTH = 300;
 /** For these, doing it again after undoing it is no news. */
 const TOLD_ONCE: NotificationKind[] = ['followed', 'follow_requested', 'post_liked', 'message_request'];
 
+/** One parameter for any number of rows: Postgres takes at most 65,535 in a statement. */
+const store = prepared(
+  (_, { json }: { json: string }) => sql`
+    insert into notifications
+    select * from json_populate_recordset(null::notifications, ${json}) as fresh
+    where not (kind = any(${TOLD_ONCE}) and exists (
+      select from notifications told
+      where (told.subject_id, told.user_id, told.kind, told.actor_id) = (fresh.subject_id, fresh.user_id, fresh.kind, fresh.actor_id)
+    ))`,
+);
+
 /** Stores the inbox rows and their delivery jobs with the change that they tell of, or not at all. */
 export async function notify(tx: Tx, notices: Notice[]): Promise<void> {
   const rows = notices
@@ -41,15 +53,7 @@ export async function notify(tx: Tx, notices: Notice[]): Promise<void> {
       created_at: tx.now,
     }));
   if (rows.length === 0) return;
-  // One parameter for any number of rows: Postgres takes at most 65,535 in a statement.
-  const insert = sql`
-    insert into notifications
-    select * from json_populate_recordset(null::notifications, ${JSON.stringify(rows)}) as fresh
-    where not (kind = any(${TOLD_ONCE}) and exists (
-      select from notifications told
-      where (told.subject_id, told.user_id, told.kind, told.actor_id) = (fresh.subject_id, fresh.user_id, fresh.kind, fresh.actor_id)
-    ))`;
-  tx.send(insert.compile(tx.db));
+  tx.send(store.compile(tx, { json: JSON.stringify(rows) }));
 
   // The jobs pass over the ids that were not stored.
   const ids = rows.map(({ id }) => id);
