@@ -22,7 +22,7 @@ export type * from './contract/coaching';
 export * from './contract/events';
 export type * from './contract/feed';
 export { MAX_POLL_OPTIONS, MAX_POST_PHOTOS } from './contract/feed';
-export type { Page } from './contract/fields';
+export { calendarDay, type Page } from './contract/fields';
 export type * from './contract/follow-ups';
 export { MACROS, MAX_CHECK_IN_PHOTOS, MEASUREMENTS } from './contract/follow-ups';
 export type { Suggestion } from './contract/follows';

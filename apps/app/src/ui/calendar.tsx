@@ -1,4 +1,13 @@
-import { type Day, type DaySpan, daysOf, type Period, periodOf, weekdayOf } from '@fieldday/core';
+import {
+  calendarDay,
+  type Day,
+  type DaySpan,
+  daysOf,
+  type Period,
+  periodOf,
+  weekdayOf,
+} from '@fieldday/core';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button, IconButton } from './button';
 import { Chip, toggled } from './choices';
@@ -12,6 +21,14 @@ import { useFormat } from './use-format';
 
 export const weekdayName = (weekday: number, letters = 3): string =>
   WEEKDAYS[weekday - 1]?.slice(0, letters) ?? '';
+
+/** Keeps the day that a calendar shows in the screen's address. Without one, it is today. */
+export function useDayParam(): [Day, (day: Day) => void] {
+  const navigation = useNavigation();
+  const asked = calendarDay.safeParse((useRoute().params as { day?: unknown } | undefined)?.day).data;
+  const today = useFormat().today();
+  return [asked ?? today, (day) => navigation.setParams({ day: day === today ? undefined : day } as never)];
+}
 
 /** Steps through weeks, months or years. `day` is any day of the one that is shown. */
 export function PeriodPager({
@@ -40,6 +57,22 @@ export function PeriodPager({
       <IconButton icon="chevron-right" label={`Next ${period}`} onPress={() => onChange(away(1).from)} />
     </Row>
   );
+}
+
+/** The headings over a week's seven columns. */
+export function DayHeadings({ days }: { days: Day[] }): ReactNode {
+  const [styles, wide, today] = [useStyles(), useWide(), useFormat().today()];
+  return days.map((day) => (
+    <Text
+      key={day}
+      variant="label"
+      center
+      color={day === today ? 'surface' : 'quiet'}
+      style={[styles.column, day === today && styles.today]}
+    >
+      {`${weekdayName(weekdayOf(day))}${wide ? ' ' : '\n'}${Number(day.slice(8))}`}
+    </Text>
+  ));
 }
 
 /** The whole weeks that a day's month touches. */
@@ -122,6 +155,7 @@ const SEVENTH = '14.285%';
 const useStyles = themed((colors) => ({
   month: { gap: 0, alignItems: 'stretch', backgroundColor: colors.surface },
   heading: { width: SEVENTH, paddingVertical: SPACE.s },
+  column: { flex: 1, paddingVertical: SPACE.s },
   day: {
     width: SEVENTH,
     padding: SPACE.xs,

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import type { Options } from './choices';
 import { Tap } from './tap';
@@ -31,8 +31,16 @@ export function useTabParam<Value extends string>(
 /** The views of one screen, beneath its title. */
 export function TabStrip<Value extends string>({ label, options, value, onChange }: Props<Value>): ReactNode {
   const styles = useStyles();
+  const strip = useRef<ScrollView>(null);
+  const [starts, setStarts] = useState<Partial<Record<Value, number>>>({});
+  const start = starts[value] ?? 0;
+  // On a narrow screen the chosen tab may lie beyond the edge.
+  useEffect(() => {
+    strip.current?.scrollTo({ x: Math.max(0, start - 3 * TARGET), animated: false });
+  }, [start]);
   return (
     <ScrollView
+      ref={strip}
       horizontal
       role="tablist"
       aria-label={label}
@@ -46,6 +54,7 @@ export function TabStrip<Value extends string>({ label, options, value, onChange
           role="tab"
           aria-selected={option === value}
           onPress={() => onChange(option)}
+          onLayout={({ nativeEvent: { layout } }) => setStarts((known) => ({ ...known, [option]: layout.x }))}
           style={[styles.tab, option === value && styles.current]}
         >
           <Text variant="smallStrong" color={option === value ? 'onBoard' : 'onBoardQuiet'}>
