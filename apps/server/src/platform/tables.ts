@@ -1,4 +1,4 @@
-import { ApiError } from '@fieldday/core';
+import { ApiError, searchKey } from '@fieldday/core';
 import { CsvError, type Options, parse } from 'csv-parse/sync';
 import { decodeBuffer } from 'encoding-sniffer';
 import { tooLarge } from './http/bytes';
@@ -13,6 +13,11 @@ const OPTIONS: Options = {
   skip_records_with_empty_values: true,
   record_delimiter: ['\r\n', '\n', '\r'],
 };
+
+const TOTAL = /^(grand total|total|totals|sum|summe|gesamt|totale|totaal|totalt|razem|yhteensa)( \d+.*)?$/;
+
+/** A name that marks a spreadsheet's row of sums. */
+export const isTotal = (name: string): boolean => TOTAL.test(searchKey(name));
 
 /** Blank cells at the end are a spreadsheet's padding. */
 const widthOf = (row: string[]): number => row.findLastIndex((cell) => cell.trim() !== '') + 1;

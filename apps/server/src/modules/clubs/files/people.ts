@@ -7,10 +7,9 @@ import {
   type RosterField,
   searchKey,
 } from '@fieldday/core';
+import { isTotal } from '../../../platform/tables';
 import { addressIn, type Birthday, isRounded, saysNothing, withoutDecimals, yesOrNo } from './cells';
 import { type Details, labelOf } from './details';
-
-const TOTAL = /^(grand total|total|totals|sum|summe|gesamt|totale|totaal|totalt|razem|yhteensa)( \d+.*)?$/;
 
 /** One row of a file. A detail that it doesn't give is empty. */
 export interface Person extends Details {
@@ -79,7 +78,7 @@ export function personIn(row: Row, today: string): Person {
 
   const written = nameIn(row);
   if (!/[\p{L}\p{N}\p{So}]/u.test(written)) problems.push('This row has no name.');
-  if (TOTAL.test(searchKey(written))) problems.push('This looks like a total, not a person.');
+  if (isTotal(written)) problems.push('This looks like a total, not a person.');
   if (/^\S+@\S+\.\w+$/.test(written.slice(0, 300)))
     refuse('Name', written, 'This is an address, which other members would see.');
   if ('problem' in row.birthday) problems.push(`${labelOf('birthDate')}: ${row.birthday.problem}`);

@@ -1,6 +1,6 @@
 import type { LatLng } from '@fieldday/core';
 import { SetupError } from '../../../platform/config';
-import { readTable } from '../../../platform/tables';
+import { isTotal, readTable } from '../../../platform/tables';
 import { type Entry, requireRoom } from './entries';
 import { columnsOf, entryOf, type Row, rowOf } from './fields';
 import { positionIn, positionInPair } from './positions';
@@ -24,8 +24,10 @@ export function readCsv(text: string): Entry[] {
     throw new SetupError('This table needs the headings “name”, “lat” and “lon” within its first 20 rows.');
   requireRoom(table.rows.length);
   const columns = columnsOf(table.headings);
-  return table.rows.map(({ line, cells }) => {
+  return table.rows.map(({ line, cells }, index) => {
     const row = rowOf(columns, cells);
+    if (index === table.rows.length - 1 && isTotal(row('name')))
+      return entryOf(`Line ${line}`, row, 'This looks like a total, not a venue.');
     const position = cells.slice(table.headings.length).some(Boolean)
       ? 'This row has more cells than there are headings. Put quotation marks around cells with commas.'
       : positionOf(row);

@@ -50,6 +50,12 @@ describe('a table', () => {
     expect(found.venues[0]).toMatchObject({ city: 'London', country: 'United Kingdom' });
   });
 
+  test("doesn't take a last row of sums for a venue", async () => {
+    const found = await read('name,lat,lon\nTotal 90 Arena,30.1,9.5\nPark,17.2,0.1\nTotal,47.3,9.6');
+    expect(found.venues).toHaveLength(2);
+    expect(reasons(found)).toEqual(['Line 4: This looks like a total, not a venue.']);
+  });
+
   test('says of each bad row what is wrong, and keeps the rest', async () => {
     const rows = [
       '1,Good,47.1,9.5',
