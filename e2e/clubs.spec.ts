@@ -3,6 +3,7 @@ import { contract } from '@fieldday/core';
 import { DateTime } from 'luxon';
 import { found, joinClub } from '../apps/server/test/clubs';
 import { subscribe } from '../apps/server/test/coaching';
+import { ZONE } from './midday';
 import { expect, hostEvent, mailedLink, member, newEmail, test, WIDE } from './people';
 import { photos } from './photos';
 
@@ -29,6 +30,7 @@ test("Acceptance check 11, club calendar: a published session's pin shows the lo
   await max.pickPlace(/^Home ground/, 'reykjavik', /^Reykjav/);
   await max.press('Anyone', 'radio');
   await max.press('Create club');
+  await max.sees('Bring your members over');
   await max.press('Calendar', 'tab');
   const [club] = (await manager.call(clubs.mine)).items;
   await joinClub(player, club);
@@ -59,14 +61,14 @@ test('a secretary imports 200 members, plans weekly training across a clock chan
   const byMail = newEmail();
   const rows = Array.from(
     { length: 200 },
-    (_, n) => `Player ${String(n).padStart(3, '0')};${n === 0 ? byMail : ''};${n + 1}`,
+    (_, n) => `Player ${String(n).padStart(3, '0')};${n === 0 ? byMail : ''};${n + 1};030 23125 ${n}`,
   );
-  const max = await browse(owner, `clubs/${club.id}?tab=members`, WIDE);
+  const max = await browse(owner, `clubs/${club.id}?tab=members`, { ...WIDE, timezoneId: ZONE });
   await max.press('Import or export');
   await max.choose('Choose a file', {
     name: 'members.csv',
     mimeType: 'text/csv',
-    buffer: Buffer.from(['Name;Email;Member number', ...rows].join('\r\n')),
+    buffer: Buffer.from(['Name;Email;Member number;Emergency phone', ...rows].join('\r\n')),
   });
   await max.press(/^Import 200/);
   await expect
@@ -120,6 +122,9 @@ test('a secretary imports 200 members, plans weekly training across a clock chan
   await max.loseServer();
   await max.page.reload();
   await max.press('Register: Training');
+  await max.press('Emergency contact of Player 001');
+  await max.sees('030 23125 1');
+  await max.press('Close');
   await max.press('Mark the 2 going as here');
   await max.press('Mark the other 200 as away');
   await max.sees('202 marks kept on this device until sent');
@@ -143,7 +148,7 @@ test('in the week, dragging over free hours creates a session, and dragging a se
 }) => {
   const owner = await member('Max Manager');
   const club = await found(owner, { lat: 48.2, lng: 16.37 });
-  const monday = berlinNow().startOf('week').plus({ weeks: 1 });
+  const monday = berlinNow().startOf('week').plus({ weeks: 2 });
   const at = (days, hour) => monday.plus({ days }).set({ hour });
   const match = await hostEvent(owner, {
     title: 'Match',
@@ -151,7 +156,7 @@ test('in the week, dragging over free hours creates a session, and dragging a se
     startsAt: at(2, 10).toISO(),
     endsAt: at(2, 12).toISO(),
   });
-  const max = await browse(owner, `clubs/${club.id}?tab=calendar`, WIDE);
+  const max = await browse(owner, `clubs/${club.id}?tab=calendar&day=${at(-7, 12).toISODate()}`, WIDE);
   const hour = (days, of) => max.page.getByTestId(`${at(days, of).toISODate()} ${of}`);
   async function drag(from, to) {
     await from.hover({ position: { x: 40, y: 12 } });
@@ -179,9 +184,23 @@ test('in the week, dragging over free hours creates a session, and dragging a se
   });
 });
 
-test('staff pin a poll as the club, and a member answers it from the feed', async ({ browse }) => {
+test('staff pick a team and pin a poll as the club, and a member answers it from the feed', async ({
+  browse,
+}) => {
   const [club, owner, player] = await clubWith('Ana Athlete');
   const max = await browse(owner, `clubs/${club.id}`);
+  await max.press('Teams', 'tab');
+  await max.press('Add a team');
+  await max.fill({ Name: 'Firsts' });
+  await max.press('Save team');
+  await max.press(/^Firsts 0 players/);
+  await max.press('Choose players');
+  await max.press('Ana Athlete', 'checkbox');
+  await max.press('Done');
+  await expect(max.page.getByRole('dialog')).toContainText(/1 player.*Ana Athlete/);
+  await max.press('Close');
+
+  await max.press('Home', 'tab');
   await max.press('Post as the club');
   await max.fill({ 'Your post': 'Which night?' });
   await max.press('Add a poll');

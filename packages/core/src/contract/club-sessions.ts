@@ -28,6 +28,8 @@ const answer = z.object({
   reply: sessionReply,
   /** For staff: what the register says. */
   present: z.boolean().nullable(),
+  /** For staff: whom to call. For a junior without an emergency contact, the guardian. */
+  emergency: z.object({ name: z.string(), phone: z.string() }).nullable(),
 });
 
 const counts = { present: z.int(), marked: z.int() };

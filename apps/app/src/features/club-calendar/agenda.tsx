@@ -29,11 +29,13 @@ interface Props {
   club: Club;
   staff: boolean;
   session: Booked;
-  firstOfDay: boolean;
+  firstOfDay?: boolean;
+  /** Names its day itself, in a list without headings. */
+  dated?: boolean;
   onOpen(session: Booked): void;
 }
 
-export function AgendaRow({ club, staff, session, firstOfDay, onOpen }: Props): ReactNode {
+export function AgendaRow({ club, staff, session, firstOfDay, dated, onOpen }: Props): ReactNode {
   const format = useFormat();
   const start = format.local(session.startsAt);
   const cancelled = session.status === 'cancelled';
@@ -64,7 +66,12 @@ export function AgendaRow({ club, staff, session, firstOfDay, onOpen }: Props): 
           <Row>
             <RowText
               title={session.title}
-              text={[team, session.placeName, format.atPlace(session.startsAt, session.timeZone)]
+              text={[
+                dated && format.day(start),
+                team,
+                session.placeName,
+                format.atPlace(session.startsAt, session.timeZone),
+              ]
                 .filter(Boolean)
                 .join(' · ')}
             />

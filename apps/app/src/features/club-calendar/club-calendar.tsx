@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { DateTime } from 'luxon';
 import { type ReactNode, useState } from 'react';
 import { Button } from '@/ui/button';
-import { MonthGrid, PeriodPager } from '@/ui/calendar';
+import { MonthGrid, PeriodPager, useDayParam } from '@/ui/calendar';
 import { Segments } from '@/ui/choices';
 import { Column, Row } from '@/ui/layout';
 import { List } from '@/ui/list';
@@ -70,7 +70,7 @@ export function ClubCalendar({ club, staff }: { club: Club; staff: boolean }): R
     ? { week: 'Week', month: 'Month', agenda: 'Agenda' }
     : { agenda: 'Agenda', week: 'Week', month: 'Month' };
   const [view, setView] = useTabParam('view', views);
-  const [day, setDay] = useState(format.today);
+  const [day, setDay] = useDayParam();
   const [team, setTeam] = useState(ALL);
   const teamId = team === ALL ? undefined : team;
   const source = useSessions(club, staff, day, teamId);
@@ -87,18 +87,26 @@ export function ClubCalendar({ club, staff }: { club: Club; staff: boolean }): R
     view === 'month' ? session.day === day : session.day >= day,
   );
   const add = planner && (
-    <Button
-      kind="primary"
-      icon="plus"
-      label="New session"
-      onPress={() => create(day > format.today() ? format.local(day).set({ hour: USUAL_HOUR }) : undefined)}
-    />
+    <Row wrap>
+      <Button
+        label="Import a season"
+        onPress={() => navigation.navigate('Fixtures', { id: club.id })}
+        style={{ flexGrow: 1 }}
+      />
+      <Button
+        style={{ flexGrow: 1 }}
+        kind="primary"
+        icon="plus"
+        label="New session"
+        onPress={() => create(day > format.today() ? format.local(day).set({ hour: USUAL_HOUR }) : undefined)}
+      />
+    </Row>
   );
 
   return (
     <>
       <Row wrap style={{ paddingHorizontal: SPACE.l, paddingVertical: SPACE.s }}>
-        <Column style={{ flexGrow: 1, flexBasis: 320 }}>
+        <Column style={{ flexGrow: 1, flexBasis: wide ? 260 : 320 }}>
           <PeriodPager period={view === 'week' ? 'week' : 'month'} day={day} onChange={setDay} />
         </Column>
         <Segments label="Calendar view" options={views} value={view} onChange={setView} />
@@ -145,7 +153,7 @@ export function ClubCalendar({ club, staff }: { club: Club; staff: boolean }): R
                 }
                 text={
                   planner
-                    ? 'Add a session, or import a season of fixtures from the menu.'
+                    ? 'Add a session, or import a season of fixtures.'
                     : club.myRole
                       ? 'You hear when one is added.'
                       : 'Members may have more than is published here.'

@@ -1,1 +1,2 @@
 export { ClubCalendar } from './club-calendar';
+export { ComingSessions, useComingSessions } from './coming-sessions';

@@ -1,13 +1,13 @@
-import { type Day, daysOf, periodOf, weekdayOf } from '@fieldday/core';
+import { type Day, daysOf, periodOf } from '@fieldday/core';
 import type { DateTime } from 'luxon';
 import { type ReactNode, useRef } from 'react';
 import { Platform, ScrollView, View, type ViewStyle } from 'react-native';
-import { weekdayName } from '@/ui/calendar';
+import { DayHeadings } from '@/ui/calendar';
 import { Row } from '@/ui/layout';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
 import { themed, useWide } from '@/ui/theme';
-import { RADIUS, SPACE } from '@/ui/tokens';
+import { RADIUS } from '@/ui/tokens';
 import { useFormat } from '@/ui/use-format';
 import { useWidth } from '@/ui/use-width';
 import { inLanes, type Stretch } from './lanes';
@@ -101,17 +101,7 @@ export function WeekView({
   return (
     <>
       <Row style={styles.heads}>
-        {days.map((date) => (
-          <Text
-            key={date}
-            variant="label"
-            center
-            color={date === format.today() ? 'surface' : 'quiet'}
-            style={[styles.head, date === format.today() && styles.today]}
-          >
-            {`${weekdayName(weekdayOf(date))}${wide ? ' ' : '\n'}${Number(date.slice(8))}`}
-          </Text>
-        ))}
+        <DayHeadings days={days} />
       </Row>
       <ScrollView
         ref={scroller}
@@ -185,7 +175,11 @@ export function WeekView({
                         session={session}
                         title={session.title}
                         lines={wide ? 2 : 3}
-                        note={wide ? format.clock(format.local(session.startsAt)) : undefined}
+                        note={
+                          wide
+                            ? `${format.clock(format.local(session.startsAt))} · ${session.joinedCount} going`
+                            : undefined
+                        }
                         style={{ flex: 1 }}
                       />
                     </Tap>
@@ -216,8 +210,6 @@ const useStyles = themed((colors) => ({
     borderColor: colors.rule,
     backgroundColor: colors.surface,
   },
-  head: { flex: 1, paddingVertical: SPACE.s },
-  today: { backgroundColor: colors.text },
   grid: { flexDirection: 'row', backgroundColor: colors.surface, userSelect: 'none' },
   hourName: { height: HOUR_HEIGHT, letterSpacing: 0 },
   column: { flex: 1, borderLeftWidth: 1, borderColor: colors.rule },

@@ -11,6 +11,7 @@ import {
   weekdayOf,
 } from '@fieldday/core';
 import { type ReactNode, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { api } from '@/data/api';
 import { useRead } from '@/data/reads';
 import { saveFile } from '@/platform/files';
@@ -24,8 +25,8 @@ import { ProgressBar } from '@/ui/progress';
 import { optionsOf, Select } from '@/ui/select';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
-import { SPACE } from '@/ui/tokens';
+import { useColors, useWide } from '@/ui/theme';
+import { SPACE, TABLE } from '@/ui/tokens';
 import { useAction } from '@/ui/use-action';
 import { useFormat } from '@/ui/use-format';
 
@@ -37,7 +38,7 @@ const ORDERS = { name: 'By name', least: 'Least first' };
 type Counts = Pick<Attendance['members'][number], 'present' | 'marked'>;
 
 const shareOf = ({ present, marked }: Counts): number => (marked ? present / marked : 0);
-const percentOf = (counts: Counts): string => `${Math.round(100 * shareOf(counts))}%`;
+const percentOf = (counts: Counts): string => `${Math.round(100 * shareOf(counts))}\u00a0%`;
 
 function RateRow({ name, ...counts }: Counts & { name: string }): ReactNode {
   return (
@@ -46,7 +47,7 @@ function RateRow({ name, ...counts }: Counts & { name: string }): ReactNode {
       <Column style={{ width: '30%' }}>
         <ProgressBar label={name} share={shareOf(counts)} />
       </Column>
-      <Text variant="heading" style={{ width: 56, textAlign: 'right' }}>
+      <Text variant="heading" style={{ minWidth: 60, textAlign: 'right' }}>
         {percentOf(counts)}
       </Text>
     </ListRow>
@@ -93,6 +94,7 @@ function WeekChart({ weeks, span }: { weeks: Attendance['weeks']; span: DaySpan 
 }
 
 export function AttendanceView({ club }: { club: Club }): ReactNode {
+  const wide = useWide();
   const [weeks, setWeeks] = useState('13');
   const [team, setTeam] = useState('all');
   const [order, setOrder] = useState<keyof typeof ORDERS>('name');
@@ -104,52 +106,64 @@ export function AttendanceView({ club }: { club: Club }): ReactNode {
   const save = useAction(async () => saveFile('attendance.csv', await api(attendanceFile, input)));
   const members =
     data && (order === 'name' ? data.members : [...data.members].sort((a, b) => shareOf(a) - shareOf(b)));
-  return (
-    <List
-      reading
-      source={{ items: members, error, reload: refetch }}
-      header={
-        <Column gap="s">
-          <Column gap="s" style={{ padding: SPACE.l, paddingBottom: SPACE.s }}>
-            <Segments<string> label="Period" options={WEEKS} value={weeks} onChange={setWeeks} />
-            <Row>
-              <Column fill>
-                <Select
-                  label="Team"
-                  icon="account-group"
-                  options={{ all: 'All teams', ...optionsOf(club.teams, ({ name }) => name) }}
-                  value={team}
-                  onChange={setTeam}
-                />
-              </Column>
-              <Button icon="download" label="Export" busy={save.busy} onPress={save.run} />
-            </Row>
+  const overview = (
+    <Column gap="s">
+      <Column gap="s" style={{ padding: SPACE.l, paddingBottom: SPACE.s }}>
+        <Segments<string> label="Period" options={WEEKS} value={weeks} onChange={setWeeks} />
+        <Row>
+          <Column fill>
+            <Select
+              label="Team"
+              icon="account-group"
+              options={{ all: 'All teams', ...optionsOf(club.teams, ({ name }) => name) }}
+              value={team}
+              onChange={setTeam}
+            />
           </Column>
-          {data && data.weeks.length > 0 && (
+          <Button icon="download" label="Export" busy={save.busy} onPress={save.run} />
+        </Row>
+      </Column>
+      {data && data.weeks.length > 0 && <WeekChart key={weeks} weeks={data.weeks} span={span} />}
+      {data && data.teams.length > 1 && (
+        <Panel flush title="Teams">
+          {data.teams.map((row) => (
+            <RateRow key={row.id} {...row} />
+          ))}
+        </Panel>
+      )}
+    </Column>
+  );
+  return (
+    <Row fill gap="l" style={[TABLE, { alignItems: 'stretch' }, wide && { paddingHorizontal: SPACE.l }]}>
+      {wide && (
+        <ScrollView focusable style={{ flex: 1 }}>
+          {overview}
+        </ScrollView>
+      )}
+      <Column fill>
+        <List
+          reading
+          source={{ items: members, error, reload: refetch }}
+          header={
             <>
-              <WeekChart key={weeks} weeks={data.weeks} span={span} />
-              {data.teams.length > 1 && (
-                <Panel flush title="Teams">
-                  {data.teams.map((row) => (
-                    <RateRow key={row.id} {...row} />
-                  ))}
-                </Panel>
+              {!wide && overview}
+              {Boolean(members?.length) && (
+                <Column style={{ padding: SPACE.l }}>
+                  <Segments label="Order of members" options={ORDERS} value={order} onChange={setOrder} />
+                </Column>
               )}
-              <Column style={{ paddingHorizontal: SPACE.l, paddingVertical: SPACE.s }}>
-                <Segments label="Order of members" options={ORDERS} value={order} onChange={setOrder} />
-              </Column>
             </>
-          )}
-        </Column>
-      }
-      row={(member) => <RateRow {...member} />}
-      empty={
-        <Empty
-          icon="clipboard-check-outline"
-          title="No register taken yet"
-          text="Open a session in the calendar and take its register. It works without a connection."
+          }
+          row={(member) => <RateRow {...member} />}
+          empty={
+            <Empty
+              icon="clipboard-check-outline"
+              title="No register taken yet"
+              text="Open a session in the calendar and take its register. It works without a connection."
+            />
+          }
         />
-      }
-    />
+      </Column>
+    </Row>
   );
 }

@@ -58,7 +58,7 @@ function ClubForm({ club }: { club?: Club }): ReactNode {
       action={club ? 'Save changes' : 'Create club'}
       save={save}
       onSaved={({ id }) =>
-        club ? navigation.goBack() : navigation.dispatch(StackActions.replace('Club', { id, tab: 'members' }))
+        club ? navigation.goBack() : navigation.dispatch(StackActions.replace('Club', { id }))
       }
     >
       <FormField

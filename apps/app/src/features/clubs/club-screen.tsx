@@ -5,7 +5,6 @@ import { api } from '@/data/api';
 import { KEPT } from '@/data/query-client';
 import { useRead } from '@/data/reads';
 import { ClubCalendar } from '@/features/club-calendar';
-import { ClubPosts } from '@/features/feed';
 import { FeesView } from '@/features/fees';
 import { reportItem } from '@/features/moderation';
 import { SERVER_URL } from '@/platform/server-url';
@@ -22,8 +21,8 @@ import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { useAction, useDeletion } from '@/ui/use-action';
 import { AttendanceView } from './attendance-view';
-import { ClubBoard } from './club-board';
-import { Joining, JuniorSheet } from './joining';
+import { ClubHome } from './club-home';
+import { JuniorSheet } from './joining';
 import { MembersView } from './members-view';
 import { clubChanged, manages, refreshClubs, runsIt } from './queries';
 import { TeamsView } from './teams-view';
@@ -145,17 +144,7 @@ function ClubViews({ club, inviteToken }: Props): ReactNode {
     <>
       <TabStrip label="Club views" options={tabs} value={tab} onChange={setTab} />
       {club.readOnly && runsIt(club) && <ReadOnly club={club} />}
-      {tab === 'home' && (
-        <ClubPosts
-          club={club}
-          manages={manages(club)}
-          header={
-            <ClubBoard club={club}>
-              <Joining club={club} inviteToken={inviteToken} />
-            </ClubBoard>
-          }
-        />
-      )}
+      {tab === 'home' && <ClubHome club={club} inviteToken={inviteToken} />}
       {tab === 'calendar' && <ClubCalendar club={club} staff={runsIt(club)} />}
       {tab === 'members' && <MembersView club={club} />}
       {tab === 'teams' && <TeamsView club={club} />}

@@ -2,91 +2,24 @@ import { type Club, contract, type Member, type MemberStatus } from '@fieldday/c
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { ScrollView } from 'react-native';
-import { api } from '@/data/api';
 import { useList } from '@/data/reads';
-import { Avatar } from '@/ui/avatar';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/choices';
 import { Column, Row } from '@/ui/layout';
-import { ActionRow, List, ListRow, RowText } from '@/ui/list';
-import { MenuButton } from '@/ui/menu';
-import { Notice, Tag } from '@/ui/notice';
+import { List } from '@/ui/list';
+import { Notice } from '@/ui/notice';
 import { Footer } from '@/ui/screen';
 import { SearchBar } from '@/ui/search';
 import { Empty } from '@/ui/states';
-import { Text } from '@/ui/text';
 import { useWide } from '@/ui/theme';
 import { SPACE } from '@/ui/tokens';
-import { useAction } from '@/ui/use-action';
 import { useDebounced } from '@/ui/use-debounced';
-import { ROLES } from './club-row';
 import { InviteSheet } from './joining';
-import { MemberSheet, useMemberMenu } from './member-sheet';
-import { refreshClubs, runsIt } from './queries';
+import { MemberHeadings, MemberRow } from './member-row';
+import { MemberSheet } from './member-sheet';
+import { runsIt } from './queries';
 
 const { clubs } = contract;
-
-function MemberRow({ club, member, onEdit }: { club: Club; member: Member; onEdit(): void }): ReactNode {
-  const navigation = useNavigation();
-  const wide = useWide();
-  const { name, avatarUrl, userId, contact } = member;
-  const menu = useMemberMenu(club, member);
-  const approve = useAction(() =>
-    api(clubs.editMember, { params: { id: member.id }, body: { status: 'active' } }).then(refreshClubs),
-  );
-  const teams = club.teams.filter(({ id }) => member.teamIds.includes(id)).map((team) => team.name);
-  const reach = contact && !member.hasAccount && (contact.email ? 'Replies by mail' : 'No address');
-  const content = (
-    <>
-      <Avatar person={{ displayName: name, avatarUrl }} />
-      <RowText
-        title={name}
-        text={[member.isJunior && 'Junior', ...teams, reach].filter(Boolean).join(' · ')}
-      />
-      {wide &&
-        contact &&
-        [contact.email, contact.phone].map((text, column) => (
-          <Text
-            key={column ? 'phone' : 'email'}
-            variant="small"
-            color="quiet"
-            numberOfLines={1}
-            style={{ width: column ? 160 : 280 }}
-          >
-            {text}
-          </Text>
-        ))}
-      <Row style={wide && { width: 72 }}>
-        {member.role !== 'member' && <Tag label={ROLES[member.role]} />}
-      </Row>
-    </>
-  );
-  if (!contact)
-    return (
-      <ListRow onPress={userId ? () => navigation.navigate('Person', { id: userId }) : undefined}>
-        {content}
-      </ListRow>
-    );
-  return (
-    <ActionRow
-      onPress={onEdit}
-      actions={
-        <>
-          {member.status !== 'active' && (
-            <Button
-              label={member.status === 'pending' ? 'Approve' : 'Restore'}
-              busy={approve.busy}
-              onPress={approve.run}
-            />
-          )}
-          <MenuButton title={`Options for ${name}`} items={menu} />
-        </>
-      }
-    >
-      {content}
-    </ActionRow>
-  );
-}
 
 const STATUSES: Partial<Record<string, MemberStatus>> = { pending: 'pending', removed: 'removed' };
 
@@ -94,6 +27,7 @@ export function MembersView({ club }: { club: Club }): ReactNode {
   const navigation = useNavigation();
   const params = { id: club.id };
   const staff = runsIt(club);
+  const wide = useWide();
   const [typed, setTyped] = useState('');
   const [filter, setFilter] = useState('all');
   const [sheet, setSheet] = useState<Member | 'new' | 'invite'>();
@@ -111,7 +45,8 @@ export function MembersView({ club }: { club: Club }): ReactNode {
   return (
     <>
       <List
-        wide
+        wide={staff}
+        reading
         source={source}
         header={
           <Column>
@@ -141,6 +76,7 @@ export function MembersView({ club }: { club: Club }): ReactNode {
                 ))}
               </Row>
             </ScrollView>
+            {wide && staff && <MemberHeadings withButtons={filter in STATUSES} />}
           </Column>
         }
         row={(member) => <MemberRow club={club} member={member} onEdit={() => setSheet(member)} />}

@@ -1,24 +1,22 @@
-import { type Club, contract, type Member, type Team, teamFields } from '@fieldday/core';
+import { type Club, contract, type Team, teamFields } from '@fieldday/core';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { api } from '@/data/api';
-import { useList } from '@/data/reads';
 import { Button } from '@/ui/button';
-import { toggled } from '@/ui/choices';
+import { CurrentRow } from '@/ui/current-row';
 import { TextField } from '@/ui/form';
 import { FormSheet, useFormOf } from '@/ui/form-frames';
 import { IconTile } from '@/ui/icon';
-import { List, ListRow, RowText } from '@/ui/list';
+import { ActionRow, List, RowText } from '@/ui/list';
 import { counted } from '@/ui/measures';
 import { MenuButton } from '@/ui/menu';
-import { Footer } from '@/ui/screen';
-import { SearchBar } from '@/ui/search';
+import { Beside, Footer } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { Empty } from '@/ui/states';
-import { TickRow } from '@/ui/tick-row';
+import { useWide } from '@/ui/theme';
 import { useAction, useDeletion } from '@/ui/use-action';
-import { useDebounced } from '@/ui/use-debounced';
-import { refreshClubs, runsIt } from './queries';
+import { manages, refreshClubs, runsIt } from './queries';
+import { TeamPlayers } from './team-players';
 
 const { clubs } = contract;
 
@@ -48,40 +46,9 @@ function NameSheet({ club, team, onClose }: SheetProps): ReactNode {
   );
 }
 
-function PlayersSheet({ club, team, onClose }: Required<SheetProps>): ReactNode {
-  const [typed, setTyped] = useState('');
-  const source = useList(clubs.members, {
-    params: { id: club.id },
-    query: { q: useDebounced(typed), limit: 50 },
-  });
-  const toggle = useAction(({ id, teamIds }: Member) =>
-    api(clubs.editMember, { params: { id }, body: { teamIds: toggled(teamIds, team.id) } }).then(
-      refreshClubs,
-    ),
-  );
-  return (
-    <Sheet tall title={`Players of ${team.name}`} onClose={onClose}>
-      <SearchBar label="Search members" value={typed} onChange={setTyped} />
-      <List
-        source={source}
-        row={(member) => (
-          <TickRow
-            title={member.name}
-            text={member.isJunior ? 'Junior' : undefined}
-            checked={member.teamIds.includes(team.id)}
-            onChange={() => toggle.run(member)}
-          />
-        )}
-        empty={<Empty title="Nobody here" text="No name starts like that." />}
-      />
-    </Sheet>
-  );
-}
-
-function TeamRow({ club, team }: { club: Club; team: Team }): ReactNode {
+function TeamActions({ club, team }: { club: Club; team: Team }): ReactNode {
   const navigation = useNavigation();
-  const [sheet, setSheet] = useState<'name' | 'players'>();
-  const close = (): void => setSheet(undefined);
+  const [renaming, setRenaming] = useState(false);
   const params = { id: team.id };
   const chat = useAction(async () =>
     navigation.navigate('Thread', { id: (await api(clubs.teamChat, { params })).id }),
@@ -92,43 +59,46 @@ function TeamRow({ club, team }: { club: Club; team: Team }): ReactNode {
     () => api(clubs.deleteTeam, { params }).then(refreshClubs),
   );
   return (
-    <ListRow>
-      <IconTile name="account-group" />
-      <RowText
-        title={team.name}
-        text={counted(team.memberCount, 'player') + (team.mine ? ' · Your team' : '')}
-      />
+    <>
       {(team.mine || runsIt(club)) && (
-        <Button icon="forum-outline" label="Chat" busy={chat.busy} onPress={chat.run} />
+        <Button kind="plain" icon="forum-outline" label="Chat" busy={chat.busy} onPress={chat.run} />
       )}
-      {runsIt(club) && !club.readOnly && (
+      {manages(club) && (
         <MenuButton
           title={`Options for ${team.name}`}
           items={[
-            {
-              icon: 'account-multiple-plus',
-              title: 'Choose its players',
-              onPress: () => setSheet('players'),
-            },
-            { icon: 'pencil', title: 'Rename', onPress: () => setSheet('name') },
+            { icon: 'pencil', title: 'Rename', onPress: () => setRenaming(true) },
             { icon: 'delete-outline', title: 'Delete team', danger: true, onPress: remove.run },
           ]}
         />
       )}
-      {sheet === 'name' && <NameSheet club={club} team={team} onClose={close} />}
-      {sheet === 'players' && <PlayersSheet club={club} team={team} onClose={close} />}
-    </ListRow>
+      {renaming && <NameSheet club={club} team={team} onClose={() => setRenaming(false)} />}
+    </>
   );
 }
 
 export function TeamsView({ club }: { club: Club }): ReactNode {
+  const wide = useWide();
   const [adding, setAdding] = useState(false);
-  return (
+  const [openId, setOpenId] = useState<string>();
+  const open = club.teams.find(({ id }) => id === openId) ?? (wide ? club.teams[0] : undefined);
+  const players = open && <TeamPlayers key={open.id} club={club} team={open} />;
+  const list = (
     <>
       <List
         reading
         source={{ items: club.teams, error: null, reload: refreshClubs }}
-        row={(team) => <TeamRow club={club} team={team} />}
+        row={(team) => (
+          <CurrentRow current={team === open}>
+            <ActionRow onPress={() => setOpenId(team.id)} actions={<TeamActions club={club} team={team} />}>
+              <IconTile name="account-group" />
+              <RowText
+                title={team.name}
+                text={counted(team.memberCount, 'player') + (team.mine ? ' · Your team' : '')}
+              />
+            </ActionRow>
+          </CurrentRow>
+        )}
         empty={
           <Empty
             icon="account-group"
@@ -137,10 +107,20 @@ export function TeamsView({ club }: { club: Club }): ReactNode {
           />
         }
       />
-      {runsIt(club) && !club.readOnly && (
+      {manages(club) && (
         <Footer>
           <Button kind="primary" icon="plus" label="Add a team" onPress={() => setAdding(true)} />
         </Footer>
+      )}
+    </>
+  );
+  return (
+    <>
+      {wide && players ? <Beside detail={players}>{list}</Beside> : list}
+      {!wide && open && (
+        <Sheet tall title={open.name} onClose={() => setOpenId(undefined)}>
+          {players}
+        </Sheet>
       )}
       {adding && <NameSheet club={club} onClose={() => setAdding(false)} />}
     </>

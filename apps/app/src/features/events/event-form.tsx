@@ -16,7 +16,7 @@ import { checkDraft, type Draft, type EventBody } from './draft';
 import { useHandOver } from './hand-over';
 import { MinimumFields } from './minimum';
 import { eventChanged } from './queries';
-import { ClashWarning, SessionFields } from './sessions/session-fields';
+import { ClashWarning, SessionFields, TeamField } from './sessions/session-fields';
 import { CapacityField, PlaceField, SportsField, VisibilityField, WhoFields } from './what-fields';
 import { RepeatFields, WhenFields } from './when-fields';
 
@@ -96,11 +96,12 @@ export function EventForm({ start, editing, club, save, onSaved }: Props): React
           label="Title"
           placeholder={club ? 'Tuesday training' : 'Five-a-side after work'}
         />
-        {club && <SessionFields form={form} club={club} coachName={editing?.session?.coachName} />}
+        {club && <TeamField form={form} club={club} />}
         <SportsField form={form} />
         <PlaceField form={form} />
         <WhenFields form={form} timeZone={knownZone.current} />
         {!editing && <RepeatFields form={form} timeZone={knownZone.current} />}
+        {club && <SessionFields form={form} club={club} coachName={editing?.session?.coachName} />}
         <CapacityField form={form} isSession={Boolean(club)} />
         <MinimumFields form={form} />
         <WhoFields form={form} />

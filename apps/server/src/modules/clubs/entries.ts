@@ -25,12 +25,14 @@ export function entriesOf({ db }: Ctx, clubId: string, userId: string): Promise<
 type RosterRow = Pick<
   MemberRow,
   'id' | 'clubId' | 'userId' | 'name' | 'searchKey' | 'isJunior' | 'status' | 'email' | 'wantsMail'
-> & { teamIds: string[] };
+> & { teamIds: string[]; emergency: { name: string; phone: string } | null };
 
 /** What other modules may join of the roster, as `entry`. */
 export const roster: AliasedRawBuilder<RosterRow, 'entry'> = sql<RosterRow>`(
   select id, club_id, user_id, name, search_key, is_junior, status, email, wants_mail,
-    array(select team_id from team_members where member_id = club_members.id) as team_ids
+    array(select team_id from team_members where member_id = club_members.id) as team_ids,
+    case when emergency_phone <> '' then json_build_object('name', emergency_name, 'phone', emergency_phone)
+      when is_junior and phone <> '' then json_build_object('name', guardian_name, 'phone', phone) end as emergency
   from club_members
 )`.as('entry');
 

@@ -24,6 +24,7 @@ import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { toastError } from '@/ui/toast';
 import { useAnswers, useEvent } from '../queries';
+import { EmergencyButton } from './emergency-button';
 import { KINDS } from './replies-screen';
 import { REPLIES } from './reply-buttons';
 
@@ -104,6 +105,7 @@ export function RegisterScreen({ route }: StaticScreenProps<{ id: string }>): Re
               title={person.name}
               text={[REPLIES[person.reply], KINDS[person.kind]].filter(Boolean).join(' · ')}
             />
+            <EmergencyButton person={person} />
             {closed && person.present !== null && <Tag label={person.present ? 'Here' : 'Away'} />}
             {!closed && person.kind !== 'taster' && (
               <Row gap="xs">

@@ -20,6 +20,24 @@ const DEADLINES: Record<string, string> = {
   168: 'A week before',
 };
 
+const orNull = (value: string): string | null => (value === NONE ? null : value);
+
+export function TeamField({ form: { control }, club }: { form: Form<Draft>; club: Club }): ReactNode {
+  const team = useController({ control, name: 'teamId' }).field;
+  if (club.teams.length === 0) return null;
+  return (
+    <Field label="Team" hint="Its players are asked to reply.">
+      <Select
+        label="Team"
+        icon="account-group"
+        options={{ [NONE]: 'Whole club', ...optionsOf(club.teams, ({ name }) => name) }}
+        value={team.value ?? NONE}
+        onChange={(id) => team.onChange(orNull(id))}
+      />
+    </Field>
+  );
+}
+
 export function SessionFields({
   form: { control },
   club,
@@ -29,24 +47,13 @@ export function SessionFields({
   club: Club;
   coachName: string | null | undefined;
 }): ReactNode {
-  const team = useController({ control, name: 'teamId' }).field;
   const coach = useController({ control, name: 'coachId' }).field;
   const deadline = useController({ control, name: 'replyHours' }).field;
   const staff =
     useRead(clubs.members, { params: { id: club.id }, query: { staff: true, limit: 100 } }).data?.items ?? [];
-  const orNull = (value: string): string | null => (value === NONE ? null : value);
   const hours = deadline.value;
   return (
     <>
-      <Field label="Team" hint="Its players are asked to reply.">
-        <Select
-          label="Team"
-          icon="account-group"
-          options={{ [NONE]: 'Whole club', ...optionsOf(club.teams, ({ name }) => name) }}
-          value={team.value ?? NONE}
-          onChange={(id) => team.onChange(orNull(id))}
-        />
-      </Field>
       <Field label="Coach" hint="One of the club's staff.">
         <Select
           label="Coach"

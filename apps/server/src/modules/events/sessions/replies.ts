@@ -83,13 +83,14 @@ export async function listAnswers(ctx: Ctx, viewerId: string, eventId: string): 
   const { rows } = await sql<Omit<SessionAnswer, 'avatarUrl'> & { avatarKey: string | null }>`
     select * from (
       select entry.id, entry.name, case when entry.is_junior then 'junior' else 'member' end as kind, ${replyOfEntry} as reply,
-        case when ${isStaff} then present end as present, avatar_key, entry.user_id, entry.status = 'active' as active, ${isInvited} as invited, entry.search_key
+        case when ${isStaff} then present end as present, case when ${isStaff} and entry.status = 'active' then entry.emergency end as emergency,
+        avatar_key, entry.user_id, entry.status = 'active' as active, ${isInvited} as invited, entry.search_key
       from events join ${roster} on entry.club_id = events.club_id
       left join session_marks mark on mark.event_id = events.id and mark.member_id = entry.id
       left join ${people('person')} on person.id = entry.user_id and not entry.is_junior
       where events.id = ${eventId}
       union all
-      select person.id, display_name, 'taster', case p.status when 'joined' then 'going' else 'waitlist' end, null, avatar_key, person.id, true, true, null
+      select person.id, display_name, 'taster', case p.status when 'joined' then 'going' else 'waitlist' end, null, null, avatar_key, person.id, true, true, null
       from event_participants p join ${people('person')} on person.id = p.user_id
       where p.event_id = ${eventId} and p.status <> 'left' and not exists (
         select from ${roster} where entry.club_id = ${club.id} and entry.user_id = p.user_id and not entry.is_junior and entry.status = 'active')

@@ -263,3 +263,17 @@ test("the public page leaves out a suspended owner's sessions, as the map does",
   await sql`update users set suspended_at = now() where id = ${owner.id}`.execute(world.db);
   expect((await world.anyone(clubSessions.page, { params })).sessions).toEqual([]);
 });
+
+test('the register tells staff, and nobody else, whom to call in an emergency', async () => {
+  const { owner, member, club } = await clubOfTwo(world);
+  await enrol(owner, club, { name: 'Kim', emergencyName: 'Lee', emergencyPhone: '0101', phone: '0909' });
+  await enrol(owner, club, { name: 'Kit', isJunior: true, guardianName: 'Pat', phone: '0202' });
+  const session = await addSession(world, owner, club);
+  const contacts = async (person) =>
+    (await answers(person, session)).flatMap(({ emergency }) => emergency ?? []);
+  expect(await contacts(owner)).toEqual([
+    { name: 'Lee', phone: '0101' },
+    { name: 'Pat', phone: '0202' },
+  ]);
+  expect(await contacts(member)).toEqual([]);
+});
