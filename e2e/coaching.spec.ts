@@ -1,8 +1,11 @@
 import { contract, dayIn } from '@fieldday/core';
 import { assign, buildTraining, exerciseId, link, logWorkout, subscribe } from '../apps/server/test/coaching';
-import { expect, inHours, member, test, WIDE } from './people';
+import { member, ZONE } from './midday';
+import { expect, inHours, mailedLink, newEmail, test, WIDE } from './people';
 
-const today = () => dayIn('Europe/Berlin', new Date());
+test.use({ timezoneId: ZONE });
+
+const today = () => dayIn(ZONE, new Date());
 const adherence = (person, percent) => expect(person.control(`Adherence: ${percent} %`, 'img')).toBeVisible();
 
 async function coachWith(...names) {
@@ -13,7 +16,7 @@ async function coachWith(...names) {
   return [coach, ...clients];
 }
 
-test('4. Pro gating: the dashboard shows the paywall, and after a sandbox purchase an empty client list', async ({
+test('Acceptance check 4, Pro gating: the dashboard shows the paywall, and after a sandbox purchase an empty client list', async ({
   browse,
 }) => {
   const cleo = await browse(await member('Cleo Coach'), 'profile');
@@ -23,7 +26,7 @@ test('4. Pro gating: the dashboard shows the paywall, and after a sandbox purcha
   await cleo.sees('No clients yet');
 });
 
-test('5. Coach invite: a redeemed code gives both a coach thread, and the dashboard a client at 0 %', async ({
+test('Acceptance check 5, coach invite: a redeemed code gives both a coach thread, and the dashboard a client at 0 %', async ({
   browse,
 }) => {
   const [coach] = await coachWith();
@@ -52,7 +55,7 @@ test('5. Coach invite: a redeemed code gives both a coach thread, and the dashbo
   }
 });
 
-test('6. Assigned training: it is in the plan, and marked done it shows the coach 100 %', async ({
+test('Acceptance check 6, assigned training: it is in the plan, and marked done it shows the coach 100 %', async ({
   browse,
 }) => {
   const [coach, client] = await coachWith('Ana Athlete');
@@ -158,10 +161,30 @@ test('an athlete without a plan can rename an exercise of their own', async ({ b
   await ana.sees('Sandbag squat');
 });
 
-test("thirty clients get a month's programme, built on the grid", async ({ browse }) => {
-  const [coach, ...clients] = await coachWith(...Array.from({ length: 30 }, (_, n) => `Client ${n + 10}`));
+test("thirty clients are invited from a list, get a month's programme from the grid, and are reviewed by the week", async ({
+  browse,
+}) => {
+  const [coach] = await coachWith();
+  const names = Array.from({ length: 30 }, (_, n) => `Client ${n + 10}`);
+  const clients = await Promise.all(names.map((name) => member(name)));
+  const address = newEmail();
   await buildTraining(coach);
-  const cleo = await browse(coach, 'coach?view=programmes', WIDE);
+  const cleo = await browse(coach, 'coach', WIDE);
+  await cleo.press('Invite several');
+  await cleo.fill({ 'Your clients, one a line': 'Client 10, ten@' });
+  await cleo.press('Invite 1 client');
+  await cleo.sees('Client 10: Enter an email address such as name@example.org.');
+  await cleo.fill({ 'Your clients, one a line': `${names.join('\n')}\t${address}` });
+  await cleo.press('Invite 30 clients');
+  await cleo.sees('Not joined yet: 30');
+  const invites = (await coach.call(contract.coaching.invites)).items;
+  expect(await mailedLink(address, 'coach-invite')).toBe(
+    invites.find(({ label }) => label === 'Client 39').url,
+  );
+  for (const [n, { code }] of invites.entries())
+    await clients[n].call(contract.coaching.redeem, { body: { code } });
+
+  await cleo.press('Programmes', 'tab');
   await cleo.press('New programme');
   await cleo.fill({ Title: 'Base' });
   await cleo.press('Week 1, day 1: rest');
@@ -177,6 +200,16 @@ test("thirty clients get a month's programme, built on the grid", async ({ brows
   await cleo.sees('360 sessions planned for 30 clients.');
   const { items } = await clients[29].call(contract.plan.list);
   expect([items.length, items.at(-1).items[0].loadKg]).toEqual([12, 92]);
+
+  await clients[0].call(contract.plan.complete, {
+    params: { id: (await clients[0].call(contract.plan.list)).items[0].id },
+  });
+  await cleo.go(`coach?view=week&day=${items[0].day}`);
+  await expect(cleo.control('To come: 89', 'group')).toBeVisible();
+  await expect(cleo.control('Client 10', 'group')).toContainText('1 of 3 done');
+  await cleo.press(/Client 10 1 of 3 done/);
+  await cleo.press('Next client');
+  await expect(cleo.control('Client 11', 'heading')).toBeVisible();
 });
 
 test('a diet, a habit and a check-in go back and forth, until the client leaves', async ({ browse }) => {

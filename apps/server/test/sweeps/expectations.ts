@@ -54,7 +54,7 @@ export const EXPECTED = {
   },
   workouts: { own: 'log import progress', private: 'get correct', ignored: 'history' },
   coaching: {
-    own: 'invite$ invites previewInvite redeem clients leaveCoach saveProfile$ deleteProfile',
+    own: 'invite$ inviteMany$ invites previewInvite redeem clients week leaveCoach saveProfile$ deleteProfile',
     veiled: 'profile',
     private: 'client editClient$ notes addNote$ editNote$ deleteNote$',
     ignored: 'revokeInvite endClient',

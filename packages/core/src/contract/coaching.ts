@@ -1,7 +1,21 @@
 import { z } from 'zod';
-import { byId, done, lat, line, listOf, lng, paragraphs, setOf, sport, time } from './fields';
+import {
+  byId,
+  calendarDay,
+  done,
+  email,
+  lat,
+  line,
+  listOf,
+  lng,
+  paragraphs,
+  setOf,
+  sport,
+  time,
+} from './fields';
 import { person } from './people';
 import { placeName } from './places';
+import { scheduledSession } from './plan';
 import { route } from './route';
 
 const code = z
@@ -16,6 +30,19 @@ const invite = z.object({
   url: z.string(),
   label: z.string(),
   expiresAt: time,
+});
+
+const invitee = z.object({
+  label: line(0, 60).default('').describe("Whom it is for, for the coach's own list"),
+  email: email.optional().describe('Gets the link by mail, if this server sends mail'),
+});
+
+const assignedSession = scheduledSession.pick({
+  id: true,
+  userId: true,
+  day: true,
+  title: true,
+  status: true,
 });
 
 const weekday = z.int().min(1).max(7);
@@ -66,6 +93,8 @@ export const coachPin = z.object({
 const coachProfile = coachPin.extend({ about: z.string(), specialities: z.array(z.string()) });
 
 export type Invite = z.output<typeof invite>;
+export type Invitee = z.output<typeof invitee>;
+export type AssignedSession = z.output<typeof assignedSession>;
 export type CoachedClient = z.output<typeof client>;
 export type Attention = CoachedClient['attention'][number];
 export type MyCoach = z.output<typeof myCoach>;
@@ -80,8 +109,19 @@ export const coaching = {
     path: '/coaching/invites',
     summary: 'Make a code that one client can use within seven days (Pro)',
     access: 'member',
-    body: z.object({ label: line(0, 60).default('').describe("Whom it is for, for the coach's own list") }),
+    body: invitee.pick({ label: true }),
     reply: invite,
+    secret: true,
+  }),
+  inviteMany: route({
+    method: 'POST',
+    path: '/coaching/invites/many',
+    summary: 'Make a code for each of several people, and mail it to those with an address (Pro)',
+    access: 'member',
+    body: z.object({
+      people: z.array(invitee).min(1, 'Name someone.').max(100, 'Invite at most 100 people at a time.'),
+    }),
+    reply: listOf(invite),
     secret: true,
   }),
   invites: route({
@@ -123,6 +163,14 @@ export const coaching = {
     summary: "All of one's clients, first those who need attention (Pro)",
     access: 'member',
     reply: listOf(client),
+  }),
+  week: route({
+    method: 'GET',
+    path: '/coaching/week',
+    summary: 'The sessions that one assigned for seven days, of all clients (Pro)',
+    access: 'member',
+    query: z.object({ from: calendarDay }),
+    reply: listOf(assignedSession),
   }),
   client: route({
     method: 'GET',

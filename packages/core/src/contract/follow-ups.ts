@@ -190,7 +190,12 @@ export const followUps = {
     summary: 'Give a client a task or a habit (Pro)',
     access: 'member',
     params: byId,
-    body: taskFields,
+    body: taskFields.extend({
+      alsoFor: setOf(id)
+        .max(200, 'Choose at most 200 clients at a time.')
+        .default([])
+        .describe('Other clients, who each get their own'),
+    }),
     reply: task,
   }),
   deleteTask: route({

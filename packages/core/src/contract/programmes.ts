@@ -85,10 +85,11 @@ export const programmes = {
   assign: route({
     method: 'POST',
     path: '/programmes/:id/assign',
-    summary: "Put a programme into clients' plans, leaving out days that have passed (Pro)",
+    summary:
+      "Put a programme into clients' plans, leaving out days that have passed and sessions that they have (Pro)",
     access: 'member',
     params: byId,
     body: assignment,
-    reply: z.object({ sessions: z.int() }),
+    reply: z.object({ sessions: z.int(), clients: z.int().describe('Those who got any') }),
   }),
 };

@@ -1,7 +1,8 @@
+import type { Invitee } from '../contract/coaching';
 import type { Prescription } from '../contract/library';
 import type { LoggedSet } from '../contract/workouts';
 import { addDays, type Day, weekdayOf } from './days';
-import { roundTo } from './numbers';
+import { KG_PER_POUND, roundTo } from './numbers';
 
 export const ADHERENCE_DAYS = 28;
 export const INVITE_DAYS = 7;
@@ -9,16 +10,43 @@ export const INVITE_DAYS = 7;
 /** Without letters and digits that are taken for each other. */
 export const INVITE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 
+const ADDRESS = /[^\s,;<>"()]*@[^\s,;<>"()]*/g;
+
+/** A list as it is typed, or pasted from a sheet or a mail's recipients. An address counts once. */
+export function readInvitees(text: string): Invitee[] {
+  const people = text
+    .split(/[\r\n]+/)
+    .flatMap((line) => (line.split('@').length > 2 ? (line.match(/[^@]*@[^\s,;]*|[^@]+$/g) ?? []) : line))
+    .flatMap((entry) => {
+      const email = entry.match(ADDRESS)?.[0].toLowerCase();
+      const name = entry
+        .replace(ADDRESS, '')
+        .replace(/[\s,;<>"()]+/g, ' ')
+        .trim();
+      const label = name || email?.slice(0, 60);
+      return label ? { label, email } : [];
+    });
+  return people.filter(({ email }, at) => !email || people.findIndex((one) => one.email === email) === at);
+}
+
 /** Zero while nothing has been due. */
 export const adherencePercent = (done: number, missed: number): number =>
   Math.round((100 * done) / (done + missed || 1));
 
-/** To the nearest half kilogram, which plates can make. */
+const isMultiple = (value: number, step: number): boolean =>
+  Math.abs(value - step * Math.round(value / step)) < 1e-5;
+
+/** To what plates can make: the nearest half kilogram, or the nearest pound of a load that was set in pounds. */
+function scaledLoad(kg: number, percent: number): number {
+  const step = isMultiple(kg, KG_PER_POUND / 4) && !isMultiple(kg, 0.01) ? KG_PER_POUND : 0.5;
+  return roundTo(step * Math.round((kg * percent) / 100 / step), 6);
+}
+
 export function withLoad(items: Prescription[], percent: number): Prescription[] {
   if (percent === 100) return items;
   return items.map((item) => ({
     ...item,
-    loadKg: item.loadKg && Math.round((item.loadKg * percent) / 50) / 2,
+    loadKg: item.loadKg && scaledLoad(item.loadKg, percent),
   }));
 }
 

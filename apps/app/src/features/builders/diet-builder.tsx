@@ -16,6 +16,7 @@ import { Card, Column, Row, Section } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { optionsOf, Select } from '@/ui/select';
 import { Loaded } from '@/ui/states';
+import { useColors, useWide } from '@/ui/theme';
 import { toast } from '@/ui/toast';
 import { SPACE } from '@/ui/tokens';
 import { useDeletion } from '@/ui/use-action';
@@ -101,68 +102,99 @@ function DietForm({ clientId, diet }: { clientId: string; diet: Diet | null }): 
     await refreshed(followUps.dietTemplates);
     toast(`“${body.title}” is among your templates.`);
   });
+  const isWide = useWide();
+  const { rule, surface } = useColors();
+  const totals = (
+    <Section title="The day's totals">
+      <MacroTotals meals={meals} targets={targets} />
+    </Section>
+  );
   return (
-    <FormBody
-      form={form}
-      action="Save diet"
-      save={(body) =>
-        api(followUps.setDiet, { params: { id: clientId }, body }).then(() => refreshed(followUps.routine))
-      }
-    >
-      <Templates form={form} />
-      <TextField form={form} name="title" label="Title" />
-      <Section title="Daily targets">
-        <MacroFields form={form} at="targets" />
-      </Section>
-      <Section title="Meals">
-        {fields.map(({ key }, index) => (
-          <Card key={key} role="group" aria-label={`Meal ${index + 1}`} gap="m" style={{ padding: SPACE.l }}>
-            <Row style={{ alignItems: 'flex-end' }}>
-              <Column fill>
-                <TextField form={form} name={`meals.${index}.name`} label="Meal" />
-              </Column>
-              <Column style={{ width: 132 }}>
-                <FormField form={form} name={`meals.${index}.time`} label="Time">
-                  {(control) => <DateInput {...control} mode="time" />}
-                </FormField>
-              </Column>
-              <IconButton
-                icon="close"
-                color="quiet"
-                label={`Remove meal ${index + 1}`}
-                onPress={() => remove(index)}
+    <Row fill style={{ gap: 0, alignItems: 'stretch' }}>
+      <Column fill>
+        <FormBody
+          form={form}
+          action="Save diet"
+          save={(body) =>
+            api(followUps.setDiet, { params: { id: clientId }, body }).then(() =>
+              refreshed(followUps.routine),
+            )
+          }
+        >
+          <Templates form={form} />
+          <TextField form={form} name="title" label="Title" />
+          <Section title="Daily targets">
+            <MacroFields form={form} at="targets" />
+          </Section>
+          <Section title="Meals">
+            {fields.map(({ key }, index) => (
+              <Card
+                key={key}
+                role="group"
+                aria-label={`Meal ${index + 1}`}
+                gap="m"
+                style={{ padding: SPACE.l }}
+              >
+                <Row style={{ alignItems: 'flex-end' }}>
+                  <Column fill>
+                    <TextField form={form} name={`meals.${index}.name`} label="Meal" />
+                  </Column>
+                  <Column style={{ width: 132 }}>
+                    <FormField form={form} name={`meals.${index}.time`} label="Time">
+                      {(control) => <DateInput {...control} mode="time" />}
+                    </FormField>
+                  </Column>
+                  <IconButton
+                    icon="close"
+                    color="quiet"
+                    label={`Remove meal ${index + 1}`}
+                    onPress={() => remove(index)}
+                  />
+                </Row>
+                <TextField
+                  form={form}
+                  name={`meals.${index}.foods`}
+                  label="Foods"
+                  placeholder="80 g oats, yoghurt, berries"
+                />
+                <MacroFields form={form} at={`meals.${index}`} />
+              </Card>
+            ))}
+            {fields.length < 12 && (
+              <Button
+                icon="plus"
+                label="Add a meal"
+                onPress={() => append({ name: 'Snack', time: '16:00', ...NO_MACROS }, { shouldFocus: false })}
               />
-            </Row>
-            <TextField
-              form={form}
-              name={`meals.${index}.foods`}
-              label="Foods"
-              placeholder="80 g oats, yoghurt, berries"
-            />
-            <MacroFields form={form} at={`meals.${index}`} />
-          </Card>
-        ))}
-        {fields.length < 12 && (
-          <Button
-            icon="plus"
-            label="Add a meal"
-            onPress={() => append({ name: 'Snack', time: '16:00', ...NO_MACROS }, { shouldFocus: false })}
-          />
-        )}
-      </Section>
-      <Section title="The day's totals">
-        <MacroTotals meals={meals} targets={targets} />
-      </Section>
-      <TextField form={form} name="notes" label="Notes for the client" multiline />
-      <Button icon="content-copy" label="Save as a template" onPress={saveTemplate} />
-    </FormBody>
+            )}
+          </Section>
+          {!isWide && totals}
+          <TextField form={form} name="notes" label="Notes for the client" multiline />
+          <Button icon="content-copy" label="Save as a template" onPress={saveTemplate} />
+        </FormBody>
+      </Column>
+      {isWide && (
+        <Column
+          style={{
+            width: 360,
+            padding: SPACE.xl,
+            borderLeftWidth: 1,
+            borderColor: rule,
+            backgroundColor: surface,
+          }}
+        >
+          {totals}
+        </Column>
+      )}
+    </Row>
   );
 }
 
 export function DietScreen({ route: { params } }: StaticScreenProps<{ id: string }>): ReactNode {
   const routine = useRead(followUps.routine, { params });
+  const name = useRead(contract.coaching.client, { params }).data?.person.displayName;
   return (
-    <Screen title="Diet">
+    <Screen title={name ? `Diet for ${name}` : 'Diet'}>
       <PlanGate plan="pro">
         <Loaded query={routine}>{({ diet }) => <DietForm clientId={params.id} diet={diet} />}</Loaded>
       </PlanGate>

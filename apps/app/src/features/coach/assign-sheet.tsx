@@ -5,19 +5,14 @@ import { z } from 'zod';
 import { api } from '@/data/api';
 import { refreshed } from '@/data/reads';
 import { useProgrammes } from '@/features/builders';
-import { Avatar } from '@/ui/avatar';
-import { toggled } from '@/ui/choices';
-import { Checkbox } from '@/ui/field';
 import { DayField, FormField } from '@/ui/form-fields';
 import { FormSheet, useFormOf } from '@/ui/form-frames';
-import { Column } from '@/ui/layout';
 import { counted } from '@/ui/measures';
 import { optionsOf, Select } from '@/ui/select';
-import { TickRow } from '@/ui/tick-row';
 import { toast } from '@/ui/toast';
-import { SPACE } from '@/ui/tokens';
 import { useFormat } from '@/ui/use-format';
-import { useClients } from './clients-view';
+import { ClientChoice } from './client-choice';
+import { useClients } from './queries';
 
 const { programmes, plan, coaching, week } = contract;
 const schema = programmes.assign.body.extend({ id: z.string('Choose a programme.') });
@@ -48,9 +43,16 @@ export function AssignSheet({
       form={form}
       action="Assign"
       save={async ({ id, ...body }) => {
-        const { sessions } = await api(programmes.assign, { params: { id }, body, idempotencyKey });
-        await refreshed(plan.list, week.get, coaching.clients, coaching.client);
-        toast(`${counted(sessions, 'session')} planned for ${counted(body.userIds.length, 'client')}.`);
+        const { sessions, clients: reached } = await api(programmes.assign, {
+          params: { id },
+          body,
+          idempotencyKey,
+        });
+        await refreshed(plan.list, week.get, coaching.clients, coaching.client, coaching.week);
+        const rest = body.userIds.length - reached;
+        toast(
+          `${counted(sessions, 'session')} planned for ${counted(reached, 'client')}.${rest > 0 ? ` ${rest} had it already.` : ''}`,
+        );
       }}
     >
       <FormField
@@ -71,29 +73,7 @@ export function AssignSheet({
       <DayField form={form} name="startDate" label="Day 1" />
       {!clientId && (
         <FormField form={form} name="userIds" label="Clients">
-          {({ value, onChange }) => (
-            <>
-              <Checkbox
-                label="All clients"
-                checked={value.length > 0 && value.length === clients.length}
-                onChange={(isAll) => onChange(isAll ? clients.map(({ id }) => id) : [])}
-              />
-              <Column style={{ marginHorizontal: -SPACE.l }}>
-                {[...clients]
-                  .sort((a, b) => a.person.displayName.localeCompare(b.person.displayName))
-                  .map(({ id, person }) => (
-                    <TickRow
-                      key={id}
-                      title={person.displayName}
-                      checked={value.includes(id)}
-                      onChange={() => onChange(toggled(value, id))}
-                    >
-                      <Avatar person={person} size={32} />
-                    </TickRow>
-                  ))}
-              </Column>
-            </>
-          )}
+          {(control) => <ClientChoice {...control} clients={clients} />}
         </FormField>
       )}
     </FormSheet>

@@ -8,7 +8,7 @@ import { AnalysisView, Goals } from '@/features/analysis';
 import { PlanGate } from '@/features/billing';
 import { ThreadView } from '@/features/chat';
 import { PlanView } from '@/features/plan';
-import { Button } from '@/ui/button';
+import { Button, IconButton } from '@/ui/button';
 import { Segments } from '@/ui/choices';
 import { Column } from '@/ui/layout';
 import { ListRow, RowText } from '@/ui/list';
@@ -24,6 +24,7 @@ import { CheckInsPanel } from './check-ins-panel';
 import { AdherenceRing } from './client-row';
 import { DietTab } from './diet-tab';
 import { NotesTab } from './notes-tab';
+import { useClients } from './queries';
 import { TasksPanel } from './tasks-panel';
 
 const { coaching, followUps } = contract;
@@ -105,6 +106,23 @@ function RoutineTabs({ client, tab }: { client: CoachedClient; tab: 'diet' | 'go
   );
 }
 
+/** Steps through the clients in the order that they had on arrival, which answering one would otherwise change. */
+function ClientSteps({ id }: { id: string }): ReactNode {
+  const navigation = useNavigation();
+  const { items } = useClients();
+  const [order, setOrder] = useState<string[]>();
+  if (items && !order) setOrder(items.map(({ userId }) => userId));
+  if (!order || order.length < 2) return null;
+  const step = (by: number): void =>
+    navigation.setParams({ id: order.at((order.indexOf(id) + by) % order.length) } as never);
+  return (
+    <>
+      <IconButton icon="arrow-up" label="Previous client" color="onBoard" onPress={() => step(-1)} />
+      <IconButton icon="arrow-down" label="Next client" color="onBoard" onPress={() => step(1)} />
+    </>
+  );
+}
+
 export function ClientScreen({
   route: {
     params: { id },
@@ -128,25 +146,28 @@ export function ClientScreen({
     <Screen
       title={name ?? 'Client'}
       actions={
-        query.data && (
-          <MenuButton
-            title="Client options"
-            color="onBoard"
-            items={[
-              {
-                icon: 'account',
-                title: 'See their profile',
-                onPress: () => navigation.navigate('Person', { id }),
-              },
-              { icon: 'logout', title: 'Stop coaching', danger: true, onPress: end.run },
-            ]}
-          />
-        )
+        <>
+          <ClientSteps id={id} />
+          {query.data && (
+            <MenuButton
+              title="Client options"
+              color="onBoard"
+              items={[
+                {
+                  icon: 'account',
+                  title: 'See their profile',
+                  onPress: () => navigation.navigate('Person', { id }),
+                },
+                { icon: 'logout', title: 'Stop coaching', danger: true, onPress: end.run },
+              ]}
+            />
+          )}
+        </>
       }
     >
       {query.data && <TabStrip label="Client" options={TABS} value={tab} onChange={setTab} />}
       <PlanGate plan="pro">
-        <Loaded query={query}>
+        <Loaded key={id} query={query}>
           {(client) => (
             <>
               {tab === 'plan' && <PlanTab client={client} />}

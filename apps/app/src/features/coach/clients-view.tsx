@@ -1,26 +1,26 @@
-import { adherencePercent, type CoachedClient, contract, sumOf } from '@fieldday/core';
+import { type Attention, adherencePercent, contract, sumOf } from '@fieldday/core';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useServerMessage } from '@/data/live';
-import { refresh, useList } from '@/data/reads';
+import { refresh } from '@/data/reads';
 import { usePlanAccess } from '@/features/billing';
-import { Column } from '@/ui/layout';
-import { List, type ListSource } from '@/ui/list';
+import { Column, Row } from '@/ui/layout';
+import { List } from '@/ui/list';
 import { Figure, Figures } from '@/ui/panels';
 import { Footer } from '@/ui/screen';
 import { matching, SearchBar } from '@/ui/search';
 import { Empty } from '@/ui/states';
 import { SPACE } from '@/ui/tokens';
 import { ClientRow } from './client-row';
+import { InviteListButton } from './invite-list';
 import { InviteButton, OpenInvites } from './invites';
+import { useClients } from './queries';
 
 const { coaching } = contract;
 const SEARCH_FROM = 10;
 
-export function useClients(): ListSource<CoachedClient & { id: string }> {
-  const source = useList(coaching.clients, {}, { staleTime: 0 });
-  return { ...source, items: source.items?.map((client) => ({ ...client, id: client.userId })) };
-}
+/** Where a client opens, for those whose first reason isn't in their plan. */
+const TAB_FOR: Partial<Record<Attention, string>> = { message: 'chat', check_in: 'goals' };
 
 export function ClientsView(): ReactNode {
   const navigation = useNavigation();
@@ -70,7 +70,15 @@ export function ClientsView(): ReactNode {
           </>
         }
         row={(client) => (
-          <ClientRow client={client} onPress={() => navigation.navigate('Client', { id: client.id })} />
+          <ClientRow
+            client={client}
+            onPress={() =>
+              navigation.navigate('Client', {
+                id: client.id,
+                tab: client.attention[0] && TAB_FOR[client.attention[0]],
+              })
+            }
+          />
         )}
         empty={
           all.length > 0 ? (
@@ -79,7 +87,7 @@ export function ClientsView(): ReactNode {
             <Empty
               icon="whistle"
               title="No clients yet"
-              text="Invite one with a code, a link or a QR code. They need no plan of their own."
+              text="Invite one with a code, a link or a QR code, or all of them from a list. They need no plan of their own."
             />
           )
         }
@@ -87,7 +95,10 @@ export function ClientsView(): ReactNode {
       />
       {usePlanAccess('pro') === 'full' && (
         <Footer>
-          <InviteButton />
+          <Row wrap>
+            <InviteListButton />
+            <InviteButton />
+          </Row>
         </Footer>
       )}
     </>

@@ -2,14 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { PlanGate, usePlanAccess } from '@/features/billing';
 import { LibraryView } from '@/features/exercises';
-import { IconButton } from '@/ui/button';
+import { MenuButton } from '@/ui/menu';
 import { Screen } from '@/ui/screen';
 import { TabStrip, useTabParam } from '@/ui/tab-strip';
 import { ClientsView } from './clients-view';
-import { ProgrammesView, TrainingsView } from './shelves';
+import { ProgrammesView } from './programmes-view';
+import { TrainingsView } from './trainings-view';
+import { WeekReview } from './week-review';
 
 const VIEWS = {
   clients: 'Clients',
+  week: 'Week',
   trainings: 'Trainings',
   programmes: 'Programmes',
   exercises: 'Exercises',
@@ -24,26 +27,34 @@ export function CoachScreen(): ReactNode {
       title="Coach dashboard"
       actions={
         hasPlan && (
-          <>
-            <IconButton
-              icon="hand-back-right"
-              label="What people nearby wish for"
-              color="onBoard"
-              onPress={() => navigation.navigate('Demand')}
-            />
-            <IconButton
-              icon="map-marker-account"
-              label="Your coach profile"
-              color="onBoard"
-              onPress={() => navigation.navigate('CoachProfile')}
-            />
-          </>
+          <MenuButton
+            title="Coach options"
+            color="onBoard"
+            items={[
+              {
+                icon: 'map-marker-account',
+                title: 'Your coach profile and pin',
+                onPress: () => navigation.navigate('CoachProfile'),
+              },
+              {
+                icon: 'hand-back-right',
+                title: 'What people nearby wish for',
+                onPress: () => navigation.navigate('Demand'),
+              },
+              {
+                icon: 'star-outline',
+                title: 'Your plan',
+                onPress: () => navigation.navigate('Paywall', { plan: 'pro' }),
+              },
+            ]}
+          />
         )
       }
     >
       {hasPlan && <TabStrip label="Coach views" options={VIEWS} value={view} onChange={setView} />}
       <PlanGate plan="pro">
         {view === 'clients' && <ClientsView />}
+        {view === 'week' && <WeekReview />}
         {view === 'trainings' && <TrainingsView />}
         {view === 'programmes' && <ProgrammesView />}
         {view === 'exercises' && <LibraryView />}

@@ -1,4 +1,5 @@
 import { contract, type Invite } from '@fieldday/core';
+import { setStringAsync } from 'expo-clipboard';
 import { type ReactNode, useState } from 'react';
 import { api } from '@/data/api';
 import { refreshed, useList } from '@/data/reads';
@@ -11,6 +12,7 @@ import { Panel } from '@/ui/panels';
 import { QrCode } from '@/ui/qr-code';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
 import { SPACE } from '@/ui/tokens';
 import { useAction } from '@/ui/use-action';
 import { useFormat } from '@/ui/use-format';
@@ -24,7 +26,7 @@ async function newInvite(): Promise<Invite> {
 }
 
 function InviteSheet({
-  invite: { id, code, url, expiresAt },
+  invite: { id, code, url, label, expiresAt },
   onChange,
 }: {
   invite: Invite;
@@ -45,8 +47,8 @@ function InviteSheet({
           {code}
         </Text>
         <Text variant="small" color="quiet" center>
-          For one client, until {format.date(format.local(expiresAt))}. They scan it, open the link, or type
-          the code under Activity, Today.
+          For {label || 'one client'}, until {format.date(format.local(expiresAt))}. They scan it, open the
+          link, or type the code under Activity, Today.
         </Text>
       </Column>
       <LinkButtons url={url} text="Train with me on Fieldday:" />
@@ -67,6 +69,7 @@ export function InviteButton(): ReactNode {
         label="Invite a client"
         busy={create.busy}
         onPress={create.run}
+        style={{ flexGrow: 1 }}
       />
       {invite && <InviteSheet invite={invite} onChange={setInvite} />}
     </>
@@ -77,16 +80,28 @@ export function OpenInvites(): ReactNode {
   const format = useFormat();
   const invites = useList(coaching.invites, {}).items ?? [];
   const [shown, setShown] = useState<Invite>();
+  const copy = useAction(async () => {
+    const lines = invites.map(({ label, code, url }) => [label, code, url].join('\t'));
+    toast(
+      (await setStringAsync(lines.join('\n')))
+        ? 'Names, codes and links copied.'
+        : "They couldn't be copied.",
+    );
+  });
   return (
     <Column style={{ marginTop: SPACE.s }}>
       {invites.length > 0 && (
-        <Panel flush title="Open invites">
+        <Panel
+          flush
+          title={`Not joined yet: ${invites.length}`}
+          action={<Button kind="plain" label="Copy all" onPress={copy.run} />}
+        >
           {invites.map((invite) => (
             <ListRow key={invite.id} onPress={() => setShown(invite)}>
               <IconTile name="qrcode" />
               <RowText
-                title={[invite.code, invite.label].filter(Boolean).join(' · ')}
-                text={`Until ${format.date(format.local(invite.expiresAt))}`}
+                title={invite.label || invite.code}
+                text={`${invite.label && `${invite.code} · `}Until ${format.date(format.local(invite.expiresAt))}`}
               />
             </ListRow>
           ))}

@@ -24,7 +24,9 @@ import { Panel } from '@/ui/panels';
 import { Text } from '@/ui/text';
 import { useDeletion } from '@/ui/use-action';
 import { useFormat } from '@/ui/use-format';
+import { ClientChoice } from './client-choice';
 import { DayMarks } from './client-row';
+import { useClients } from './queries';
 
 const { followUps } = contract;
 const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
@@ -32,6 +34,7 @@ const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 function TaskSheet({ clientId, onClose }: { clientId: string; onClose(): void }): ReactNode {
   const today = useFormat().today();
   const form = useFormOf(followUps.addTask.body, { title: '', dueDate: null, weekdays: EVERY_DAY });
+  const others = useClients().items?.filter(({ id }) => id !== clientId) ?? [];
   const [idempotencyKey] = useState(randomUUID);
   const isHabit = useWatch({ control: form.control, name: 'dueDate' }) === null;
   return (
@@ -66,6 +69,11 @@ function TaskSheet({ clientId, onClose }: { clientId: string; onClose(): void })
         </FormField>
       ) : (
         <DayField form={form} name="dueDate" label="Due" />
+      )}
+      {others.length > 0 && (
+        <FormField form={form} name="alsoFor" label="Also give it to">
+          {({ value = [], onChange }) => <ClientChoice clients={others} value={value} onChange={onChange} />}
+        </FormField>
       )}
     </FormSheet>
   );

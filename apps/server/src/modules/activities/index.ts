@@ -25,6 +25,7 @@ export const activitiesModule = (effects: ActivityEffects): Module => ({
   personalData,
 });
 export {
+  assignedBy,
   handOverSessions,
   reviseSessions,
   scheduleTrainings,

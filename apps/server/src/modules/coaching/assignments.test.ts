@@ -107,7 +107,7 @@ test('a programme goes to many clients at once, with its load rising and past da
       params,
       body: { userIds: [client.id, bo.id], startDate: '2027-03-01' },
     }),
-  ).toEqual({ sessions: 6 });
+  ).toEqual({ sessions: 6, clients: 2 });
   expect((await planOf(bo)).map(({ day, items }) => [day, items[0].loadKg])).toEqual([
     ['2027-03-03', 81],
     ['2027-03-08', 85],
@@ -117,6 +117,42 @@ test('a programme goes to many clients at once, with its load rising and past da
   expect(await refusal(coach.call(library.deleteTraining, { params: { id: trainingId } }))).toMatchObject({
     code: 'training_in_use',
   });
+});
+
+test('assigning a programme to everyone again reaches only the client who is new', async () => {
+  const { coach, client } = await pair(world);
+  const { params } = await programmeOf(coach);
+  const give = (...people) =>
+    coach.call(programmes.assign, {
+      params,
+      body: { userIds: people.map(({ id }) => id), startDate: '2027-03-08' },
+    });
+  await give(client);
+  const bo = await world.member('Bo');
+  await link(coach, bo);
+  expect(await give(client, bo)).toEqual({ sessions: 4, clients: 1 });
+  expect(await planOf(client)).toHaveLength(4);
+  expect((await client.call(contract.notifications.list)).items).toHaveLength(1);
+  expect((await refusal(give(client, bo))).fields.startDate).toContain('planned already');
+});
+
+test("the week shows what each client did of the coach's sessions, and nothing of a former client", async () => {
+  const { coach, client } = await pair(world);
+  const bo = await world.member('Bo');
+  await link(coach, bo);
+  await done(client, await assign(coach, client, '2027-03-01'));
+  for (const day of ['2027-03-02', '2027-03-07', '2027-03-08']) await assign(coach, bo, day);
+  await client.call(plan.create, { body: { title: 'Her own', date: '2027-03-03' } });
+  world.advance(3 * DAY_MS);
+  const week = async () =>
+    (await coach.call(contract.coaching.week, { query: { from: '2027-03-01' } })).items;
+  expect(await week()).toMatchObject([
+    { userId: client.id, day: '2027-03-01', status: 'done' },
+    { userId: bo.id, day: '2027-03-02', status: 'missed' },
+    { userId: bo.id, day: '2027-03-07', status: 'planned' },
+  ]);
+  await bo.call(contract.coaching.leaveCoach);
+  expect(await week()).toHaveLength(1);
 });
 
 test('a programme with one stranger among its clients goes to nobody', async () => {

@@ -1,8 +1,16 @@
-import { type Attention, adherencePercent, type CoachedClient, DAY_MS, notFound } from '@fieldday/core';
+import {
+  type AssignedSession,
+  type Attention,
+  addDays,
+  adherencePercent,
+  type CoachedClient,
+  DAY_MS,
+  notFound,
+} from '@fieldday/core';
 import { sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
 import { people, presentPerson, visibleTo } from '../accounts';
-import { standingOf } from '../activities';
+import { assignedBy, standingOf } from '../activities';
 import { requirePlan } from '../billing';
 import { threadWith } from '../chat';
 import { links } from '../coach-links';
@@ -73,4 +81,9 @@ export async function getClient(ctx: Ctx, coachId: string, clientId: string): Pr
   const [client] = await listClients(ctx, coachId, clientId);
   if (!client) throw notFound('client');
   return client;
+}
+
+export async function reviewWeek(ctx: Ctx, coachId: string, from: string): Promise<AssignedSession[]> {
+  await requirePlan(ctx, coachId, 'pro', 'read');
+  return assignedBy(ctx, coachId, { from, to: addDays(from, 6) });
 }

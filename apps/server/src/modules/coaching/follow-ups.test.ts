@@ -113,3 +113,18 @@ test('two who coach each other keep a coach thread while one of them still does'
   await client.call(contract.coaching.leaveCoach);
   expect((await coach.call(contract.chat.threads)).items).toMatchObject([{ id: threadId, kind: 'coach' }]);
 });
+
+test('a habit goes to several clients at once, or to none if one of them is a stranger', async () => {
+  const { coach, client } = await pair(world);
+  const [bo, stranger] = await world.members('Bo', 'Sam');
+  await link(coach, bo);
+  const add = (...others) =>
+    coach.call(followUps.addTask, {
+      params: { id: client.id },
+      body: { title: 'Stretch', weekdays: [1], alsoFor: others.map(({ id }) => id) },
+    });
+  await refusal(add(bo, stranger));
+  await add(bo, client);
+  for (const person of [client, bo])
+    expect((await person.call(followUps.mine)).coaching.tasks).toMatchObject([{ title: 'Stretch' }]);
+});

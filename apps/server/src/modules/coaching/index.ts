@@ -1,6 +1,6 @@
 import type { Module } from '../../platform/module';
 import { remindToCheckIn } from './check-ins';
-import { sweepInvites } from './invites';
+import { mailInvite, sweepInvites } from './invites';
 import { personalData } from './personal-data';
 import { endpoints } from './routes';
 
@@ -10,4 +10,8 @@ export { coachLayer, deleteCoachProfile, loadCoaches } from './profiles';
 export { ownProgramme, refuseIfInProgramme, slotsOf } from './programmes';
 export { stopAllCoaching, stopCoachingBetween } from './relationship';
 
-export const coachingModule: Module = { endpoints, jobs: [sweepInvites, remindToCheckIn], personalData };
+export const coachingModule: Module = {
+  endpoints,
+  jobs: [mailInvite, sweepInvites, remindToCheckIn],
+  personalData,
+};

@@ -83,3 +83,15 @@ test('a block ends the coaching and closes its thread', async () => {
   expect(await refusal(link(coach, client))).toMatchObject({ status: 404 });
   expect((await client.call(contract.followUps.mine)).coaching).toBeNull();
 });
+
+test('a list of people gets a named code each, mailed to those with an address', async () => {
+  const [cleo, ana] = await world.members('Cleo', 'Ana');
+  await subscribe(cleo);
+  const people = [{ label: 'Ana', email: 'ana@clients.example.org' }, { label: 'Bo' }];
+  const { items } = await cleo.call(coaching.inviteMany, { body: { people } });
+  const mails = await world.mailsTo('ana@clients.example.org');
+  expect(mails).toEqual([expect.stringContaining(items[0].url)]);
+  expect(mails[0]).not.toContain(items[1].code);
+  await redeem(ana, items[0].code);
+  expect((await cleo.call(coaching.invites)).items).toMatchObject([{ label: 'Bo' }]);
+});

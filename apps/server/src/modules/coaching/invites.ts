@@ -6,6 +6,7 @@ import {
   INVITE_ALPHABET,
   INVITE_DAYS,
   type Invite,
+  type Invitee,
   type MyCoach,
   type Person,
 } from '@fieldday/core';
@@ -13,7 +14,7 @@ import { v7 as uuid } from 'uuid';
 import { type Ctx, type Tx, transact } from '../../platform/context';
 import type { Job } from '../../platform/jobs';
 import { type Limit, throttle } from '../../platform/throttle';
-import { loadPeople, visibleTo } from '../accounts';
+import { loadPeople, people, visibleTo } from '../accounts';
 import { holdsPlan, requirePlan } from '../billing';
 import { coachOf } from '../coach-links';
 import { getMyCoach, startCoaching } from './relationship';
@@ -23,12 +24,14 @@ const GUESSES: Limit = { name: 'codes', max: 10, minutes: 60 };
 const NETWORK_GUESSES: Limit = { name: 'codes from this network', max: 30, minutes: 60 };
 const INVITES: Limit = { name: 'invites', max: 300, minutes: 24 * 60 };
 
+const linkTo = ({ config }: Ctx, code: string): string => `${config.publicUrl}/app/coach-invite/${code}`;
+
 const present = (
   ctx: Ctx,
   { expiresAt, ...invite }: Omit<Invite, 'url' | 'expiresAt'> & { expiresAt: Date },
 ): Invite => ({
   ...invite,
-  url: `${ctx.config.publicUrl}/app/coach-invite/${invite.code}`,
+  url: linkTo(ctx, invite.code),
   expiresAt: expiresAt.toISOString(),
 });
 
@@ -46,6 +49,38 @@ export async function createInvite(tx: Tx, coachId: string, label: string): Prom
       .execute();
     if (stored.length > 0) return present(tx, invite);
   }
+}
+
+export const mailInvite: Job<{ id: string; email: string }> = {
+  name: 'mail-coach-invite',
+  async run(ctx, { id, email }) {
+    const invite = await ctx.db
+      .selectFrom('coachInvites')
+      .innerJoin(people('person'), 'person.id', 'coachId')
+      .select(['code', 'displayName'])
+      .where('coachInvites.id', '=', id)
+      .where('usedById', 'is', null)
+      .executeTakeFirst();
+    if (!invite) return;
+    const { code, displayName } = invite;
+    const text = [
+      `${displayName} would like to coach you on Fieldday. It is free for you, and you see what you would share before you agree:\n${linkTo(ctx, code)}`,
+      `Or enter the code ${code} in the app, under Activity, Today. It works once, for ${INVITE_DAYS} days.`,
+      "If you don't know them, ignore this mail.",
+    ].join('\n\n');
+    await ctx.mailer?.send({ to: email, subject: `${displayName} invites you to train`, text });
+  },
+};
+
+/** For all of them, or for none. */
+export async function inviteMany(tx: Tx, coachId: string, invitees: Invitee[]): Promise<Invite[]> {
+  const invites: Invite[] = [];
+  for (const { label, email } of invitees) {
+    const invite = await createInvite(tx, coachId, label);
+    if (email && tx.mailer) await tx.jobs.enqueue(tx, mailInvite, { id: invite.id, email });
+    invites.push(invite);
+  }
+  return invites;
 }
 
 export async function listInvites(ctx: Ctx, coachId: string): Promise<Invite[]> {

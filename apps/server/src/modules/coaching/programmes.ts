@@ -109,20 +109,24 @@ export async function assignProgramme(
   coachId: string,
   id: string,
   { userIds, startDate }: Assignment,
-): Promise<{ sessions: number }> {
+): Promise<{ sessions: number; clients: number }> {
   await requirePlan(tx, coachId, 'pro', 'write');
   const programme = await ownProgramme(tx, coachId, id);
   const slots = await slotsOf(tx, coachId, programme, startDate);
   await throttle(tx, ASSIGNED, coachId, slots.length * userIds.length);
   let sessions = 0;
+  const reached: string[] = [];
   for (const userId of userIds) {
     await athleteFor(tx, coachId, userId, 'write');
-    sessions += await scheduleTrainings(tx, userId, userId === coachId ? null : coachId, slots);
+    const added = await scheduleTrainings(tx, userId, userId === coachId ? null : coachId, slots);
+    if (added > 0) reached.push(userId);
+    sessions += added;
   }
-  if (sessions === 0) throw invalid({ startDate: 'All of its days would be in the past.' });
+  if (sessions === 0)
+    throw invalid({ startDate: 'From this day, all of its sessions are past or planned already.' });
   await notify(
     tx,
-    userIds.map((userId) => ({ userId, kind: 'programme_assigned', actorId: coachId, subject: programme })),
+    reached.map((userId) => ({ userId, kind: 'programme_assigned', actorId: coachId, subject: programme })),
   );
-  return { sessions };
+  return { sessions, clients: reached.length };
 }

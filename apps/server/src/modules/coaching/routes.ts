@@ -3,9 +3,9 @@ import { wholeList } from '../../platform/db/paging';
 import { ok, read, write, writeDirect } from '../../platform/http/endpoint';
 import { linkOf, requireClient, setCheckInDay } from '../coach-links';
 import { checkIn, deleteCheckIn, listCheckIns, replyToCheckIn } from './check-ins';
-import { getClient, listClients } from './dashboard';
+import { getClient, listClients, reviewWeek } from './dashboard';
 import { deleteDiet, listTemplates, saveTemplate, setDiet } from './diets';
-import { createInvite, listInvites, previewInvite, redeemInvite, revokeInvite } from './invites';
+import { createInvite, inviteMany, listInvites, previewInvite, redeemInvite, revokeInvite } from './invites';
 import { addNote, deleteNote, editNote, listNotes } from './notes';
 import { deleteCoachProfile, loadCoaches, saveCoachProfile } from './profiles';
 import { assignProgramme, deleteProgramme, listProgrammes, saveProgramme } from './programmes';
@@ -16,6 +16,9 @@ const { coaching, programmes, followUps } = contract;
 
 export const endpoints = [
   write(coaching.invite, (tx, { viewer, body }) => createInvite(tx, viewer.id, body.label)),
+  write(coaching.inviteMany, (tx, { viewer, body }) =>
+    inviteMany(tx, viewer.id, body.people).then(wholeList),
+  ),
   read(coaching.invites, (ctx, { viewer }) => listInvites(ctx, viewer.id).then(wholeList)),
   write(coaching.revokeInvite, (tx, { viewer, params }) => revokeInvite(tx, viewer.id, params.id).then(ok)),
   writeDirect(coaching.previewInvite, (ctx, { viewer, address, body }) =>
@@ -26,6 +29,7 @@ export const endpoints = [
   ),
 
   read(coaching.clients, (ctx, { viewer }) => listClients(ctx, viewer.id).then(wholeList)),
+  read(coaching.week, (ctx, { viewer, query }) => reviewWeek(ctx, viewer.id, query.from).then(wholeList)),
   read(coaching.client, (ctx, { viewer, params }) => getClient(ctx, viewer.id, params.id)),
   write(coaching.editClient, async (tx, { viewer, params, body }) => {
     await setCheckInDay(tx, (await requireClient(tx, viewer.id, params.id, 'write')).id, body.checkInWeekday);
@@ -64,7 +68,10 @@ export const endpoints = [
   read(followUps.dietTemplates, (ctx, { viewer }) => listTemplates(ctx, viewer.id).then(wholeList)),
   write(followUps.saveDietTemplate, (tx, { viewer, body }) => saveTemplate(tx, viewer.id, body)),
   write(followUps.deleteDiet, (tx, { viewer, params }) => deleteDiet(tx, viewer.id, params.id).then(ok)),
-  write(followUps.addTask, (tx, { viewer, params, body }) => addTask(tx, viewer.id, params.id, body)),
+  write(followUps.addTask, async (tx, { viewer, params, body: { alsoFor, ...task } }) => {
+    for (const id of alsoFor) if (id !== params.id) await addTask(tx, viewer.id, id, task);
+    return addTask(tx, viewer.id, params.id, task);
+  }),
   write(followUps.deleteTask, (tx, { viewer, params }) => deleteTask(tx, viewer.id, params.id).then(ok)),
   write(followUps.checkIn, (tx, { viewer, body }) => checkIn(tx, viewer.id, body)),
   read(followUps.checkIns, (ctx, { viewer, query }) => listCheckIns(ctx, viewer.id, query)),

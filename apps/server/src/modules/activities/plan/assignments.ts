@@ -1,12 +1,26 @@
-import { ADHERENCE_DAYS, cutOff, DAY_MS, type PlanSlot, type Training, withLoad } from '@fieldday/core';
+import {
+  ADHERENCE_DAYS,
+  type AssignedSession,
+  cutOff,
+  DAY_MS,
+  type DaySpan,
+  type PlanSlot,
+  sessionStatus,
+  type Training,
+  withLoad,
+} from '@fieldday/core';
 import { type RawBuilder, sql } from 'kysely';
 import { v7 as uuid } from 'uuid';
 import type { Ctx, Tx } from '../../../platform/context';
 import { asJson } from '../../../platform/db/json';
 import { timeZoneOf } from '../../accounts';
+import { links } from '../../coach-links';
 import { checkDay, refuseCrowding } from './schedule';
 
-/** Puts trainings into someone's plan as one series, leaving out days that are over. Gives how many. */
+/**
+ * Puts trainings into someone's plan as one series, and gives how many. It leaves out days that are over, and a
+ * training that is on its day already, so that assigning to everyone again reaches only those who are new.
+ */
 export async function scheduleTrainings(
   tx: Tx,
   userId: string,
@@ -15,7 +29,16 @@ export async function scheduleTrainings(
   seriesId = uuid(),
 ): Promise<number> {
   const zone = await timeZoneOf(tx, userId);
+  const planned = await tx.db
+    .selectFrom('scheduledSessions')
+    .select(['day', 'trainingId'])
+    .where('userId', '=', userId)
+    .where('dueAt', '>', tx.now)
+    .where('trainingId', 'is not', null)
+    .execute();
+  const known = new Set(planned.map(({ day, trainingId }) => `${day} ${trainingId}`));
   const rows = slots
+    .filter(({ day, training }) => !known.has(`${day} ${training.id}`))
     .map(({ day, training: { id: trainingId, title, sport, notes, items }, loadPercent }) => ({
       id: uuid(),
       userId,
@@ -87,6 +110,26 @@ export async function withdrawSeries({ db }: Tx, userId: string, seriesId: strin
     .where((row) => row.and({ userId, seriesId }))
     .where('completedAt', 'is', null)
     .execute();
+}
+
+export async function assignedBy(
+  { db, now }: Ctx,
+  coachId: string,
+  { from, to }: DaySpan,
+): Promise<AssignedSession[]> {
+  const rows = await db
+    .selectFrom(links)
+    .innerJoin('scheduledSessions as s', 'userId', 'clientId')
+    .select(['s.id', 'userId', 'day', 'title', 'dueAt', 'completedAt'])
+    .where('coachId', '=', coachId)
+    .where('assignedById', '=', coachId)
+    .where('day', '>=', from)
+    .where('day', '<=', to)
+    .orderBy('day')
+    .orderBy('time')
+    .orderBy('s.id')
+    .execute();
+  return rows.map((row) => ({ ...row, status: sessionStatus(row, now) }));
 }
 
 /** For the dashboard, about the person in `column`: `recent`, `has_plan` and `last_activity_at`. */
