@@ -1,4 +1,10 @@
 export const speed = `
+-- Someone with thousands of seats finds the latest without visiting the table.
+drop index event_participants_by_user;
+create index event_participants_by_user on event_participants (user_id, event_id) include (status, turn);
+
+create index orders_rated_by_buyer on orders (seller_id, buyer_id, id) where rating is not null;
+
 -- Each server counts events for wide maps in memory, and hears through this what to read again.
 create function tell_of_event_pin() returns trigger language plpgsql as $$
 begin

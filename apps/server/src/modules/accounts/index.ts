@@ -14,6 +14,7 @@ export { confirmPassword } from './passwords';
 export {
   directory,
   homeOf,
+  isOpenTo,
   listPeople,
   loadPeople,
   myFollow,
@@ -22,11 +23,11 @@ export {
   personJson,
   presentPerson,
   recipients,
+  sportsOf,
   timeZoneOf,
   timeZones,
   verifiedAccounts,
 } from './people';
-export { getProfile } from './profiles';
 export { authenticate, holderOfSession } from './sessions';
 export { isSuspended, moderatorIds, reportableProfiles, setModerator, setSuspended } from './standing';
 export { hiddenFrom, openTo, visibleTo } from './visibility';

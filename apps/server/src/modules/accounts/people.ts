@@ -1,11 +1,19 @@
-import type { LatLng, Page, Person, PersonToFollow, Sport, Topic } from '@fieldday/core';
+import {
+  type LatLng,
+  notFound,
+  type Page,
+  type Person,
+  type PersonToFollow,
+  type Sport,
+  type Topic,
+} from '@fieldday/core';
 import { type AliasedRawBuilder, type Expression, type RawBuilder, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
 import { idCursor, type Paging, pageOf, readCursor } from '../../platform/db/paging';
 import { prepared } from '../../platform/db/prepared';
 import { ANYONE, mediaUrl } from '../media';
-import { visibleTo } from './visibility';
+import { openTo, visibleTo } from './visibility';
 
 export interface PersonRow {
   id: string;
@@ -102,6 +110,23 @@ export async function timeZoneOf({ db }: Ctx, userId: string): Promise<string> {
     .where('userId', '=', userId)
     .executeTakeFirst();
   return profile?.timeZone ?? 'utc';
+}
+
+export async function sportsOf({ db }: Ctx, userId: string): Promise<Sport[]> {
+  return (
+    await db.selectFrom('profiles').select('sports').where('userId', '=', userId).executeTakeFirstOrThrow()
+  ).sports;
+}
+
+/** Whether the viewer may see what this person shares with their followers. Refuses a person whom they may not see at all. */
+export async function isOpenTo({ db }: Ctx, viewerId: string, userId: string): Promise<boolean> {
+  const { isOpen } = await db
+    .selectFrom(people('person'))
+    .select(openTo(viewerId, 'person.id').as('isOpen'))
+    .where('id', '=', userId)
+    .where(visibleTo(viewerId, 'person.id'))
+    .executeTakeFirstOrThrow(() => notFound('profile'));
+  return isOpen;
 }
 
 export const homeOf = ({ db }: Ctx, userId: string): Promise<LatLng> =>

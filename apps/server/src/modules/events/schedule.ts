@@ -8,6 +8,7 @@ import { isInvited } from './sessions/invited';
 
 const MAX_EVENTS = 1000;
 const MAX_COMPANIONS = 30;
+const LATEST_SEATS = 500;
 
 export interface Commitment extends EventRow {
   /** Null for someone who is invited to a club's session, or leads it, and has not answered. */
@@ -77,12 +78,17 @@ export async function companionsAt(ctx: Ctx, viewerId: string, eventId: string):
 
 /** The level of the event that someone last took a seat in, of those in these sports that had one. */
 export async function usualLevel({ db }: Ctx, userId: string, sports: Sport[]): Promise<Level> {
-  const latest = await db
+  const seats = db
     .selectFrom('eventParticipants')
-    .innerJoin('events', 'events.id', 'eventId')
-    .select('level')
+    .select(['eventId', 'turn'])
     .where('userId', '=', userId)
     .where('status', 'in', ['host', 'joined'])
+    .orderBy('turn', 'desc')
+    .limit(LATEST_SEATS);
+  const latest = await db
+    .selectFrom(seats.as('seat'))
+    .innerJoin('events', 'events.id', 'eventId')
+    .select('level')
     .where('level', '<>', 'any')
     .where(sql<boolean>`sports && ${sports}`)
     .orderBy('turn', 'desc')

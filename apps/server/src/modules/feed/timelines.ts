@@ -3,7 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import { NIL as FIRST_UUID, MAX as LAST_UUID } from 'uuid';
 import type { Ctx } from '../../platform/context';
 import { idCursor, type Paging, pageOf, readCursor } from '../../platform/db/paging';
-import { followeesOf, follows, getProfile, visibleTo } from '../accounts';
+import { followeesOf, follows, isOpenTo, visibleTo } from '../accounts';
 import { clubsFollowedBy, clubsOf, findClub } from '../clubs';
 import { postVisibleTo } from './access';
 import { postsChosenBy } from './present';
@@ -82,8 +82,7 @@ export async function postsBy(
   authorId: string,
   paging: Paging,
 ): Promise<Page<Post>> {
-  const { isPrivate, myFollow } = await getProfile(ctx, viewerId, authorId);
-  if (isPrivate && viewerId !== authorId && myFollow !== 'following') return { items: [], next: null };
+  if (!(await isOpenTo(ctx, viewerId, authorId))) return { items: [], next: null };
   return pageOfPosts(await authorPosts(ctx, { ...sliceOf(viewerId, paging), authorId }), paging);
 }
 

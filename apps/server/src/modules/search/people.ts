@@ -2,7 +2,7 @@ import { type PersonToFollow, type Suggestion, searchKey } from '@fieldday/core'
 import { sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
 import { hasWordsStarting } from '../../platform/db/words';
-import { directory, followeesOf, getProfile, myFollow, presentPerson, visibleTo } from '../accounts';
+import { directory, followeesOf, myFollow, presentPerson, sportsOf, visibleTo } from '../accounts';
 import { playedWith } from '../events';
 
 const RESULTS = 20;
@@ -27,7 +27,7 @@ export async function searchPeople(ctx: Ctx, viewerId: string, q: string): Promi
 
 /** People from one's events first, then new members. Nobody's home plays a part. */
 export async function suggestPeople(ctx: Ctx, viewerId: string): Promise<Suggestion[]> {
-  const { sports } = await getProfile(ctx, viewerId, viewerId);
+  const sports = await sportsOf(ctx, viewerId);
   const strangers = ctx.db
     .selectFrom(directory)
     .select(['person.id', 'displayName', 'avatarKey', 'sports'])

@@ -13,18 +13,15 @@ const IS_LATEST_RATING = sql<boolean>`orders.rating is not null and not exists (
   where (later.seller_id, later.buyer_id) = (orders.seller_id, orders.buyer_id) and later.rating is not null and later.id > orders.id)`;
 
 export async function getSeller(ctx: Ctx, viewerId: string, id: string): Promise<Seller> {
-  const rated = sql`from orders where seller_id = person.id and ${IS_LATEST_RATING}`;
+  const ratings = sql<Pick<Seller, 'rating' | 'ratingCount'>>`(
+    select round(avg(rating), 1)::float8 as rating, count(*) as rating_count from orders where seller_id = ${id} and ${IS_LATEST_RATING}
+  )`;
   const offers = (used: boolean): RawBuilder<boolean> =>
     sql`exists (select from listings where seller_id = person.id and status in ('active', 'reserved') and (kind = 'used_item') = ${sql.lit(used)} and ${sellerShownTo(ctx, viewerId)})`;
   const row = await ctx.db
-    .selectFrom(people('person'))
+    .selectFrom([people('person'), ratings.as('ratings')])
     .selectAll()
-    .select([
-      sql<number | null>`(select round(avg(rating), 1)::float8 ${rated})`.as('rating'),
-      sql<number>`(select count(*) ${rated})`.as('ratingCount'),
-      offers(false).as('hasShop'),
-      offers(true).as('hasUsed'),
-    ])
+    .select([offers(false).as('hasShop'), offers(true).as('hasUsed')])
     .where('id', '=', id)
     .where(visibleTo(viewerId, 'person.id'))
     .executeTakeFirstOrThrow(() => notFound('profile'));
@@ -37,7 +34,7 @@ export async function listReviews(
   sellerId: string,
   paging: Paging,
 ): Promise<Page<Review>> {
-  await getSeller(ctx, viewerId, sellerId);
+  if ((await loadPeople(ctx, viewerId, [sellerId])).size === 0) throw notFound('profile');
   const rows = await ctx.db
     .selectFrom('orders')
     .select(['id', 'buyerId', 'title', 'rating', 'review', 'createdAt'])
