@@ -66,7 +66,7 @@ test('Record once: a run with Ben completes the plan, the goal and the shoes in 
     'You were at Park run',
     '9 km towards your goal, now at 10 %',
     '9 km added to Trainers',
-    'Ben Example',
+    'Played with Ben Example',
   ])
     await ana.sees(line);
   await ana.press('Undo');

@@ -18,6 +18,7 @@ test('on an empty map Ada wishes for squash; Ben wishes too, hosts the proposal,
   await ada.press('Squash', 'checkbox');
   await ada.press('Make the wish');
   await ada.sees('Squash, any level');
+  await ada.sees(/^None yet/);
 
   const ben = await browse(second);
   await ben.press(/^1 person wishes for a game\s*Squash/);
@@ -27,8 +28,10 @@ test('on an empty map Ada wishes for squash; Ben wishes too, hosts the proposal,
   await ben.press('View');
   await ben.sees('The glass court · Any level');
   await ben.press("I'll host");
+  await ben.press('Every week, 12 times', 'checkbox');
   await ben.press('Invite the others');
 
+  await expect(ada.control('Games that fit', 'group')).toContainText('Squash game');
   await ada.press('Open the game');
   await ada.sees(/^It needs 1 more player/);
   await ada.press('Join');

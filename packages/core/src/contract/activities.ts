@@ -266,6 +266,13 @@ export const activities = {
     params: byId,
     reply: activity,
   }),
+  deleteCopies: route({
+    method: 'DELETE',
+    path: '/activities/duplicates',
+    summary: 'Delete up to 200 of the recordings that were set aside as duplicates',
+    access: 'member',
+    reply: z.object({ more: z.boolean() }),
+  }),
   syncHealth: route({
     method: 'POST',
     path: '/activities/health-sync',

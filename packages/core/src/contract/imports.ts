@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import { activity, activityFigures } from './activities';
-import { byId, instant, listOf, paging, time } from './fields';
+import { byId, instant, listOf, paging, sport, time } from './fields';
 import { route } from './route';
 
 /** In megabytes. `file` is one activity file, as sent and as unpacked. */
 export const IMPORT_LIMITS = { file: 50, archive: 4096 };
 
-const filename = z.string().max(300).default('');
+const about = {
+  filename: z.string().max(300).default(''),
+  sport: sport.optional().describe('For files that name no sport'),
+};
 
 const duplicate = activity.extend({
   duplicateOf: z
@@ -19,7 +22,7 @@ const outcome = z.enum(['imported', 'duplicate', 'known', 'refused']);
 const fileResult = z.object({
   id: z.string(),
   name: z.string(),
-  /** `duplicate` is another recording of an outing, and `known` the same recording again. */
+  /** `duplicate` is another recording of an outing, and `known` the same recording again or a watch's daily log. */
   outcome,
   message: z.string(),
   activityId: z.string().nullable(),
@@ -55,7 +58,7 @@ export const imports = {
     summary: 'Import a FIT, GPX or TCX file, plain or gzipped, or a small zip of them',
     access: 'member',
     query: z.object({
-      filename,
+      ...about,
       startedAt: instant.optional().describe('For a file that has no real date'),
       durationSec: activityFigures.durationSec.optional().describe('For a file that has no times'),
     }),
@@ -65,9 +68,9 @@ export const imports = {
   archive: route({
     method: 'POST',
     path: '/activity-imports',
-    summary: 'Import a zip of any size, such as a Strava export, in the background',
+    summary: 'Import a zip of any size, such as a Strava or Garmin export, in the background',
     access: 'member',
-    query: z.object({ filename }),
+    query: z.object(about),
     body: 'bytes',
     reply: archiveImport,
   }),

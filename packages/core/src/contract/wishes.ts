@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { DAY_PARTS } from '../rules/wishes';
-import { event, eventFields, level } from './events';
+import { event, eventSummary, events, level } from './events';
 import { byId, done, lat, listOf, lng, setOf, sport, time } from './fields';
 import { route } from './route';
 
@@ -76,7 +76,9 @@ const gap = z.object({
   asked: z.array(z.object({ reason: askReason, count: z.int() })),
 });
 
-const hosting = eventFields.pick({ title: true, lat: true, lng: true, placeName: true }).partial();
+const hosting = events.create.body
+  .pick({ title: true, lat: true, lng: true, placeName: true, repeat: true })
+  .partial();
 
 export type WishFields = z.output<typeof wishFields>;
 export type Wish = z.output<typeof wish>;
@@ -114,6 +116,13 @@ export const wishes = {
     reply: wish,
   }),
   delete: route({ method: 'DELETE', path: '/wishes/:id', summary: 'Delete a wish', ...own, reply: done }),
+  games: route({
+    method: 'GET',
+    path: '/wishes/games',
+    summary: "Coming public events that fit one's wishes and have room, the soonest first",
+    access: 'account',
+    reply: listOf(eventSummary),
+  }),
   proposals: route({
     method: 'GET',
     path: '/proposals',

@@ -80,8 +80,8 @@ function FigureFields({ form }: { form: FormOf<typeof schema> }): ReactNode {
       key="heart"
       form={form}
       name="avgHr"
-      label="Average heart rate"
-      unit={{ name: 'bpm', size: 1 }}
+      label="Heart rate"
+      unit={{ name: 'avg bpm', size: 1 }}
       decimals={0}
     />,
   ];

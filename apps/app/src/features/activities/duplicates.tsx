@@ -11,10 +11,10 @@ import { List, type ListSource } from '@/ui/list';
 import { counted } from '@/ui/measures';
 import { Notice, Tag } from '@/ui/notice';
 import { Panel } from '@/ui/panels';
-import { Screen } from '@/ui/screen';
+import { Footer, Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 import { SPACE } from '@/ui/tokens';
-import { useAction } from '@/ui/use-action';
+import { useAction, useDeletion } from '@/ui/use-action';
 import { ActivityRow } from './activity-row';
 
 const { activities } = contract;
@@ -69,12 +69,23 @@ export function DuplicatesNotice(): ReactNode {
   );
 }
 
+async function deleteCopies(): Promise<void> {
+  for (let more = true; more; ) ({ more } = await api(activities.deleteCopies));
+}
+
 export function DuplicatesScreen(): ReactNode {
+  const copies = useDuplicates();
+  const clear = useDeletion(
+    'Delete all that are set aside?',
+    "Each outing keeps the recording that counts. This can't be undone.",
+    () => deleteCopies().finally(refreshTraining),
+    'Yes, delete them',
+  );
   return (
     <Screen title="Recorded twice">
       <List
         reading
-        source={useDuplicates()}
+        source={copies}
         row={(copy) => (
           <Column style={{ marginTop: SPACE.s }}>
             <DuplicateChoice copy={copy} />
@@ -88,6 +99,16 @@ export function DuplicatesScreen(): ReactNode {
           />
         }
       />
+      {(copies.items?.length ?? 0) > 1 && (
+        <Footer>
+          <Button
+            icon="delete-outline"
+            label="Delete all that are set aside"
+            busy={clear.busy}
+            onPress={clear.run}
+          />
+        </Footer>
+      )}
     </Screen>
   );
 }

@@ -56,6 +56,11 @@ function linesOf(format: Format, { session, event, goals, gear, sport }: Receipt
   return lines.filter((line) => line !== null);
 }
 
+function companyLine([first, ...others]: Person[]): Line[] {
+  const more = others.length > 0 ? ` and ${counted(others.length, 'other')}` : '';
+  return first ? [['account-group', `Played with ${first.displayName}${more}`]] : [];
+}
+
 function PlayedWith({ people, eventId }: { people: Person[]; eventId: string }): ReactNode {
   const navigation = useNavigation();
   return (
@@ -94,10 +99,13 @@ function PlayedWith({ people, eventId }: { people: Person[]; eventId: string }):
 function ReceiptCard({
   receipt,
   close,
+  brief,
   children,
 }: {
   receipt: Receipt;
   close?: ReactNode;
+  /** Without reasons and faces, which would push the log off a phone's screen. */
+  brief?: boolean;
   children?: ReactNode;
 }): ReactNode {
   const format = useFormat();
@@ -126,12 +134,12 @@ function ReceiptCard({
           Taken back. It stays in your log and your load, and moves no goal or gear.
         </Text>
       )}
-      {linesOf(format, receipt).map(([icon, what, why]) => (
+      {[...linesOf(format, receipt), ...(brief ? companyLine(playedWith) : [])].map(([icon, what, why]) => (
         <Row key={what} gap="m" style={{ alignItems: 'flex-start' }}>
           <Icon name={icon} size={20} color="good" />
           <Column fill>
             <Text variant="smallStrong">{what}</Text>
-            {why ? (
+            {why && !brief ? (
               <Text variant="small" color="quiet">
                 {why}
               </Text>
@@ -139,7 +147,7 @@ function ReceiptCard({
           </Column>
         </Row>
       ))}
-      {event && playedWith.length > 0 && <PlayedWith people={playedWith} eventId={event.id} />}
+      {event && playedWith.length > 0 && !brief && <PlayedWith people={playedWith} eventId={event.id} />}
     </Panel>
   );
 }
@@ -151,20 +159,30 @@ export function ActivityReceipt({ id }: { id: string }): ReactNode {
 
 /** One card, however many activities arrived. `besideId` is an activity that is on screen with its own. */
 export function LatestReceipt({ besideId }: { besideId: string | undefined }): ReactNode {
+  const navigation = useNavigation();
   const format = useFormat();
   const { receipt, more = 0 } = useRead(week.latestReceipt, {}).data ?? {};
   const dismiss = useAction(() => api(week.dismissReceipts).then(() => refreshed(week.latestReceipt)));
   if (!receipt || receipt.activityId === besideId) return null;
   return (
     <ReceiptCard
+      brief
       receipt={receipt}
       close={<IconButton icon="close" color="quiet" label="Dismiss" onPress={dismiss.run} />}
     >
-      <Text variant="small" color="quiet">
-        {titleOf(receipt)} · {format.moment(receipt.startedAt)}
-        {more > 0 &&
-          `. ${counted(more, 'earlier activity', 'earlier activities')} matched too; open one to see how.`}
-      </Text>
+      <Tap
+        onPress={() => navigation.navigate('ActivityDetail', { id: receipt.activityId })}
+        style={{ minHeight: TARGET, marginBottom: -SPACE.s, flexDirection: 'row', alignItems: 'center' }}
+      >
+        <Column fill>
+          <Text variant="small" color="quiet">
+            {titleOf(receipt)} · {format.moment(receipt.startedAt)}
+            {more > 0 && `. ${counted(more, 'earlier activity', 'earlier activities')} matched too.`}
+          </Text>
+        </Column>
+        <Text variant="smallStrong">See why</Text>
+        <Icon name="chevron-right" size={20} color="quiet" />
+      </Tap>
     </ReceiptCard>
   );
 }

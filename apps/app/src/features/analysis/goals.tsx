@@ -43,7 +43,7 @@ function GoalRow({ goal, onPress }: { goal: Goal; onPress(): void }): ReactNode 
   const soFar = amountOf(format, goal, goal.progress);
   const progress =
     metric !== 'weight'
-      ? `${soFar} of ${target}`
+      ? `${metric === 'sessions' || metric === 'custom' ? format.number(goal.progress, 2) : soFar} of ${target}`
       : startValue === null
         ? 'It starts with the next reading'
         : `${soFar}, from ${amountOf(format, goal, startValue)}`;

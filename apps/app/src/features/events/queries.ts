@@ -31,6 +31,7 @@ export function refreshEvents(): void {
     clubSessions.answers,
     contract.week.get,
     contract.week.company,
+    contract.wishes.games,
   );
 }
 

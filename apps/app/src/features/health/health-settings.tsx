@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { healthStore } from '@/platform/health';
 import { Button } from '@/ui/button';
 import { Row, Section } from '@/ui/layout';
@@ -8,6 +10,7 @@ import { useAction } from '@/ui/use-action';
 import { connectHealth, disconnectHealth, syncHealth, useHealth } from './sync';
 
 export function HealthSettings(): ReactNode {
+  const navigation = useNavigation();
   const state = useHealth((health) => health.state);
   const connect = useAction(connectHealth);
   const disconnect = useAction(disconnectHealth);
@@ -17,8 +20,12 @@ export function HealthSettings(): ReactNode {
       <Section title="Health and watches">
         <Text>
           The iPhone and Android apps sync steps and watch workouts through Apple Health and Health Connect.
-          Here you can import your watch's files.
         </Text>
+        <Button
+          icon="tray-arrow-down"
+          label="Import your watch's files"
+          onPress={() => navigation.navigate('Import')}
+        />
       </Section>
     );
   }
@@ -28,6 +35,11 @@ export function HealthSettings(): ReactNode {
         Steps, distance, calories and workouts come from there, those of your watch included. What you add by
         hand is saved there.
       </Text>
+      {state === 'asked' && Platform.OS === 'android' && (
+        <Text variant="small" color="quiet">
+          Routes come along only if you allow them for Fieldday under Permissions.
+        </Text>
+      )}
       {state === 'asked' ? (
         <Row wrap>
           <Button icon="watch" label="Sync now" busy={sync.busy} onPress={sync.run} />

@@ -29,6 +29,12 @@ export function HealthSummary(): ReactNode {
   const byDay = new Map([...(synced ?? []), ...(local ?? [])].map((totals) => [totals.day, totals]));
   const days = [...byDay.values()].filter(({ day }) => day >= from && day <= to);
   const isKnown = Boolean(synced ?? local);
+  const distanceM = sumOf(days, (day) => day.distanceM);
+  // Many files hold neither, and nobody runs ten kilometres in no steps.
+  function measured(name: 'steps' | 'calories'): string {
+    const sum = sumOf(days, (day) => day[name]);
+    return isKnown && (sum > 0 || distanceM === 0) ? format.number(sum) : '–';
+  }
   return (
     <Column
       gap="m"
@@ -38,15 +44,9 @@ export function HealthSummary(): ReactNode {
     >
       <Segments label="Summary of" options={RANGES} value={range} onChange={setRange} />
       <Figures>
-        <Figure label="Steps" reading={isKnown ? format.number(sumOf(days, ({ steps }) => steps)) : '–'} />
-        <Figure
-          label="Distance"
-          reading={isKnown ? format.length(sumOf(days, ({ distanceM }) => distanceM)) : '–'}
-        />
-        <Figure
-          label="Calories"
-          reading={isKnown ? format.number(sumOf(days, ({ calories }) => calories)) : '–'}
-        />
+        <Figure label="Steps" reading={measured('steps')} />
+        <Figure label="Distance" reading={isKnown ? format.length(distanceM) : '–'} />
+        <Figure label="Calories" reading={measured('calories')} />
       </Figures>
     </Column>
   );

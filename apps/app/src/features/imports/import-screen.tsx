@@ -1,11 +1,12 @@
-import { type ArchiveImport, contract, sumOf } from '@fieldday/core';
+import { type ArchiveImport, contract, type Sport, sumOf } from '@fieldday/core';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useRead } from '@/data/reads';
 import { refreshTraining } from '@/data/training';
 import { pickDocuments } from '@/platform/documents';
 import { Button } from '@/ui/button';
-import { DurationField, MomentField } from '@/ui/form-fields';
+import { Field } from '@/ui/field';
+import { DurationField, MomentField, SportInput } from '@/ui/form-fields';
 import { FormSheet, useFormOf } from '@/ui/form-frames';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
@@ -18,6 +19,8 @@ import { useAction } from '@/ui/use-action';
 import { useFormat } from '@/ui/use-format';
 import { importFiles, sendUpload, type Upload, useUploads } from './queue';
 import { OUTCOMES, ResultRow } from './result-row';
+import { Sources } from './sources';
+import { Tally } from './tally';
 
 const { imports } = contract;
 
@@ -115,7 +118,13 @@ function ArchiveRow({
   );
 }
 
+const UNNAMED = 'Sport, where a file names none';
+
+const needsAttention = ({ state }: Upload): boolean =>
+  ['failed', 'undated', 'unitless', 'refused'].includes(state);
+
 export function ImportScreen(): ReactNode {
+  const navigation = useNavigation();
   const uploads = useUploads((state) => state.uploads);
   const archives = useRead(
     imports.list,
@@ -127,8 +136,15 @@ export function ImportScreen(): ReactNode {
   );
   const ended = archives.data?.items.filter(({ status }) => status !== 'running').length;
   useEffect(() => void (ended && refreshTraining()), [ended]);
-  const choose = useAction(async () => importFiles(await pickDocuments({ multiple: true })));
-  const items = [...uploads, ...(archives.data?.items ?? [])];
+  const [sport, setSport] = useState<Sport | null>(null);
+  const choose = useAction(async () =>
+    importFiles(await pickDocuments({ multiple: true }), sport ?? undefined),
+  );
+  const items = [
+    ...uploads.filter(needsAttention),
+    ...(archives.data?.items ?? []),
+    ...uploads.filter((upload) => !needsAttention(upload)),
+  ];
   return (
     <Screen title="Import activities">
       <List<Upload | ArchiveImport>
@@ -139,32 +155,40 @@ export function ImportScreen(): ReactNode {
           reload: archives.refetch,
         }}
         header={
-          <Column gap="l" style={{ padding: SPACE.l, paddingVertical: SPACE.xl }}>
-            <Row>
-              <RowText
-                title="From a watch or another app"
-                text="FIT, GPX and TCX files, plain or gzipped, as many as you like. Nothing is counted twice."
-              />
-            </Row>
-            <Row>
-              <RowText
-                title="From Strava"
-                text="On Strava's website, open Settings, then My Account, and request your archive. Choose the zip as it is: titles, notes, gear and photos come along."
-              />
-            </Row>
-            <Row>
-              <RowText
-                title="From Strong or Hevy"
-                text="Export your workouts as CSV in their settings, and choose that file."
-              />
-            </Row>
+          items.length > 0 ? <Tally uploads={uploads} archives={archives.data?.items ?? []} /> : <Column />
+        }
+        footer={
+          <Column style={{ marginTop: items.length > 0 ? SPACE.s : 0 }}>
+            <Sources />
+            <Column style={{ padding: SPACE.l }}>
+              <Field label={UNNAMED} hint="Many GPX files name no sport. Set this before you choose them.">
+                <SportInput label={UNNAMED} none="Other" value={sport} onChange={setSport} />
+              </Field>
+            </Column>
           </Column>
         }
         row={(item) => ('file' in item ? <UploadRow upload={item} /> : <ArchiveRow archive={item} />)}
         empty={<Column />}
       />
       <Footer>
-        <Button kind="primary" icon="tray-arrow-down" label="Choose files" onPress={choose.run} />
+        <Row wrap>
+          {items.length > 0 && (
+            <Button
+              label="See your log"
+              onPress={() =>
+                navigation.navigate('Tabs', { screen: 'Activity', params: { view: 'log' } }, { pop: true })
+              }
+              style={{ flexGrow: 1 }}
+            />
+          )}
+          <Button
+            kind="primary"
+            icon="tray-arrow-down"
+            label="Choose files"
+            onPress={choose.run}
+            style={{ flexGrow: 1 }}
+          />
+        </Row>
       </Footer>
     </Screen>
   );

@@ -5,6 +5,7 @@ import {
   type Imported,
   type ImportOutcome,
   SPORT_NAMES,
+  type Sport,
 } from '@fieldday/core';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
@@ -22,6 +23,10 @@ const { imports } = contract;
 export interface Upload {
   id: string;
   file: Document;
+  /** For a file that names no sport. */
+  sport: Sport | undefined;
+  /** It is imported in the background, and keeps a result for each of its files. */
+  isArchive: boolean;
   /** `failed` is worth trying again, `undated` needs a start, and `unitless` its units. */
   state: 'waiting' | 'sending' | 'failed' | 'undated' | 'unitless' | ImportOutcome;
   share: number;
@@ -40,13 +45,12 @@ function change(id: string, changes: Partial<Upload> | undefined): void {
   }));
 }
 
-function resultOf({ items, duplicates: [copy] }: Imported): Partial<Upload> {
+function resultOf({ items, duplicates: [copy], refused }: Imported): Partial<Upload> {
+  const problems = refused.map(({ name, message }) => `${name}: ${message}`);
+  const sports = [...new Set(items.map(({ sport }) => SPORT_NAMES[sport]))].join(', ');
   if (items[0])
-    return {
-      state: 'imported',
-      activityId: items[0].id,
-      message: items.map(({ sport }) => SPORT_NAMES[sport]).join(', '),
-    };
+    return { state: 'imported', activityId: items[0].id, message: [sports, ...problems].join('\n') };
+  if (problems.length > 0) return { state: 'refused', message: problems.join('\n') };
   return { state: copy?.duplicateOf === copy?.id ? 'known' : 'duplicate', activityId: copy?.id, message: '' };
 }
 
@@ -56,13 +60,12 @@ export interface Given {
   durationSec?: number | undefined;
 }
 
-async function send({ id, file }: Upload, given: Given): Promise<void> {
-  const isArchive = /\.zip$/i.test(file.name);
+async function send({ id, file, sport, isArchive }: Upload, given: Given): Promise<void> {
   const limit = IMPORT_LIMITS[isArchive ? 'archive' : 'file'];
   if ((file.size ?? 0) > limit * 1024 * 1024)
     throw new ApiError(413, 'too_large', `This file is larger than ${limit} MB.`);
   change(id, { state: 'sending', share: 0, message: '' });
-  const query = { filename: file.name.slice(0, 300), ...given };
+  const query = { filename: file.name.slice(0, 300), sport, ...given };
   const onProgress = (share: number): void => change(id, { share });
   if (/\.csv$/i.test(file.name)) {
     const report = await postFile(contract.workouts.import, { query: given }, file, onProgress);
@@ -103,8 +106,24 @@ export function sendUpload(upload: Upload, given: Given = {}): void {
   });
 }
 
-export function importFiles(files: Document[]): void {
-  const fresh = files.map((file): Upload => ({ id: randomUUID(), file, state: 'waiting', share: 0 }));
+const isZip = ({ name }: Document): boolean => /\.zip$/i.test(name);
+
+const FEW_ZIPS = 3;
+const ONE_OUTING_BYTES = 1024 * 1024;
+
+export function importFiles(files: Document[], sport: Sport | undefined): void {
+  // Garmin Connect hands out each activity as a zip of its own, and only a few archives may run at once.
+  const archiveFrom = files.filter(isZip).length > FEW_ZIPS ? ONE_OUTING_BYTES : 0;
+  const fresh = files.map(
+    (file): Upload => ({
+      id: randomUUID(),
+      file,
+      sport,
+      isArchive: isZip(file) && (file.size ?? archiveFrom) >= archiveFrom,
+      state: 'waiting',
+      share: 0,
+    }),
+  );
   useUploads.setState(({ uploads }) => ({ uploads: [...fresh, ...uploads] }));
   for (const upload of fresh) sendUpload(upload);
 }

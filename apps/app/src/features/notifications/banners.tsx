@@ -28,7 +28,8 @@ function refreshSubject({ kind }: Notification): void {
   if (topic === 'events' || topic === 'clubs' || !topic) refreshEvents();
   if (topic === 'clubs') refresh(clubs.get, clubs.mine, clubs.members, clubPosts.list, feed.home);
   if (topic === 'market' || topic === 'clubs') refreshMarket();
-  if (topic === 'wishes' || topic === 'invitations') refresh(contract.wishes.proposals, contract.map.search);
+  if (topic === 'wishes' || topic === 'invitations')
+    refresh(contract.wishes.proposals, contract.wishes.games, contract.map.search);
   if (kind === 'reports_waiting') refresh(contract.moderation.queue);
   if (topic === 'follows') refresh(people.me, people.get, follows.requests, feed.byAuthor);
   if (topic === 'likes' || topic === 'comments' || !topic)

@@ -1,4 +1,4 @@
-import type { Sport } from '@fieldday/core';
+import type { LatLng, Sport } from '@fieldday/core';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
 import { PickerField } from '@/ui/field';
@@ -12,10 +12,12 @@ interface Props {
   onChange(place: ChosenPlace): void;
   invalid?: boolean;
   sports?: Sport[];
+  /** Where the search starts, if not at home. */
+  near?: LatLng;
 }
 
 /** A searched place or a dropped pin, with a small map of it. */
-export function PlaceInput({ label, value, onChange, invalid, sports = [] }: Props): ReactNode {
+export function PlaceInput({ label, value, onChange, invalid, sports = [], near }: Props): ReactNode {
   const home = useHome();
   const [isOpen, setOpen] = useState(false);
   return (
@@ -31,7 +33,7 @@ export function PlaceInput({ label, value, onChange, invalid, sports = [] }: Pro
       {value && <PlacePreview point={value} sport={sports[0]} />}
       {isOpen && (
         <PlacePicker
-          near={value ?? home}
+          near={value ?? near ?? home}
           sports={sports}
           onChoose={onChange}
           onClose={() => setOpen(false)}

@@ -1,11 +1,12 @@
-import { contract, eventFields, type Proposal, SPORT_NAMES } from '@fieldday/core';
+import { addDays, contract, dayIn, distanceM, eventFields, type Proposal, SPORT_NAMES } from '@fieldday/core';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { api } from '@/data/api';
 import { LEVELS, refreshEvents } from '@/features/events';
-import { chosenPlace, PlaceInput } from '@/features/places';
+import { chosenPlace, PlaceInput, useHome } from '@/features/places';
 import { Button } from '@/ui/button';
+import { Checkbox } from '@/ui/field';
 import { TextField } from '@/ui/form';
 import { FormField } from '@/ui/form-fields';
 import { FormSheet, useFormOf } from '@/ui/form-frames';
@@ -20,10 +21,12 @@ import { refreshWishes } from './queries';
 
 const { host, pass } = contract.wishes;
 
-const schema = eventFields.pick({ title: true }).extend({ place: chosenPlace });
+const schema = eventFields.pick({ title: true }).extend({ place: chosenPlace, isWeekly: z.boolean() });
+
+const WEEKS = 12;
 
 function HostSheet({
-  proposal: { id, sport, atVenue, lat, lng, placeName },
+  proposal: { id, sport, atVenue, lat, lng, placeName, startsAt },
   onClose,
   onHosted,
 }: {
@@ -31,14 +34,24 @@ function HostSheet({
   onClose(): void;
   onHosted(eventId: string): void;
 }): ReactNode {
+  const { zone } = useFormat().region;
   const form = useFormOf(schema, {
+    isWeekly: false,
     title: `${SPORT_NAMES[sport]} game`,
     place: atVenue ? { name: placeName, lat, lng } : undefined,
   });
-  async function save({ title, place }: z.output<typeof schema>): Promise<void> {
+  async function save({ title, place, isWeekly }: z.output<typeof schema>): Promise<void> {
+    // A day to spare, since the place's day need not be the device's.
+    const until = addDays(dayIn(zone, startsAt), 7 * (WEEKS - 1) + 1);
     const event = await api(host, {
       params: { id },
-      body: { title, lat: place.lat, lng: place.lng, placeName: place.name },
+      body: {
+        title,
+        lat: place.lat,
+        lng: place.lng,
+        placeName: place.name,
+        ...(isWeekly && { repeat: { everyWeeks: 1, until } }),
+      },
     }).catch((error: unknown) => {
       void refreshWishes();
       throw error;
@@ -53,8 +66,13 @@ function HostSheet({
         it is called off three hours before.
       </Text>
       <TextField form={form} name="title" label="Title" />
+      <FormField form={form} name="isWeekly" label="Repeat">
+        {({ value, onChange }) => (
+          <Checkbox label={`Every week, ${WEEKS} times`} checked={value} onChange={onChange} />
+        )}
+      </FormField>
       <FormField form={form} name="place" label="Place">
-        {(control) => <PlaceInput {...control} sports={[sport]} />}
+        {(control) => <PlaceInput {...control} sports={[sport]} near={{ lat, lng }} />}
       </FormField>
     </FormSheet>
   );
@@ -63,6 +81,7 @@ function HostSheet({
 export function ProposalCard({ proposal }: { proposal: Proposal }): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
+  const home = useHome();
   const [hosting, setHosting] = useState(false);
   const [hosted, setHosted] = useState<string>();
   const { id, sport, level, placeName, atVenue, peopleCount } = proposal;
@@ -85,7 +104,8 @@ export function ProposalCard({ proposal }: { proposal: Proposal }): ReactNode {
         </Row>
         <Figures>
           <Figure onBoard large label={format.day(start)} reading={format.clock(start)} />
-          <Figure onBoard large label="Wishes" reading={String(peopleCount)} />
+          <Figure onBoard large label="Players" reading={String(peopleCount)} />
+          <Figure onBoard large label="From you" reading={format.distance(distanceM(home, proposal))} />
         </Figures>
       </Board>
       <Column gap="m" style={{ padding: SPACE.l }}>

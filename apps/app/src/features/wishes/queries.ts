@@ -1,6 +1,6 @@
 import { contract } from '@fieldday/core';
 import { refreshed } from '@/data/reads';
 
-const { list, proposals } = contract.wishes;
+const { list, games, proposals } = contract.wishes;
 
-export const refreshWishes = (): Promise<unknown> => refreshed(list, proposals);
+export const refreshWishes = (): Promise<unknown> => refreshed(list, games, proposals);

@@ -85,7 +85,7 @@ function WishForm({ wish, fromMap }: { wish?: Wish | undefined; fromMap?: boolea
           />
         )}
       </FormField>
-      <FormField form={form} name="place" label="Of">
+      <FormField form={form} name="place" label="Around">
         {(control) => <PlaceInput {...control} />}
       </FormField>
     </FormBody>

@@ -14,6 +14,7 @@ import { SportTile } from '@/ui/sports';
 import { Empty } from '@/ui/states';
 import { useDeletion } from '@/ui/use-action';
 import { useFormat } from '@/ui/use-format';
+import { FittingGames } from './fitting-games';
 import { ProposalCard } from './proposal-card';
 import { refreshWishes } from './queries';
 
@@ -56,6 +57,7 @@ function WishRow({
 
 export function WishesScreen(): ReactNode {
   const navigation = useNavigation();
+  const own = useList(wishes.list, {});
   const proposals = useRead(wishes.proposals, {}, { staleTime: 0 }).data?.items ?? [];
   return (
     <Screen
@@ -71,7 +73,8 @@ export function WishesScreen(): ReactNode {
     >
       <List
         reading
-        source={useList(wishes.list, {})}
+        source={own}
+        footer={own.items?.length ? <FittingGames /> : undefined}
         header={
           <Column>
             {proposals.map((proposal) => (
@@ -90,7 +93,7 @@ export function WishesScreen(): ReactNode {
       />
       <Footer>
         <Button
-          kind={proposals.length > 0 ? 'secondary' : 'primary'}
+          kind={own.items?.length || proposals.length > 0 ? 'secondary' : 'primary'}
           icon="plus"
           label="Make a wish"
           onPress={() => navigation.navigate('NewWish')}

@@ -104,3 +104,24 @@ export async function deleteActivity(
       .onConflict((known) => known.doNothing())
       .execute();
 }
+
+/** Few enough for one short transaction. */
+const COPIES_AT_ONCE = 200;
+
+/** Deletes recordings that were set aside. Those that count stay. */
+export async function deleteCopies(
+  tx: Tx,
+  effects: ActivityEffects,
+  userId: string,
+): Promise<{ more: boolean }> {
+  await lockActivities(tx, userId);
+  const copies = await tx.db
+    .selectFrom('activities')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('duplicateOf', 'is not', null)
+    .limit(COPIES_AT_ONCE + 1)
+    .execute();
+  for (const { id } of copies.slice(0, COPIES_AT_ONCE)) await deleteActivity(tx, effects, userId, id);
+  return { more: copies.length > COPIES_AT_ONCE };
+}

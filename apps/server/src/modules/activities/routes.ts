@@ -5,15 +5,15 @@ import { athleteFor } from '../coach-links';
 import { createActivity } from './create';
 import { getActivity } from './detail';
 import { keepBoth } from './duplicates';
-import { deleteActivity, editActivity } from './edit';
+import { deleteActivity, deleteCopies, editActivity } from './edit';
 import type { ActivityEffects } from './effects';
 import { exportCsv, exportGpx } from './export';
 import { addGear, deleteGear, editGear, listGear } from './gear';
 import { createGoal, deleteGoal, editGoal, listGoals } from './goals';
 import { syncHealth } from './health-sync';
-import { receiveArchive } from './imports/archive';
 import { importFile } from './imports/file';
 import { listImports, listResults } from './imports/progress';
+import { receiveArchive } from './imports/receive';
 import { completeSession, reopenSession } from './plan/completion';
 import { editSession, removeSession, scheduleSession } from './plan/schedule';
 import { getSession, listSessions } from './plan/sessions';
@@ -39,6 +39,7 @@ export const endpoints = (effects: ActivityEffects): Endpoint[] => [
     deleteActivity(tx, effects, viewer.id, params.id).then(ok),
   ),
   write(activities.keepBoth, (tx, { viewer, params }) => keepBoth(tx, effects, viewer.id, params.id)),
+  write(activities.deleteCopies, (tx, { viewer }) => deleteCopies(tx, effects, viewer.id)),
   write(activities.syncHealth, (tx, { viewer, body }) => syncHealth(tx, effects, viewer.id, body)),
   read(activities.gpx, (ctx, { viewer, params }) => exportGpx(ctx, viewer.id, params.id)),
   read(activities.csv, (ctx, { viewer }) => exportCsv(ctx, viewer.id)),
@@ -62,7 +63,7 @@ export const endpoints = (effects: ActivityEffects): Endpoint[] => [
     importFile(ctx, effects, viewer.id, body, query),
   ),
   writeDirect(imports.archive, (ctx, { viewer, query, body }) =>
-    receiveArchive(ctx, effects, viewer.id, body, query.filename),
+    receiveArchive(ctx, effects, viewer.id, body, query),
   ),
   read(imports.list, (ctx, { viewer }) => listImports(ctx, viewer.id).then(wholeList)),
   read(imports.results, (ctx, { viewer, params, query }) => listResults(ctx, viewer.id, params.id, query)),

@@ -4,6 +4,7 @@ import { ok, read, write } from '../../platform/http/endpoint';
 import type { Module } from '../../platform/module';
 import { alertWishes } from './alerts';
 import { demandAround } from './demand';
+import { gamesFor } from './games';
 import { fillGap, fillGaps, getGap, stopFilling } from './gaps';
 import { hostProposal, listProposals, passOn } from './proposals';
 import { matchWishes } from './proposing';
@@ -22,6 +23,7 @@ export const matchingModule: Module = {
     read(wishes.list, (ctx, { viewer }) => listWishes(ctx, viewer.id).then(wholeList)),
     write(wishes.edit, (tx, { viewer, params, body }) => saveWish(tx, viewer.id, body, params.id)),
     write(wishes.delete, (tx, { viewer, params }) => deleteWish(tx, viewer.id, params.id).then(ok)),
+    read(wishes.games, (ctx, { viewer }) => gamesFor(ctx, viewer.id).then(wholeList)),
     read(wishes.proposals, (ctx, { viewer }) => listProposals(ctx, viewer.id).then(wholeList)),
     write(wishes.host, (tx, { viewer, params, body }) => hostProposal(tx, viewer.id, params.id, body)),
     write(wishes.pass, (tx, { viewer, params }) => passOn(tx, viewer.id, params.id).then(ok)),

@@ -124,3 +124,46 @@ test('a new event alerts those whose wish it fits, once, and at most three times
   for (const _ of [1, 2]) await create(world, hal);
   expect(await kinds(ada)).toHaveLength(3);
 });
+
+test('a new wish shows the games that fit it already, a weekly one once, and none that is full, far or blocked', async () => {
+  const [newcomer, organiser, blocked, other] = await world.members('New', 'Org', 'Blocked', 'Other');
+  const town = { lat: 60.39, lng: 5.32 };
+  const game = (by, title, more = {}) =>
+    create(world, by, {
+      title,
+      sports: ['padel'],
+      ...town,
+      startsAt: '2027-03-04T18:00:00Z',
+      endsAt: '2027-03-04T19:00:00Z',
+      capacity: 4,
+      ...more,
+    });
+  await game(organiser, 'Weekly', { repeat: { everyWeeks: 1, until: '2027-04-30' } });
+  await game(organiser, 'Morning', { startsAt: '2027-03-04T08:00:00Z' });
+  await game(organiser, 'Too hard', { level: 'advanced' });
+  await game(organiser, 'Too far', { lat: 60.5 });
+  await game(organiser, 'By link', { visibility: 'link' });
+  await game(organiser, 'Tennis', { sports: ['tennis'] });
+  await join(other, await game(organiser, 'Full', { capacity: 2 }));
+  await game(blocked, 'Blocked');
+  await block(newcomer, blocked);
+  const titles = async () => (await newcomer.call(wishes.games)).items.map(({ title }) => title);
+  expect(await titles()).toEqual([]);
+
+  await wish(newcomer, { ...EVENINGS, ...town });
+  await wish(newcomer, { ...EVENINGS, ...town, weekdays: [4] });
+  expect(await titles()).toEqual(['Weekly']);
+});
+
+test('a proposal can be hosted as a weekly game', async () => {
+  const pair = await world.members('Ada', 'Ben');
+  const place = { lat: 69.65, lng: 18.96 };
+  for (const person of pair) await wish(person, { sport: 'squash', ...place, ...EVENINGS });
+  const [proposal] = await proposalsOf(pair[0]);
+  const repeat = { everyWeeks: 1, until: '2027-04-30' };
+  expect(await host(pair[0], proposal, { ...place, placeName: 'The hall', repeat })).toMatchObject({
+    startsAt: proposal.startsAt,
+    repeat: { everyWeeks: 1 },
+    minimum: 2,
+  });
+});

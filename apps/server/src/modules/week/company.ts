@@ -1,6 +1,5 @@
 import {
   addDays,
-  boxAround,
   type Company,
   conflict,
   dayIn,
@@ -16,9 +15,8 @@ import {
   type ScheduledSession,
   type Sport,
 } from '@fieldday/core';
-import { sql } from 'kysely';
 import type { Ctx, Tx } from '../../platform/context';
-import { remoteness, remotenessAt } from '../../platform/db/distance';
+import { nearestStarting } from '../../platform/db/nearest';
 import { homeOf, timeZoneOf } from '../accounts';
 import { getSession, lockActivities } from '../activities';
 import { commitmentsOf, eventLayer, joinEvent, loadEvents, usualLevel } from '../events';
@@ -52,15 +50,14 @@ function stateOf(event: EventSummary, isOnTheDay: boolean): NonNullable<Company[
   return isSeated(event.myStatus) ? 'going' : 'waiting';
 }
 
-async function publicNear(ctx: Ctx, userId: string, home: LatLng, wanted: Wanted): Promise<{ id: string }[]> {
-  const { south, north } = boxAround(home, LOCAL_RADIUS_M);
-  const filter = { ...wanted, from: wanted.from.toISOString(), to: wanted.to.toISOString() };
-  const { rows } = await sql<{ id: string }>`
-    select id from (${eventLayer.candidates(ctx, userId, filter)}) as candidate
-    where cell between map_cell(${south}, -180) and map_cell(${north}, 180)
-      and ${remoteness(home)} <= ${remotenessAt(LOCAL_RADIUS_M)} and starts_at >= ${wanted.from}
-    order by ${remoteness(home)}, id limit ${NEAREST}`.execute(ctx.db);
-  return rows;
+function publicNear(ctx: Ctx, userId: string, center: LatLng, wanted: Wanted): Promise<{ id: string }[]> {
+  const { from, to } = wanted;
+  const events = eventLayer.candidates(ctx, userId, {
+    ...wanted,
+    from: from.toISOString(),
+    to: to.toISOString(),
+  });
+  return nearestStarting(ctx, events, { center, radiusM: LOCAL_RADIUS_M, from, limit: NEAREST });
 }
 
 /** Events that one is already expected at come first, and then the nearest that have room. */

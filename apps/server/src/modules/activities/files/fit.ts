@@ -1,13 +1,20 @@
 import { type Segment, type TrackPoint, traitsOf } from '@fieldday/core';
-import FitParser, { type ParsedFit } from 'fit-file-parser';
+import type { ParsedFit } from 'fit-file-parser';
 import { MEGABYTE, tooLarge } from '../../../platform/http/bytes';
 import { sportNamed } from '../../../platform/sport-names';
-import { checkPointCount, notAnActivity, type Outing, plausible, startSegment, unreadable } from './outing';
+import { DAMAGED, decodeFit } from './fit-decoding';
+import {
+  checkPointCount,
+  DEVICE_LOG,
+  notAnActivity,
+  type Outing,
+  plausible,
+  startSegment,
+  unreadable,
+} from './outing';
 
 /** The decoder holds every message in memory. A day at one point a second is about 4 MB. */
 const MAX_FIT_MEGABYTES = 12;
-
-const DAMAGED = 'This FIT file is damaged or cut short.';
 
 type Session = Partial<NonNullable<ParsedFit['sessions']>[number]>;
 type FitRecord = NonNullable<ParsedFit['records']>[number];
@@ -70,12 +77,19 @@ function outingOf(session: Session): Outing {
   };
 }
 
+/** A file that was saved twice, or repaired, repeats its session. The later one is the more complete. */
+function onceEach(sessions: Session[]): Session[] {
+  const keyOf = ({ start_time, sport }: Session, index: number): string =>
+    `${secondsOf(start_time) ?? index} ${sport}`;
+  return [...new Map(sessions.map((session, index) => [keyOf(session, index), session])).values()];
+}
+
 function outingsOf(file: ParsedFit): Outing[] {
   const { records = [], sports = [] } = file;
   checkPointCount(records.length);
   // A device that ran out of battery writes no session.
   const sessions: Session[] = file.sessions?.length
-    ? file.sessions
+    ? onceEach(file.sessions)
     : records.length > 0
       ? [sports[0] ?? {}]
       : [];
@@ -92,28 +106,11 @@ function outingsOf(file: ParsedFit): Outing[] {
   return outings.filter((_, index) => sessions[index]?.sport !== 'transition');
 }
 
-export const isFit = (bytes: Buffer): boolean => bytes.toString('latin1', 8, 12) === '.FIT';
-
-const CHECKSUM_BYTES = 2;
-
-/** The same file with a header that promises no more than is there, and room for a checksum. */
-function closedOff(bytes: Buffer): Buffer {
-  const closed = Buffer.concat([bytes, Buffer.alloc(CHECKSUM_BYTES)]);
-  closed.writeUInt32LE(Math.max(0, Math.min(bytes.readUInt32LE(4), bytes.length - (bytes[0] ?? 0))), 4);
-  return closed;
-}
-
 /** One outing for each sport. */
 export async function readFit(bytes: Buffer): Promise<Outing[]> {
   if (bytes.length > MAX_FIT_MEGABYTES * MEGABYTE)
     throw tooLarge(`A FIT file can be at most ${MAX_FIT_MEGABYTES} MB.`);
-  // A watch whose battery died leaves less than its header promises, and what is there is sound.
-  const isCutShort = bytes.length < (bytes[0] ?? 0) + bytes.readUInt32LE(4) + CHECKSUM_BYTES;
-  const files = await new FitParser({ force: isCutShort })
-    .parseFilesAsync((isCutShort ? closedOff(bytes) : bytes) as Buffer<ArrayBuffer>)
-    .catch(() => {
-      throw unreadable(DAMAGED);
-    });
+  const { files, isCutShort } = await decodeFit(bytes);
   const typeOf = (file: ParsedFit | undefined): string => String(file?.file_ids?.[0]?.type ?? 'activity');
   const outings = files.filter((file) => typeOf(file) === 'activity').flatMap(outingsOf);
   if (outings.length > 0)
@@ -122,5 +119,5 @@ export async function readFit(bytes: Buffer): Promise<Outing[]> {
       : outings;
   if (isCutShort) throw unreadable(DAMAGED);
   const type = typeOf(files[0]);
-  throw notAnActivity(INSTEAD[type] ?? (type === 'activity' ? 'empty' : "a device's settings or daily log"));
+  throw notAnActivity(INSTEAD[type] ?? (type === 'activity' ? 'empty' : DEVICE_LOG));
 }

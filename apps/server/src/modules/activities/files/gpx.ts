@@ -1,5 +1,5 @@
 import type { Segment, TrackPoint } from '@fieldday/core';
-import { sportNamed } from '../../../platform/sport-names';
+import { sportMentioned, sportNamed } from '../../../platform/sport-names';
 import { checkPointCount, notAnActivity, type Outing, plausible, startSegment } from './outing';
 import { numberIn, secondsIn, type XmlReader } from './xml';
 
@@ -17,6 +17,8 @@ const READINGS = new Map<string, keyof TrackPoint>([
   ['powerinwatts', 'power'],
 ]);
 
+const ABOUT = ['trk name', 'trk desc', 'trk type', 'metadata name', 'activity'];
+
 /** All of a file's tracks are one outing. */
 export function gpxReader(): OutingReader {
   const segments: Segment[] = [];
@@ -31,8 +33,9 @@ export function gpxReader(): OutingReader {
     },
     close(name, text, parent) {
       if (!point) {
-        if (parent === 'trk' && ['name', 'desc', 'type'].includes(name) && !about.get(name))
-          about.set(name, text);
+        // Locus and OsmAnd name the sport in an extension of their own.
+        const key = name === 'activity' ? name : `${parent} ${name}`;
+        if (ABOUT.includes(key) && !about.get(key)) about.set(key, text);
       } else if (name === 'trkpt') {
         checkPointCount(++count);
         segments.at(-1)?.push(plausible(point));
@@ -46,15 +49,12 @@ export function gpxReader(): OutingReader {
     outings() {
       if (count === 0)
         throw notAnActivity(hasRoute ? 'a planned route' : 'a list of waypoints without a track');
-      const [title, type] = [about.get('name'), about.get('type')];
-      const sport =
-        sportNamed(type) ??
-        sportNamed(title?.split(' ')[0]) ??
-        sportNamed(title?.split(' ').at(-1)) ??
-        'other';
+      const title = about.get('trk name') || about.get('metadata name');
+      const type = about.get('trk type') || about.get('activity');
+      const sport = sportNamed(type) ?? sportMentioned(type) ?? sportMentioned(title) ?? 'other';
       const isVirtual = /virtual/i.test(type ?? '');
       return [
-        { sport, segments, totals: {}, startSec: undefined, title, notes: about.get('desc'), isVirtual },
+        { sport, segments, totals: {}, startSec: undefined, title, notes: about.get('trk desc'), isVirtual },
       ];
     },
   };

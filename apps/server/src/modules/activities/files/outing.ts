@@ -19,6 +19,10 @@ export const unreadable = (message: string): ApiError => new ApiError(400, 'unre
 export const notAnActivity = (what: string): ApiError =>
   new ApiError(400, 'not_an_activity', `This file is ${what}, not a recorded activity.`);
 
+export const DEVICE_LOG = "a device's settings or daily log";
+
+export const isDeviceLog = ({ message }: Error): boolean => message === notAnActivity(DEVICE_LOG).message;
+
 export function checkPointCount(count: number): void {
   if (count > MAX_POINTS)
     throw tooLarge(`A file can have at most ${MAX_POINTS.toLocaleString('en')} points.`);

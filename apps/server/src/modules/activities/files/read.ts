@@ -3,9 +3,11 @@ import { ApiError, excerptOf, IMPORT_LIMITS, MAX_ACTIVITY_SEC, type Sport } from
 import { MEGABYTE, tooLarge } from '../../../platform/http/bytes';
 import { type Figures, type PreparedTrack, prepareTrack } from '../tracks/prepare';
 import { dropBlips } from './blips';
-import { isFit, readFit } from './fit';
+import { readFit } from './fit';
+import { isFit } from './fit-decoding';
 import { gpxReader } from './gpx';
 import { type Outing, unreadable, within } from './outing';
+import { straightened } from './segments';
 import { tcxReader } from './tcx';
 import { readXml } from './xml';
 
@@ -24,6 +26,8 @@ export interface ActivityFile {
   startSec?: number | undefined;
   durationSec?: number | undefined;
   sport?: Sport | undefined;
+  /** For an outing whose sport neither the file nor a list names. */
+  unnamedSport?: Sport | undefined;
 }
 
 export interface ReadActivity extends Figures {
@@ -87,7 +91,9 @@ function anchor({ segments, startSec }: Outing, latestSec: number): number | und
   return isReal(start) ? start : undefined;
 }
 
-function activityOf(outing: Outing, file: ActivityFile): ReadActivity {
+function activityOf(told: Outing, file: ActivityFile): ReadActivity {
+  const sport = told.sport === 'other' ? (file.unnamedSport ?? told.sport) : told.sport;
+  const outing = { ...told, sport, segments: straightened(told.segments) };
   dropBlips(outing.segments);
   const startSec = anchor(outing, file.latestSec) ?? file.startSec;
   if (startSec === undefined) {
@@ -95,7 +101,7 @@ function activityOf(outing: Outing, file: ActivityFile): ReadActivity {
       startedAt: 'This file has no real date. Say when it started.',
     });
   }
-  const { sport, totals } = outing;
+  const { totals } = outing;
   const prepared = prepareTrack({
     ...outing,
     totals: {

@@ -1,5 +1,5 @@
 import { type Segment, sumOf, type TrackPoint } from '@fieldday/core';
-import { sportNamed } from '../../../platform/sport-names';
+import { sportMentioned, sportNamed } from '../../../platform/sport-names';
 import type { OutingReader } from './gpx';
 import { checkPointCount, notAnActivity, type Outing, plausible, startSegment } from './outing';
 import { numberIn, secondsIn } from './xml';
@@ -28,15 +28,17 @@ interface Draft {
   sport: string | undefined;
   id?: string;
   notes?: string;
+  /** The format knows only running and biking, so Polar names any other sport here. */
+  plan?: string;
   laps: Lap[];
   segments: Segment[];
 }
 
-function outingOf({ sport, id, notes, laps, segments }: Draft): Outing {
+function outingOf({ sport, id, notes, plan, laps, segments }: Draft): Outing {
   const withHr = laps.filter(({ avgHr }) => avgHr);
   const beats = sumOf(withHr, ({ avgHr = 0, totaltimeseconds = 0 }) => avgHr * totaltimeseconds);
   return {
-    sport: sportNamed(sport) ?? 'other',
+    sport: sportNamed(sport) ?? sportMentioned(plan) ?? sportNamed(notes) ?? 'other',
     segments,
     notes,
     startSec: laps[0]?.startSec ?? secondsIn(id),
@@ -81,6 +83,7 @@ export function tcxReader(): OutingReader {
         }
       } else if (name === 'activity') draft = undefined;
       else if (draft && parent === 'activity' && (name === 'id' || name === 'notes')) draft[name] = text;
+      else if (draft && parent === 'plan' && name === 'name') draft.plan = text;
       else if (lap && parent === 'averageheartratebpm') lap.avgHr = numberIn(text);
       else if (
         lap &&

@@ -1,20 +1,13 @@
-import { Readable } from 'node:stream';
-import { ApiError, type ArchiveImport, conflict, DAY_MS, IMPORT_LIMITS } from '@fieldday/core';
-import { v7 as uuid } from 'uuid';
+import { ApiError, DAY_MS, type Sport } from '@fieldday/core';
 import { type Ctx, type Tx, transact } from '../../../platform/context';
-import { upTo } from '../../../platform/http/bytes';
 import type { Job } from '../../../platform/jobs';
 import { removeStored } from '../../../platform/storage';
-import { type Limit, throttle } from '../../../platform/throttle';
 import { notify } from '../../notifications';
 import type { ActivityEffects } from '../effects';
 import { titleOf } from '../files/read';
 import { importItem, itemsOf } from './contents';
-import { listImports } from './progress';
 import { openZip } from './zip';
 
-const ARCHIVES: Limit = { name: 'archives', max: 20, minutes: 24 * 60 };
-const MAX_RUNNING = 5;
 /** Items read at the same time, so that the workers need not wait for the database. */
 const LANES = 3;
 /** After this many items other people's archives get their turn. */
@@ -45,6 +38,7 @@ async function importSlice(
   effects: ActivityEffects,
   importId: string,
   userId: string,
+  sport: Sport | undefined,
 ): Promise<boolean> {
   const zip = await openZip({ storage: ctx.storage, key: archiveKey(importId) });
   const noted = await ctx.db
@@ -53,7 +47,7 @@ async function importSlice(
     .where('importId', '=', importId)
     .execute();
   const done = new Set(noted.map(({ position }) => position));
-  const left = [...(await itemsOf(zip)).entries()].filter(([position]) => !done.has(position));
+  const left = [...(await itemsOf(zip, sport)).entries()].filter(([position]) => !done.has(position));
   const slice = left.slice(0, SLICE).values();
   async function lane(): Promise<void> {
     for (const [position, item] of slice) {
@@ -78,9 +72,9 @@ async function importSlice(
   return left.length > SLICE;
 }
 
-export const importArchive = (effects: ActivityEffects): Job<{ id: string }> => ({
+export const importArchive = (effects: ActivityEffects): Job<{ id: string; sport?: Sport | undefined }> => ({
   name: 'import-archive',
-  async run(ctx, { id }) {
+  async run(ctx, { id, sport }) {
     const running = await ctx.db
       .selectFrom('archiveImports')
       .select('userId')
@@ -89,9 +83,9 @@ export const importArchive = (effects: ActivityEffects): Job<{ id: string }> => 
       .executeTakeFirst();
     if (!running) return;
     try {
-      const hasMore = await importSlice(ctx, effects, id, running.userId);
+      const hasMore = await importSlice(ctx, effects, id, running.userId, sport);
       await transact(ctx, (tx) =>
-        hasMore ? tx.jobs.enqueue(tx, importArchive(effects), { id }) : finish(tx, id, null),
+        hasMore ? tx.jobs.enqueue(tx, importArchive(effects), { id, sport }) : finish(tx, id, null),
       );
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
@@ -99,37 +93,6 @@ export const importArchive = (effects: ActivityEffects): Job<{ id: string }> => 
     }
   },
 });
-
-/** Streams the archive to storage, and refuses at once one that cannot be read at all. */
-export async function receiveArchive(
-  ctx: Ctx,
-  effects: ActivityEffects,
-  userId: string,
-  body: Readable,
-  filename: string,
-): Promise<ArchiveImport> {
-  await throttle(ctx, ARCHIVES, userId);
-  if ((await listImports(ctx, userId)).filter(({ status }) => status === 'running').length >= MAX_RUNNING)
-    throw conflict('imports_running', 'Wait until your other imports have finished.');
-  const id = uuid();
-  const key = archiveKey(id);
-  try {
-    await ctx.storage.put(key, Readable.from(upTo(body, IMPORT_LIMITS.archive, 'An archive')));
-    const { length: total } = await itemsOf(await openZip({ storage: ctx.storage, key }));
-    await transact(ctx, async (tx) => {
-      const name = titleOf(filename) || 'an archive';
-      await tx.db
-        .insertInto('archiveImports')
-        .values({ id, userId, name, total, status: 'running', createdAt: tx.now })
-        .execute();
-      await tx.jobs.enqueue(tx, importArchive(effects), { id });
-    });
-  } catch (error) {
-    await ctx.storage.remove(key);
-    throw error;
-  }
-  return (await listImports(ctx, userId)).find((found) => found.id === id) as ArchiveImport;
-}
 
 export const sweepImports: Job<object> = {
   name: 'sweep-archive-imports',

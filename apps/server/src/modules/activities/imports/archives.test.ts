@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { contract } from '@fieldday/core';
+import { zipSync } from 'fflate';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { importArchive } from '../../../../test/archives';
-import { activitiesOf, gpx, importFile, stravaList, tcx, zipOf } from '../../../../test/tracks';
+import { activitiesOf, fitFile, gpx, importFile, stravaList, tcx, zipOf } from '../../../../test/tracks';
 import { refusal, setUpWorld } from '../../../../test/world';
 
 const world = setUpWorld();
@@ -189,4 +190,66 @@ test("a row whose date hasn't come is refused, unless its file has a real one", 
     items: [{ title: 'Recorded', startedAt: '2027-02-01T07:00:00.000Z' }],
     refused: [{ name: 'Typed', message: expect.stringContaining("hasn't come yet") }],
   });
+});
+
+const allFinished = (person) =>
+  expect
+    .poll(async () => (await person.call(imports.list)).items.every(({ status }) => status === 'finished'), {
+      timeout: 20_000,
+    })
+    .toBe(true);
+
+test("a Garmin account's export is imported from the zips inside it, and its daily logs are skipped", async () => {
+  const ana = await world.member('Ana');
+  const MONITORING = 32;
+  const folder = 'DI_CONNECT/DI-Connect-Uploaded-Files';
+  const body = zipOf({
+    'customer_data/customer.json': '{}',
+    'DI_CONNECT/DI-Connect-Wellness/Backup.zip': zipOf({ 'sleep.json': '[]' }),
+    [`${folder}/UploadedFiles_0-_Part1.zip`]: zipOf({
+      'ana_1.tcx': tcx('2027-02-01T07:00:00Z'),
+      'ana_2.fit': fitFile('2027-02-01T00:00:00Z', [], { type: MONITORING }),
+    }),
+    [`${folder}/UploadedFiles_0-_Part2.zip`]: zipOf({ 'ana_3.gpx': gpx('2027-02-02T07:00:00Z') }),
+  });
+  await ana.call(imports.archive, { query: { filename: 'export.zip' }, body });
+  await allFinished(ana);
+  expect((await ana.call(imports.list)).items).toMatchObject([
+    { name: 'UploadedFiles_0-_Part2.zip', counts: { imported: 1 } },
+    { name: 'UploadedFiles_0-_Part1.zip', counts: { imported: 1, known: 1, refused: 0 } },
+  ]);
+  expect(await activitiesOf(ana)).toHaveLength(2);
+});
+
+test('a zip inside a zip is held to the limit of compression by what was sent', async () => {
+  const ana = await world.member('Ana');
+  const loose = zipSync({ 'a.gpx': Buffer.alloc(30e6) }, { level: 0 });
+  const packed = zipOf({ 'a.gpx': Buffer.alloc(30e6) });
+  for (const inner of [loose, packed]) {
+    const refused = await refusal(ana.call(imports.archive, { body: zipOf({ 'inner.zip': inner }) }));
+    expect(refused).toMatchObject({ status: 413, message: expect.stringContaining('200 times') });
+  }
+  expect((await ana.call(imports.list)).items).toEqual([]);
+});
+
+test('the sport that the person gives goes only to files that name none', async () => {
+  const ana = await world.member('Ana');
+  const unnamed = (day) => gpx(`2027-02-0${day}T07:00:00Z`, undefined, { type: '' });
+  const body = zipOf({ 'a.gpx': unnamed(1), 'b.gpx': gpx('2027-02-02T07:00:00Z') });
+  await ana.call(imports.archive, { query: { sport: 'hiking' }, body });
+  await importFile(ana, unnamed(3), { sport: 'walking' });
+  await allFinished(ana);
+  expect((await activitiesOf(ana)).map(({ sport }) => sport)).toEqual(['walking', 'running', 'hiking']);
+});
+
+test("all of one's own doubles are deleted at once, and what counts stays", async () => {
+  const [ana, bo] = await world.members('Ana', 'Bo');
+  for (const person of [ana, bo])
+    for (const start of ['2027-02-01T07:00:00Z', '2027-02-02T07:00:00Z'])
+      for (const file of [gpx(start), tcx(start)]) await importFile(person, file);
+  const counted = await activitiesOf(ana);
+  expect(await ana.call(contract.activities.deleteCopies)).toEqual({ more: false });
+  expect(await activitiesOf(ana)).toEqual(counted);
+  expect(await activitiesOf(ana, { only: 'duplicates' })).toEqual([]);
+  expect(await activitiesOf(bo, { only: 'duplicates' })).toHaveLength(2);
 });

@@ -1,9 +1,9 @@
 import { posix } from 'node:path';
-import { ApiError, type ImportOutcome, latestStart, MAX_ACTIVITY_PHOTOS } from '@fieldday/core';
+import { ApiError, type ImportOutcome, latestStart, MAX_ACTIVITY_PHOTOS, type Sport } from '@fieldday/core';
 import { type Ctx, type Tx, transact } from '../../../platform/context';
 import { orRefusal } from '../../../platform/refusals';
 import type { ActivityEffects } from '../effects';
-import { unreadable } from '../files/outing';
+import { isDeviceLog, unreadable } from '../files/outing';
 import type { ActivityFile, ReadActivity } from '../files/read';
 import type { ListedActivity } from '../files/strava-list';
 import { gearNamed } from '../gear';
@@ -17,6 +17,7 @@ export interface Item {
   name: string;
   file: string | undefined;
   listed?: ListedActivity;
+  unnamedSport?: Sport | undefined;
 }
 
 export interface ItemResult {
@@ -48,7 +49,10 @@ async function stravaItems(zip: Zip, list: string, files: string[]): Promise<Ite
   return [...listed, ...unlisted.map((file) => ({ name: file, file }))];
 }
 
-export async function itemsOf(zip: Zip): Promise<Item[]> {
+export const nothingToImport = (): ApiError =>
+  unreadable('This zip has no FIT, GPX or TCX files, and no Strava list of activities.');
+
+export async function itemsOf(zip: Zip, unnamedSport?: Sport): Promise<Item[]> {
   const files = zip.names.filter((name) => ACTIVITY_FILE.test(name));
   const list = zip.names.find((name) => /^([^/]+\/)?activities\.csv$/i.test(name));
   const unlisted = (): Item[] => files.map((file) => ({ name: file, file }));
@@ -59,15 +63,13 @@ export async function itemsOf(zip: Zip): Promise<Item[]> {
         return unlisted();
       })
     : unlisted();
-  if (items.length === 0)
-    throw unreadable('This zip has no FIT, GPX or TCX files, and no Strava list of activities.');
   if (items.length > MAX_ITEMS)
     throw new ApiError(
       413,
       'too_large',
       `A zip can hold at most ${MAX_ITEMS.toLocaleString('en')} activities.`,
     );
-  return items;
+  return items.map((item) => ({ ...item, unnamedSport }));
 }
 
 function fromList({
@@ -100,13 +102,19 @@ function withoutFutureDate({ now }: Ctx, listed: ListedActivity): ListedActivity
 async function readItem(
   ctx: Ctx,
   zip: Zip,
-  { file, listed: row }: Item,
-): Promise<{ activities: ReadActivity[]; message: string }> {
+  { file, listed: row, unnamedSport }: Item,
+): Promise<{ activities: ReadActivity[]; message: string; isSkipped?: boolean }> {
   const listed = row && withoutFutureDate(ctx, row);
   if (!file) return { activities: listed ? [fromList(listed)] : [], message: '' };
   try {
     const { startSec, durationSec, sport } = listed ?? {};
-    const activities = await readFile(ctx, { bytes: await zip.read(file), startSec, durationSec, sport });
+    const activities = await readFile(ctx, {
+      bytes: await zip.read(file),
+      startSec,
+      durationSec,
+      sport,
+      unnamedSport,
+    });
     const [only, second] = activities;
     if (!only || second || !listed) return { activities, message: '' };
     // Indoors, the distance was often typed into Strava afterwards.
@@ -163,16 +171,17 @@ export async function importItem(
   item: Item,
   note: (tx: Tx, result: ItemResult) => Promise<unknown> = async () => {},
 ): Promise<ItemResult> {
-  const { activities, message } = await readItem(ctx, zip, item).catch((error: unknown) => {
+  const { activities, message, isSkipped } = await readItem(ctx, zip, item).catch((error: unknown) => {
     if (!(error instanceof ApiError)) throw error;
-    return { activities: [], message: error.message };
+    // A watch's export has several logs for every day, which would bury the files that really failed.
+    return { activities: [], message: error.message, isSkipped: isDeviceLog(error) };
   });
   const result = await transact(ctx, async (tx) => {
     const stored = await storeRead(tx, effects, userId, activities, item.listed);
     const outcome = (['imported', 'duplicate', 'known'] as const).find((best) =>
       stored.some(({ outcome }) => outcome === best),
     );
-    const result: ItemResult = { outcome: outcome ?? 'refused', message, stored };
+    const result: ItemResult = { outcome: outcome ?? (isSkipped ? 'known' : 'refused'), message, stored };
     await note(tx, result);
     return result;
   });

@@ -1,14 +1,15 @@
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import { IMPORT_LIMITS, type Imported } from '@fieldday/core';
+import { IMPORT_LIMITS, type Imported, type Sport } from '@fieldday/core';
 import { type Ctx, transact } from '../../../platform/context';
 import { tooLarge, upTo } from '../../../platform/http/bytes';
 import { type Limit, throttle } from '../../../platform/throttle';
 import { checkStart } from '../create';
 import type { ActivityEffects } from '../effects';
+import { unreadable } from '../files/outing';
 import { loadActivities } from '../queries';
 import type { Stored } from '../store';
-import { importItem, itemsOf, readFile, storeRead } from './contents';
+import { importItem, itemsOf, nothingToImport, readFile, storeRead } from './contents';
 import { isZip, openZip } from './zip';
 
 const FILES: Limit = { name: 'imported files', max: 10_000, minutes: 60 };
@@ -17,6 +18,7 @@ const MAX_AT_ONCE = 2000;
 interface Given {
   startedAt?: string | undefined;
   durationSec?: number | undefined;
+  sport?: Sport | undefined;
 }
 
 /** Imports one file, or a small zip, while the caller waits. */
@@ -25,7 +27,7 @@ export async function importFile(
   effects: ActivityEffects,
   userId: string,
   body: Readable,
-  { startedAt, durationSec }: Given,
+  { startedAt, durationSec, sport }: Given,
 ): Promise<Imported> {
   await throttle(ctx, FILES, userId);
   if (startedAt) checkStart(ctx, new Date(startedAt));
@@ -34,7 +36,9 @@ export async function importFile(
   const refused: Imported['refused'] = [];
   if (isZip(bytes)) {
     const zip = await openZip(bytes);
-    const items = await itemsOf(zip);
+    const items = await itemsOf(zip, sport);
+    if (items.length === 0)
+      throw zip.inner.length > 0 ? unreadable('Send a zip of zips to /activity-imports.') : nothingToImport();
     if (items.length > MAX_AT_ONCE)
       throw tooLarge(`Send a zip of more than ${MAX_AT_ONCE} activities to /activity-imports.`);
     await throttle(ctx, FILES, userId, items.length);
@@ -48,6 +52,7 @@ export async function importFile(
     const read = await readFile(ctx, {
       bytes,
       durationSec,
+      unnamedSport: sport,
       startSec: startedAt ? Date.parse(startedAt) / 1000 : undefined,
     });
     stored.push(...(await transact(ctx, (tx) => storeRead(tx, effects, userId, read))));

@@ -17,7 +17,7 @@ export async function listImports({ db }: Ctx, userId: string): Promise<ArchiveI
     .select(['id', 'name', 'createdAt', 'status', 'error', 'total', counts.as('counts')])
     .where('userId', '=', userId)
     .orderBy('id', 'desc')
-    .limit(20)
+    .limit(50)
     .execute();
   return rows.map((row) => ({
     ...row,

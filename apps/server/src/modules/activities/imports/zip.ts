@@ -14,6 +14,16 @@ export interface Zip {
   /** Names only ever serve as names: nothing is unpacked to disk. */
   names: string[];
   read(name: string): Promise<Buffer>;
+  /** The zips that it holds, as a Garmin account's export does. */
+  inner: InnerZip[];
+}
+
+export interface InnerZip {
+  name: string;
+  size: number;
+  /** What it takes up in the outer zip. */
+  packedSize: number;
+  bytes(): AsyncGenerator<Buffer>;
 }
 
 export const isZip = (bytes: Buffer): boolean => bytes.toString('latin1', 0, 2) === 'PK';
@@ -36,8 +46,11 @@ const damaged =
     throw unreadable(`${what} is damaged, cut short or locked with a password.`);
   };
 
-/** Reads one entry at a time from where the archive lies. */
-export async function openZip(source: Buffer | { storage: Storage; key: string }): Promise<Zip> {
+/** Reads one entry at a time from where the archive lies. `sentSize` is less than its size if it came packed. */
+export async function openZip(
+  source: Buffer | { storage: Storage; key: string },
+  sentSize?: number,
+): Promise<Zip> {
   const size = Buffer.isBuffer(source) ? source.length : ((await source.storage.size(source.key)) ?? 0);
   const zip = await (Buffer.isBuffer(source)
     ? yauzl.fromBufferPromise(source, OPTIONS)
@@ -47,7 +60,7 @@ export async function openZip(source: Buffer | { storage: Storage; key: string }
     throw tooLarge(`A zip can hold at most ${MAX_ENTRIES.toLocaleString('en')} files.`);
   const entries = await entriesOf(zip).catch(damaged('This zip'));
   const unpacked = [...entries.values()].reduce((sum, entry) => sum + entry.uncompressedSize, 0);
-  if (unpacked > MEGABYTE + size * MAX_COMPRESSION)
+  if (unpacked > MEGABYTE + (sentSize ?? size) * MAX_COMPRESSION)
     throw tooLarge(`A zip can unpack to at most ${MAX_COMPRESSION} times its size.`);
 
   async function read(name: string): Promise<Buffer> {
@@ -58,5 +71,21 @@ export async function openZip(source: Buffer | { storage: Storage; key: string }
       throw tooLarge(`A file can be at most ${IMPORT_LIMITS.file} MB.`);
     return zip.openReadStreamPromise(entry).then(buffer).catch(damaged('This file'));
   }
-  return { names: [...entries.keys()], read };
+  const inner = [...entries]
+    .filter(([name]) => /\.zip$/i.test(name))
+    .map(
+      ([name, entry]): InnerZip => ({
+        name,
+        size: entry.uncompressedSize,
+        packedSize: entry.compressedSize,
+        async *bytes(): AsyncGenerator<Buffer> {
+          try {
+            yield* await zip.openReadStreamPromise(entry);
+          } catch (error) {
+            damaged('A zip inside this one')(error);
+          }
+        },
+      }),
+    );
+  return { names: [...entries.keys()], read, inner };
 }
