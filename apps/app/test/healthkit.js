@@ -130,6 +130,12 @@ const fake = {
     if (activityType === undefined) throw new Error(`Give the activity type of ${sport} as "type"`);
     return add({ ...workout, ...times, type: WORKOUT, from, activityType }).uuid;
   },
+  /** A route is a sample of its own, so its workout does not count as changed. */
+  addRoute: (uuid, route) =>
+    void Object.assign(
+      state.samples.find((sample) => sample.uuid === uuid),
+      { route },
+    ),
   deleteWorkout: (uuid) => remove(state.samples.find((sample) => sample.uuid === uuid)),
   addSteps({ from = 'phone', count, ...span }) {
     add({ ...timesOf({ durationSec: 3600, ...span }), type: `${QUANTITY}StepCount`, from, value: count });
@@ -184,6 +190,10 @@ module.exports = {
     // Without a unit, the person's preference applies.
     const scale = !unit && figureOf(type) === 'distanceM' ? 1 / 1609.344 : 1;
     return { sources: [], sumQuantity: { quantity: mergedSum(samples) * scale, unit } };
+  },
+  async queryWorkoutSamples({ filter: { uuids } }) {
+    checkRead(WORKOUT);
+    return state.samples.filter((sample) => uuids.includes(sample.uuid) && isVisible(sample)).map(proxyOf);
   },
   async queryWorkoutSamplesWithAnchor({ limit, anchor = '0' }) {
     checkRead(WORKOUT);

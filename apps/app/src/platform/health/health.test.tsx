@@ -174,6 +174,20 @@ describe('reading', () => {
   });
 
   if (isIos) {
+    test('a route that the watch hands over after its workout arrives once', async () => {
+      const id = fake.addWorkout({ from: 'watch', startedAt: hoursAgo(1), distanceM: 5000 });
+      const waiting = await sync((await sync()).cursor);
+      expect(waiting.workouts).toEqual([]);
+      const route = [
+        [52.5, 13.4, 0, 34],
+        [52.51, 13.4, 300, 35],
+      ];
+      healthKit.fake.addRoute(id, route);
+      const arrived = await sync(waiting.cursor);
+      expect(arrived.workouts).toMatchObject([{ healthUuid: id, route }]);
+      expect((await sync(arrived.cursor)).workouts).toEqual([]);
+    });
+
     test('a locked phone fails the sync instead of looking empty', async () => {
       fake.lock();
       await expect(sync()).rejects.toThrow(/inaccessible/);

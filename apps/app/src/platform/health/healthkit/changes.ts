@@ -2,6 +2,7 @@ import { currentAppSource, queryWorkoutSamplesWithAnchor } from '@kingstinct/rea
 import { isOwnKey } from '../own-records';
 import type { HealthChanges } from '../types';
 import { SYNC_IDENTIFIER } from './identifiers';
+import { awaitsRoute, readAgain } from './late-routes';
 import { readWorkout } from './workout';
 
 const PAGE_SIZE = 10;
@@ -13,6 +14,8 @@ interface Cursor {
    * that it hides, so the next sync starts from here and finds them once reading is allowed.
    */
   proven?: string;
+  /** Recent workouts that came without a route. */
+  bare?: string[];
 }
 
 export async function changes(cursor: string | undefined): Promise<HealthChanges> {
@@ -31,8 +34,11 @@ export async function changes(cursor: string | undefined): Promise<HealthChanges
 
     const more = page.workouts.length + page.deletedSamples.length >= PAGE_SIZE;
     const proven = workouts.length + deletedUuids.length > 0 ? page.newAnchor : last.proven;
-    const next: Cursor = { anchor: more ? page.newAnchor : proven, proven };
-    return { workouts, deletedUuids, cursor: JSON.stringify(next), more };
+    const again = await readAgain(last.bare ?? []);
+    const bare = [...again, ...workouts].filter(awaitsRoute).map(({ healthUuid }) => healthUuid);
+    const routed = again.filter(({ route }) => route.length > 0);
+    const next: Cursor = { anchor: more ? page.newAnchor : proven, proven, bare };
+    return { workouts: [...routed, ...workouts], deletedUuids, cursor: JSON.stringify(next), more };
   } finally {
     for (const workout of page.workouts) workout.dispose();
   }
