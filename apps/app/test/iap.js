@@ -46,7 +46,14 @@ module.exports = {
   fake,
   ErrorCode: jest.requireActual('expo-iap/build/types').ErrorCode,
   initConnection: async () => true,
-  purchaseUpdatedListener: listen('purchase'),
+  purchaseUpdatedListener(listener, { dedupeTransactionIOS = true } = {}) {
+    const seen = new Set();
+    return listen('purchase')((purchase) => {
+      if (Platform.OS === 'ios' && dedupeTransactionIOS && seen.has(purchase.purchaseToken)) return;
+      seen.add(purchase.purchaseToken);
+      listener(purchase);
+    });
+  },
   purchaseErrorListener: listen('error'),
   async fetchProducts({ skus }) {
     if (!fake.reachable) throw { code: 'network-error' };

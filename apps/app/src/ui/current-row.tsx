@@ -9,7 +9,9 @@ export function CurrentRow({ current, children }: { current: boolean; children: 
     <View aria-current={current}>
       {children}
       {current && (
-        <View style={{ position: 'absolute', top: 0, bottom: 0, left: 0, width: 4, backgroundColor: text }} />
+        <View
+          style={{ position: 'absolute', top: 0, bottom: 0, right: 0, width: 4, backgroundColor: text }}
+        />
       )}
     </View>
   );

@@ -37,6 +37,21 @@ export function Section({ title, children }: { title: string; children: ReactNod
   );
 }
 
+/** Above a run of a list's rows. */
+export function ListHeading({ text }: { text: string }): ReactNode {
+  return (
+    <Text
+      variant="label"
+      color="quiet"
+      role="heading"
+      aria-level={2}
+      style={{ padding: SPACE.l, paddingBottom: SPACE.s }}
+    >
+      {text}
+    </Text>
+  );
+}
+
 /** One item of a list that holds more than a row. */
 export function Card({ style, ...props }: Props): ReactNode {
   return (

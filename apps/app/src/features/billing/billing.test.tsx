@@ -72,6 +72,16 @@ test('a purchase that the server did not take stays unfinished, and is delivered
   expect(shop.finished).toEqual([['fieldday.club', false]]);
 });
 
+test('buying again after a failed delivery delivers the same purchase', async () => {
+  await atPaywall();
+  server.refusal = { code: 'store_unreachable', message: 'Not now.' };
+  await press('Get Pro');
+  await sees('Not now.');
+  server.refusal = undefined;
+  await press('Get Pro');
+  await sees('Pro is yours.');
+});
+
 test('cancelling, failing and a pending payment send nothing, and the plan starts once it is paid', async () => {
   await atPaywall();
   shop.outcome = 'user-cancelled';

@@ -3,12 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAnswers } from '@/features/events';
 import { IconButton } from '@/ui/button';
-import { Column, Row } from '@/ui/layout';
+import { Column, ListHeading, Row } from '@/ui/layout';
 import { ActionRow, RowText } from '@/ui/list';
 import { Tag } from '@/ui/notice';
 import { SportTile } from '@/ui/sports';
 import { Text } from '@/ui/text';
-import { SPACE } from '@/ui/tokens';
 import { useFormat } from '@/ui/use-format';
 import type { Booked } from './queries';
 
@@ -43,17 +42,7 @@ export function AgendaRow({ club, staff, session, firstOfDay, dated, onOpen }: P
   const team = club.teams.find(({ id }) => id === session.teamId)?.name;
   return (
     <>
-      {firstOfDay && (
-        <Text
-          variant="label"
-          color="quiet"
-          role="heading"
-          aria-level={2}
-          style={{ padding: SPACE.l, paddingBottom: SPACE.s }}
-        >
-          {format.day(start)}
-        </Text>
-      )}
+      {firstOfDay && <ListHeading text={format.day(start)} />}
       <ActionRow
         onPress={() => onOpen(session)}
         actions={staff && near && !cancelled && <RegisterButton session={session} />}
@@ -63,15 +52,11 @@ export function AgendaRow({ club, staff, session, firstOfDay, dated, onOpen }: P
           <SportTile sport={session.sports[0] ?? 'other'} />
         </Column>
         <Column fill gap="xs">
+          {dated && <Text variant="label">{format.day(start)}</Text>}
           <Row>
             <RowText
               title={session.title}
-              text={[
-                dated && format.day(start),
-                team,
-                session.placeName,
-                format.atPlace(session.startsAt, session.timeZone),
-              ]
+              text={[team, session.placeName, format.atPlace(session.startsAt, session.timeZone)]
                 .filter(Boolean)
                 .join(' · ')}
             />

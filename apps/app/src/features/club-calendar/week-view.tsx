@@ -96,6 +96,8 @@ export function WeekView({
       const length = Math.max(30, (Date.parse(session.endsAt) - Date.parse(session.startsAt)) / 60_000);
       return { session, column: days.indexOf(session.day), from, to: Math.min(DAY_MINUTES, from + length) };
     });
+  const noteOn = ({ startsAt, status, joinedCount }: Booked): string =>
+    format.clock(format.local(startsAt)) + (status === 'scheduled' ? ` · ${joinedCount} going` : '');
   const firstMinute = slots.length > 0 ? Math.min(...slots.map(({ from }) => from)) : 9 * 60;
 
   return (
@@ -175,11 +177,7 @@ export function WeekView({
                         session={session}
                         title={session.title}
                         lines={wide ? 2 : 3}
-                        note={
-                          wide
-                            ? `${format.clock(format.local(session.startsAt))} · ${session.joinedCount} going`
-                            : undefined
-                        }
+                        note={wide ? noteOn(session) : undefined}
                         style={{ flex: 1 }}
                       />
                     </Tap>

@@ -5,29 +5,15 @@ import { KEPT } from '@/data/query-client';
 import { useList } from '@/data/reads';
 import { useHome } from '@/features/places';
 import { Button, IconButton } from '@/ui/button';
-import { Column } from '@/ui/layout';
+import { Column, ListHeading } from '@/ui/layout';
 import { List } from '@/ui/list';
 import { Footer, Screen } from '@/ui/screen';
 import { SearchBar } from '@/ui/search';
 import { Empty } from '@/ui/states';
-import { Text } from '@/ui/text';
-import { SPACE } from '@/ui/tokens';
 import { useDebounced } from '@/ui/use-debounced';
 import { ClubRow } from './club-row';
 
 const { clubs } = contract;
-
-const Heading = ({ text }: { text: string }): ReactNode => (
-  <Text
-    variant="label"
-    color="quiet"
-    role="heading"
-    aria-level={2}
-    style={{ padding: SPACE.l, paddingBottom: SPACE.s }}
-  >
-    {text}
-  </Text>
-);
 
 export function ClubsScreen(): ReactNode {
   const navigation = useNavigation();
@@ -56,11 +42,11 @@ export function ClubsScreen(): ReactNode {
         header={
           <Column>
             <SearchBar label="Search clubs" value={typed} onChange={setTyped} />
-            {shown.length > 0 && <Heading text="Your clubs" />}
+            {shown.length > 0 && <ListHeading text="Your clubs" />}
             {shown.map((club) => (
               <ClubRow key={club.id} club={club} onPress={open(club.id)} />
             ))}
-            <Heading text={q ? 'Found' : 'Nearest to home'} />
+            <ListHeading text={q ? 'Found' : 'Nearest to home'} />
           </Column>
         }
         row={(club) => <ClubRow club={club} onPress={open(club.id)} />}

@@ -17,7 +17,7 @@ import { useMemberMenu } from './member-sheet';
 import { refreshClubs } from './queries';
 
 /** The staff's table, with each column's share of the width. */
-const COLUMNS = { Name: 5, Teams: 3, Email: 4, Phone: 3, Replies: 2 };
+const COLUMNS = { Name: 5, Teams: 3, Email: 5, Phone: 2.5, Replies: 2 };
 const BUTTON_WIDTH = 104;
 
 /** `withButtons` leaves room for Approve or Restore. */

@@ -3,10 +3,9 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useRead } from '@/data/reads';
 import { Avatar } from '@/ui/avatar';
-import { Column } from '@/ui/layout';
+import { Column, ListHeading } from '@/ui/layout';
 import { ListRow, RowText } from '@/ui/list';
 import { Tap } from '@/ui/tap';
-import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/tokens';
 import { FollowButton } from './follow-button';
 
@@ -47,15 +46,7 @@ export function Suggestions({ most = 20 }: { most?: number }): ReactNode {
   if (!people?.length) return null;
   return (
     <Column>
-      <Text
-        variant="label"
-        color="quiet"
-        role="heading"
-        aria-level={2}
-        style={{ padding: SPACE.l, paddingBottom: SPACE.s }}
-      >
-        People to follow
-      </Text>
+      <ListHeading text="People to follow" />
       {people.map((person) => (
         <PersonRow key={person.id} person={person} text={reasonFor(person)}>
           <FollowButton person={person} />

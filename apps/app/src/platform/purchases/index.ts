@@ -62,7 +62,10 @@ export const store: Store | undefined = {
   },
 
   listen(onPurchase) {
-    const listener = Iap.purchaseUpdatedListener((purchase) => onPurchase(purchaseOf(purchase)));
+    // Buying again after a failed delivery brings the same transaction, which iOS would otherwise keep quiet.
+    const listener = Iap.purchaseUpdatedListener((purchase) => onPurchase(purchaseOf(purchase)), {
+      dedupeTransactionIOS: false,
+    });
     return () => listener.remove();
   },
 
