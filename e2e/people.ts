@@ -14,13 +14,17 @@ export const newEmail = () => `${randomUUID()}@example.org`;
 /** Tests share one server, so each plays at a spot of its own. */
 const somewhere = () => ({ lat: 55 + Math.random() * 10, lng: 60 + Math.random() * 70 });
 
-/** An account with a profile, made through the API. */
-export async function member(displayName, home = somewhere()) {
+/** An account without a profile, made through the API. */
+export async function account() {
   const email = newEmail();
   const { token, userId } = await createClient(process.env.E2E_URL, () => undefined)(contract.auth.signUp, {
     body: { email, password: PASSWORD },
   });
-  const call = createClient(process.env.E2E_URL, () => token);
+  return { id: userId, email, call: createClient(process.env.E2E_URL, () => token) };
+}
+
+export async function member(displayName, home = somewhere()) {
+  const person = { ...(await account()), home };
   const body = {
     displayName,
     sports: ['football'],
@@ -28,8 +32,8 @@ export async function member(displayName, home = somewhere()) {
     homeLng: home.lng,
     timeZone: 'Europe/Berlin',
   };
-  await call(contract.people.saveProfile, { body });
-  return { id: userId, email, home, call };
+  await person.call(contract.people.saveProfile, { body });
+  return person;
 }
 
 export const inHours = (hours) => new Date(Date.now() + hours * HOUR_MS).toISOString();
@@ -127,10 +131,10 @@ function actor(page) {
 }
 
 export const test = base.extend({
-  /** Opens a browser of its own, signed in as `account` if given. Any uncaught error or outside request fails the test. */
+  /** Opens a browser of its own, as `signedIn` if given. Any uncaught error or outside request fails the test. */
   browse: async ({ browser }, use) => {
     const [contexts, faults] = [[], []];
-    await use(async (account, path = '', options = {}) => {
+    await use(async (signedIn, path = '', options = {}) => {
       const context = await browser.newContext(options);
       contexts.push(context);
       const page = await context.newPage();
@@ -145,8 +149,8 @@ export const test = base.extend({
       );
       const person = actor(page);
       await person.go(path);
-      if (account) {
-        await person.signIn(account);
+      if (signedIn) {
+        await person.signIn(signedIn);
         await expect(page).not.toHaveURL(/sign-in/);
       }
       return person;
