@@ -1,4 +1,4 @@
-// Writes the worker that lets the web app open without a connection. It keeps the app's own files, and never the API's replies.
+// Writes the worker that lets the web app open at once, and without a connection. It keeps the app's own files, and never the API's replies.
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 
@@ -24,19 +24,26 @@ function worker(version, page, startFiles) {
         ),
     );
   });
+  const kept = async (address) => (await caches.open(version)).match(address, { ignoreVary: true });
+  /** The page's headers follow the server's settings. A page of another version is left to its own worker. */
+  async function renewPage() {
+    const [fresh, old] = await Promise.all([fetch(page), kept(page)]);
+    if (fresh.ok && (await fresh.clone().text()) === (await old?.text()))
+      await (await caches.open(version)).put(page, fresh);
+  }
   addEventListener('fetch', (event) => {
     const { request } = event;
-    const kept = () => caches.match(request.mode === 'navigate' ? page : request, { ignoreVary: true });
-    // The server is asked for the page first, so that a new version is used at once.
-    if (request.mode === 'navigate') event.respondWith(fetch(request).catch(kept));
-    else if (startFiles.includes(new URL(request.url).pathname))
-      event.respondWith(kept().then((file) => file ?? fetch(request)));
+    const { pathname } = new URL(request.url);
+    const isScreen = request.mode === 'navigate' && !pathname.includes('.');
+    if (isScreen) event.waitUntil(renewPage().catch(() => undefined));
+    if (isScreen || startFiles.includes(pathname))
+      event.respondWith(kept(isScreen ? page : request).then((file) => file ?? fetch(request)));
   });
 }
 
 const startFiles = readdirSync(dist, { recursive: true })
   .map((name) => PAGE + name.replaceAll('\\', '/'))
-  .filter((path) => /\/(index|__common|__expo-metro-runtime)-\w+\.js$|\.ttf$/.test(path));
+  .filter((path) => /\/(index|inside|__common|__expo-metro-runtime)-\w+\.js$|\.ttf$/.test(path));
 const version = createHash('sha256')
   .update(readFileSync(new URL('index.html', dist)))
   .digest('hex');

@@ -1,5 +1,5 @@
 import { getCalendars, getLocales } from 'expo-localization';
-import { DateTime } from 'luxon';
+import { DateTime, Info } from 'luxon';
 import type { Region } from '@/ui/format';
 
 /** How this device writes times and distances. The app's words are English, so dates are too. */
@@ -9,12 +9,13 @@ export function deviceRegion(): Region {
   const miles = measurementSystem
     ? measurementSystem !== 'metric'
     : regionCode === 'US' || regionCode === 'GB';
+  const locale = regionCode ? `en-${regionCode}` : 'en-GB';
   return {
-    locale: regionCode ? `en-${regionCode}` : 'en-GB',
+    locale,
     zone: DateTime.local().zoneName,
     clock24: uses24hourClock ?? regionCode !== 'US',
     miles,
-    // Expo counts from Sunday as 1.
-    firstWeekday: firstWeekday === 1 ? 7 : (firstWeekday ?? 2) - 1,
+    // Expo counts from Sunday as 1, and has no answer in a browser.
+    firstWeekday: firstWeekday ? firstWeekday - 1 || 7 : Info.getStartOfWeek({ locale }),
   };
 }

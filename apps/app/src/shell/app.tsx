@@ -11,9 +11,10 @@ import { useLiveConnection } from '@/data/live';
 import { distrustKept, persistence, queryClient } from '@/data/query-client';
 import { restoreSession, useSession } from '@/data/session';
 import { QuestionHost } from '@/ui/ask';
-import { Failed } from '@/ui/states';
+import { Failed, Skeleton } from '@/ui/states';
 import { ToastHost } from '@/ui/toast';
 import { FONTS } from '@/ui/tokens';
+import { useArrival } from './arrival';
 import { Navigation } from './navigation';
 import { StatusStrip } from './status-strip';
 
@@ -28,6 +29,7 @@ function Start(): ReactNode {
   const { restored, session } = useSession();
   const me = useMe();
   const readingCache = useIsRestoring();
+  const { inside, isAtEntrance, error, retry } = useArrival(restored && !readingCache);
   const [storageError, setStorageError] = useState<unknown>();
   const restore = useCallback(() => void restoreSession().catch(setStorageError), []);
   useEffect(restore, [restore]);
@@ -35,7 +37,11 @@ function Start(): ReactNode {
   if (!restored) return storageError ? <Failed error={storageError} onRetry={restore} /> : null;
   if (readingCache) return null;
   if (session && !me.data) return me.error ? <Failed error={me.error} onRetry={me.refetch} /> : null;
-  return <Navigation stage={session ? (me.data?.profile ? 'member' : 'newcomer') : 'guest'} />;
+  if (!inside && (session || !isAtEntrance))
+    return error ? <Failed error={error} onRetry={retry} /> : <Skeleton />;
+  return (
+    <Navigation stage={session ? (me.data?.profile ? 'member' : 'newcomer') : 'guest'} inside={inside} />
+  );
 }
 
 export function App(): ReactNode {

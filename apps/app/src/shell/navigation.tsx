@@ -15,22 +15,23 @@ import { dismissQuestion } from '@/ui/ask';
 import { Column, Row } from '@/ui/layout';
 import { OpenAddress } from '@/ui/open-address';
 import { useColors, useScheme, useWide } from '@/ui/theme';
-import { stateFor } from './links';
-import { MemberServices } from './member-services';
-import { Rail } from './rail';
+import type { Arrival } from './arrival/types';
+import { ENTRANCE } from './entrance';
+import { stateFor, targetOf } from './links';
 import { ADDRESSES, type RootParams } from './routes';
-import { SCREENS, type Stage, screensFor } from './screens';
+import { HOMES, type Screens, type Stage, screensFor } from './stages';
 
 const Stack = createNativeStackNavigator<RootParams>();
 const navigation = createNavigationContainerRef<RootParams>();
 
 /** Opens an address on top of what is there, so that nothing half-typed beneath is lost. */
 function open(path: string): void {
-  const action = getActionFromState({ routes: stateFor(path, 'member').routes.slice(-1) });
+  const action = getActionFromState({ routes: [targetOf(path) ?? { name: HOMES.member }] });
   if (action) navigation.dispatch(action);
 }
 
-export function Navigation({ stage }: { stage: Stage }): ReactNode {
+export function Navigation({ stage, inside }: { stage: Stage; inside: Arrival['inside'] }): ReactNode {
+  const screens: Partial<Screens> = inside?.SCREENS ?? ENTRANCE;
   const colors = useColors();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const wide = useWide();
@@ -47,7 +48,7 @@ export function Navigation({ stage }: { stage: Stage }): ReactNode {
   const linking: LinkingOptions<RootParams> = {
     prefixes: ['fieldday://', SERVER_URL],
     config: ADDRESSES,
-    getStateFromPath: (path) => stateFor(path, stage),
+    getStateFromPath: (path) => stateFor(path, stage, screens),
   };
 
   // Each change of stage or of account starts afresh, at the place that was kept.
@@ -56,10 +57,10 @@ export function Navigation({ stage }: { stage: Stage }): ReactNode {
   useEffect(() => {
     if (shown.current === visit) return;
     shown.current = visit;
-    navigation.resetRoot(stateFor('', stage));
+    navigation.resetRoot(stateFor('', stage, screens));
     if (stage === 'member')
-      void takeDestination().then((path) => path && navigation.resetRoot(stateFor(path, stage)));
-  }, [stage, visit]);
+      void takeDestination().then((path) => path && navigation.resetRoot(stateFor(path, stage, screens)));
+  }, [stage, visit, screens]);
 
   return (
     <NavigationContainer
@@ -74,23 +75,23 @@ export function Navigation({ stage }: { stage: Stage }): ReactNode {
       onStateChange={noteScreen}
     >
       <Row fill style={{ gap: 0, alignItems: 'stretch' }}>
-        {stage === 'member' && wide && <Rail screen={screen} />}
+        {stage === 'member' && wide && inside && <inside.Rail screen={screen} />}
         <Column fill>
           <OpenAddress value={open}>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
-              {screensFor(stage).map((name) => (
+              {screensFor(screens, stage).map((name) => (
                 <Stack.Screen
                   key={name}
                   name={name}
-                  component={SCREENS[name].component as ComponentType}
-                  options={{ title: SCREENS[name].title }}
+                  component={screens[name]?.component as ComponentType}
+                  options={{ title: screens[name]?.title }}
                 />
               ))}
             </Stack.Navigator>
           </OpenAddress>
         </Column>
       </Row>
-      {stage === 'member' && ready && <MemberServices open={open} screen={screen} />}
+      {stage === 'member' && ready && inside && <inside.MemberServices open={open} screen={screen} />}
     </NavigationContainer>
   );
 }

@@ -11,6 +11,8 @@ import { themed } from '@/ui/theme';
 import { SPACE } from '@/ui/tokens';
 import { NavItem, TAB_ICONS, TAB_NAMES } from './nav-item';
 
+const WIDTH = 88;
+
 /** The tabs of a wide screen. It stays beside every screen. */
 export function Rail({ screen }: { screen: string | undefined }): ReactNode {
   const styles = useStyles();
@@ -18,9 +20,13 @@ export function Rail({ screen }: { screen: string | undefined }): ReactNode {
   const { chats, requests } = useUnreadChats();
   const isCoach = usePlanAccess('pro') !== 'none';
   const unread = useUnreadCount();
-  const { top } = useSafeAreaInsets();
+  const { left, bottom } = useSafeAreaInsets();
   return (
-    <ScrollView role="navigation" style={styles.rail} contentContainerStyle={{ paddingTop: top }}>
+    <ScrollView
+      role="navigation"
+      style={[styles.rail, { width: WIDTH + left }]}
+      contentContainerStyle={{ paddingLeft: left, paddingBottom: bottom }}
+    >
       <View style={styles.mark}>
         <Mark size={28} />
       </View>
@@ -76,7 +82,6 @@ export function Rail({ screen }: { screen: string | undefined }): ReactNode {
 
 const useStyles = themed((colors) => ({
   rail: {
-    width: 88,
     flexGrow: 0,
     backgroundColor: colors.board,
     borderRightWidth: 1,

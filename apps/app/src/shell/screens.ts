@@ -1,4 +1,3 @@
-import type { ComponentType } from 'react';
 import {
   ActivityDetailScreen,
   DuplicatesScreen,
@@ -7,13 +6,6 @@ import {
   PostActivityScreen,
 } from '@/features/activities';
 import { ExerciseHistoryScreen } from '@/features/analysis';
-import {
-  ForgotPasswordScreen,
-  ResetPasswordScreen,
-  SignInScreen,
-  SignUpScreen,
-  VerifyEmailScreen,
-} from '@/features/auth';
 import { PaywallScreen } from '@/features/billing';
 import { DietScreen, ProgrammeScreen, TrainingScreen } from '@/features/builders';
 import { CalendarFeedsScreen, FixturesScreen } from '@/features/calendars';
@@ -43,7 +35,7 @@ import {
   SavedScreen,
   ShopScreen,
 } from '@/features/market';
-import { LegalScreen, ModerationScreen } from '@/features/moderation';
+import { ModerationScreen } from '@/features/moderation';
 import { CheckInsScreen, CoachInviteScreen, NewCheckInScreen } from '@/features/my-coach';
 import { InboxScreen } from '@/features/notifications';
 import { OnboardingScreen } from '@/features/onboarding';
@@ -74,25 +66,13 @@ import {
 } from '@/features/settings';
 import { DemandScreen, EditWishScreen, NewWishScreen, WishesScreen } from '@/features/wishes';
 import { CorrectSetsScreen, FinishWorkoutScreen, WorkoutScreen } from '@/features/workouts';
+import { ENTRANCE } from './entrance';
 import { NotFoundScreen } from './not-found';
-import type { RootParams } from './routes';
+import type { Screens } from './stages';
 import { Tabs } from './tabs';
 
-/** How far someone has come: signed out, signed in without a profile, or all the way. */
-export type Stage = 'guest' | 'newcomer' | 'member';
-
-interface Entry<Name extends keyof RootParams> {
-  for: Stage | 'anyone';
-  /** For the browser's tab and history. */
-  title: string;
-  component: ComponentType<{ route: { params: RootParams[Name] } }>;
-}
-
-/** The first screen of each stage is its home. */
-export const SCREENS: { [Name in keyof RootParams]: Entry<Name> } = {
-  SignIn: { for: 'guest', title: 'Sign in', component: SignInScreen },
-  SignUp: { for: 'guest', title: 'Create account', component: SignUpScreen },
-  ForgotPassword: { for: 'guest', title: 'Forgotten password', component: ForgotPasswordScreen },
+export const SCREENS: Screens = {
+  ...ENTRANCE,
   Onboarding: { for: 'newcomer', title: 'Welcome', component: OnboardingScreen },
   Tabs: { for: 'member', title: 'Map', component: Tabs },
   NewEvent: { for: 'member', title: 'Create event', component: NewEventScreen },
@@ -178,14 +158,6 @@ export const SCREENS: { [Name in keyof RootParams]: Entry<Name> } = {
   NewWish: { for: 'member', title: 'Make a wish', component: NewWishScreen },
   EditWish: { for: 'member', title: 'Your wish', component: EditWishScreen },
   Demand: { for: 'member', title: 'Wished for nearby', component: DemandScreen },
-  Legal: { for: 'anyone', title: 'Legal', component: LegalScreen },
-  ResetPassword: { for: 'anyone', title: 'New password', component: ResetPasswordScreen },
-  VerifyEmail: { for: 'anyone', title: 'Verify address', component: VerifyEmailScreen },
   SharedEvent: { for: 'anyone', title: 'Invitation', component: SharedEventScreen },
   NotFound: { for: 'anyone', title: 'Not found', component: NotFoundScreen },
 };
-
-export function screensFor(stage: Stage): (keyof RootParams)[] {
-  const names = Object.keys(SCREENS) as (keyof RootParams)[];
-  return names.filter((name) => SCREENS[name].for === stage || SCREENS[name].for === 'anyone');
-}

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServerSettings } from '@/data/account';
 import { useConnection } from '@/data/connection';
 import { useSession } from '@/data/session';
+import { ScreensTop } from '@/ui/above-keyboard';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
@@ -12,12 +13,18 @@ import { useColors } from '@/ui/theme';
 export function StatusStrip({ children }: { children: ReactNode }): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const [height, setHeight] = useState(insets.top);
   const offline = !useConnection(({ reachable }) => reachable);
   const signedIn = useSession(({ session }) => session !== undefined);
   const sandbox = useServerSettings()?.sandbox;
   return (
     <Column fill style={{ backgroundColor: colors.ground }}>
-      <View role="status" style={{ paddingTop: insets.top, backgroundColor: colors.board }}>
+      <View
+        role="status"
+        testID="status-strip"
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        style={{ paddingTop: insets.top, backgroundColor: colors.board }}
+      >
         {offline ? (
           <Text
             variant="smallStrong"
@@ -42,7 +49,7 @@ export function StatusStrip({ children }: { children: ReactNode }): ReactNode {
           )
         )}
       </View>
-      <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>{children}</SafeAreaInsetsContext>
+      <ScreensTop value={height}>{children}</ScreensTop>
     </Column>
   );
 }

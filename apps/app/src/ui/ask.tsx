@@ -38,7 +38,7 @@ export function QuestionHost(): ReactNode {
   if (!question) return null;
   const { title, text, answers, kind = 'danger', dismiss = 'Go back', settle } = question;
   return (
-    <Sheet title={title} onClose={() => settle()}>
+    <Sheet topmost title={title} onClose={() => settle()}>
       <Text color="quiet">{text}</Text>
       <Column gap="s">
         {Object.entries(answers).map(

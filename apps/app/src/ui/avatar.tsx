@@ -2,6 +2,7 @@ import type { ClubBadge, Person } from '@fieldday/core';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from './icon';
 import { Text } from './text';
 import { useColors } from './theme';
 import { RADIUS } from './tokens';
@@ -34,14 +35,18 @@ export function Avatar({
         { width: size, height: size, backgroundColor: useColors().sunken },
       ]}
     >
-      <Text
-        variant="strong"
-        color="quiet"
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.38, lineHeight: size * 0.6 }}
-      >
-        {initialsOf(person.displayName)}
-      </Text>
+      {person.displayName.trim() ? (
+        <Text
+          variant="strong"
+          color="quiet"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.38, lineHeight: size * 0.6 }}
+        >
+          {initialsOf(person.displayName)}
+        </Text>
+      ) : (
+        <Icon name="account" size={size * 0.6} color="quiet" />
+      )}
       {person.avatarUrl && (
         <Image
           source={person.avatarUrl}

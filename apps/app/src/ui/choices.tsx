@@ -143,7 +143,7 @@ const useStyles = themed((colors) => {
       justifyContent: 'center',
       gap: 6,
     },
-    segments: { ...frame, overflow: 'hidden' },
+    segments: { ...frame, flexWrap: 'wrap', overflow: 'hidden' },
     segment: {
       flexGrow: 1,
       flexShrink: 1,

@@ -5,7 +5,7 @@ import { Icon, type IconName } from './icon';
 import { Column, Row } from './layout';
 import { Tap } from './tap';
 import { Text } from './text';
-import { themed, useColors } from './theme';
+import { themed, useColors, useScheme } from './theme';
 import { FLOATING, RADIUS, SPACE, TARGET, TYPE } from './tokens';
 
 export interface FieldProps {
@@ -60,6 +60,7 @@ export function Input({ label, icon, invalid, secureTextEntry, style, ...props }
         aria-label={label}
         aria-invalid={invalid}
         placeholderTextColor={useColors().quiet}
+        keyboardAppearance={useScheme()}
         secureTextEntry={secureTextEntry && !revealed}
         {...props}
         style={[

@@ -63,6 +63,9 @@ export function List<Item extends { id: string }>({
       refreshing={refreshing}
       onRefresh={pull}
       windowSize={7}
+      // Few at a time, so that drawing them never holds up a scroll.
+      maxToRenderPerBatch={3}
+      updateCellsBatchingPeriod={10}
       keyboardShouldPersistTaps="handled"
     />
   );
@@ -153,7 +156,15 @@ const useStyles = themed((colors) => ({
     borderColor: colors.rule,
     backgroundColor: colors.surface,
   },
-  holder: { gap: 0, paddingHorizontal: 0, paddingRight: SPACE.xs, paddingVertical: 0 },
-  held: { flex: 1, paddingRight: SPACE.xs, borderBottomWidth: 0 },
+  holder: {
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: 0,
+    paddingHorizontal: 0,
+    paddingRight: SPACE.xs,
+    paddingVertical: 0,
+  },
+  // Large text sends the controls to a line of their own, and leaves this its room.
+  held: { flexGrow: 1, flexBasis: 180, paddingRight: SPACE.xs, borderBottomWidth: 0 },
   selected: { backgroundColor: colors.sunken },
 }));

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from './above-keyboard';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -23,18 +24,15 @@ interface ScreenProps {
 export function Screen({ title, tab, actions, beside, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
   const split = useWide() && beside !== undefined;
   return (
     <View role="main" style={styles.panes}>
-      <KeyboardAvoidingView
-        behavior="padding"
+      <AboveKeyboard
+        spare={tab ? 0 : bottom}
         style={[split ? styles.pane : styles.whole, { paddingLeft: left, paddingRight: right }]}
       >
-        <Row
-          gap="xs"
-          style={[styles.header, tab && styles.tabHeader, { paddingTop: top, minHeight: 56 + top }]}
-        >
+        <Row gap="xs" style={[styles.header, tab && styles.tabHeader]}>
           {!tab && navigation.canGoBack() && (
             <IconButton icon="arrow-left" label="Back" color="onBoard" onPress={() => navigation.goBack()} />
           )}
@@ -54,8 +52,14 @@ export function Screen({ title, tab, actions, beside, children }: ScreenProps): 
         <Column fill style={!tab && { paddingBottom: bottom }}>
           {children}
         </Column>
-      </KeyboardAvoidingView>
-      {split && <Column fill>{beside}</Column>}
+      </AboveKeyboard>
+      {split && (
+        <AboveKeyboard spare={tab ? 0 : bottom} style={styles.whole}>
+          <Column fill style={!tab && { paddingBottom: bottom }}>
+            {beside}
+          </Column>
+        </AboveKeyboard>
+      )}
     </View>
   );
 }
@@ -102,15 +106,19 @@ export const Reading = ({ children }: { children: ReactNode }): ReactNode => (
 export function Body({
   flush,
   wide,
+  prose,
   children,
 }: {
   flush?: boolean;
+  /** It holds no control, so it takes the focus itself, for scrolling by keyboard. */
+  prose?: boolean;
   wide?: boolean | undefined;
   children: ReactNode;
 }): ReactNode {
   const styles = useStyles();
   return (
     <ScrollView
+      tabIndex={prose ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[wide ? TABLE : styles.reading, !flush && styles.padded]}
     >
@@ -133,10 +141,10 @@ const useStyles = themed((colors) => ({
   panes: { flex: 1, flexDirection: 'row', backgroundColor: colors.ground },
   whole: { flex: 1 },
   pane: { width: PANE_WIDTH, borderRightWidth: 1, borderColor: colors.rule },
-  header: { paddingHorizontal: 6, backgroundColor: colors.board },
+  header: { minHeight: 56, paddingHorizontal: 6, backgroundColor: colors.board },
   tabHeader: { paddingLeft: SPACE.l },
   reading: READING,
-  paneHeader: { height: 56, paddingLeft: SPACE.l },
+  paneHeader: { paddingLeft: SPACE.l },
   padded: { padding: SPACE.l, paddingVertical: SPACE.xl, gap: SPACE.xl },
   footer: { borderTopWidth: 1, borderColor: colors.rule, backgroundColor: colors.surface },
   actions: { paddingHorizontal: SPACE.l, paddingVertical: SPACE.m, gap: SPACE.s },

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Overlay } from '@/platform/overlay';
 import { IconButton } from './button';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { themed, useWide } from './theme';
+import { ToastHost } from './toast';
 import { RADIUS, SPACE } from './tokens';
 
 interface SheetProps {
@@ -12,26 +14,22 @@ interface SheetProps {
   onClose(): void;
   /** Takes the full height and leaves scrolling to its content, for a list or a map. */
   tall?: boolean;
+  /** For one that may open while another is open, and is not part of it. */
+  topmost?: boolean;
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** Open while it is mounted: from the bottom on a phone, in the middle on a wide screen. */
-export function Sheet({ title, onClose, tall, footer, children }: SheetProps): ReactNode {
+export function Sheet({ title, onClose, tall, topmost, footer, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const wide = useWide();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-    >
+    <Overlay label={title} onClose={onClose} topmost={topmost}>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-bottom}
         style={[styles.scrim, wide && styles.centred, { paddingTop: top + SPACE.xl }]}
       >
         <Pressable aria-hidden focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
@@ -54,7 +52,8 @@ export function Sheet({ title, onClose, tall, footer, children }: SheetProps): R
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+      <ToastHost />
+    </Overlay>
   );
 }
 

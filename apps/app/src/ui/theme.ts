@@ -18,16 +18,15 @@ export const useColors = (): Colors => COLORS[useScheme()];
 
 export const useWide = (): boolean => useWindowDimensions().width >= WIDE;
 
-/** A hook for styles that depend on the colours. Each scheme's sheet is made once. */
+/** A hook for styles that depend on the colours. Each scheme's sheet is made when first needed. */
 export function themed<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   build: (colors: Colors) => Styles,
 ): () => Styles {
-  const sheets = {
-    light: StyleSheet.create(build(COLORS.light)),
-    dark: StyleSheet.create(build(COLORS.dark)),
-  };
+  const sheets: Partial<Record<Scheme, Styles>> = {};
   // biome-ignore lint/correctness/noComponentHookFactories: called once for each module, as it loads
   return function useStyles() {
-    return sheets[useScheme()];
+    const scheme = useScheme();
+    sheets[scheme] ??= StyleSheet.create(build(COLORS[scheme]));
+    return sheets[scheme];
   };
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useId } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -16,6 +16,7 @@ interface Toast {
 }
 
 const useToast = create<{ shown?: Toast | undefined }>(() => ({}));
+const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
 const hide = (): void => useToast.setState({ shown: undefined });
 
 export function toast(text: string, action?: Toast['action']): void {
@@ -25,7 +26,17 @@ export function toast(text: string, action?: Toast['action']): void {
 
 export const toastError = (error: unknown): void => toast(messageOf(error));
 
+/** The app has one, and so has each sheet, which would hide the app's. The last to be mounted shows the toast. */
 export function ToastHost(): ReactNode {
+  const id = useId();
+  useEffect(() => {
+    useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+  return useHosts(({ ids }) => ids.at(-1) === id) && <ToastPlace />;
+}
+
+function ToastPlace(): ReactNode {
   const styles = useStyles();
   const shown = useToast((state) => state.shown);
   const bottom = useSafeAreaInsets().bottom + 88;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { Input } from './field';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
@@ -20,9 +20,12 @@ interface Props {
 export function WriteBar({ label, value, onChange, onSend, before }: Props): ReactNode {
   const { amber } = useColors();
   const atDesk = useWide() && Platform.OS === 'web';
+  const { fontScale } = useWindowDimensions();
   const lines = Math.min(
     5,
-    value.split('\n').reduce((sum, line) => sum + 1 + Math.floor(line.length / (atDesk ? 60 : 28)), 0),
+    value
+      .split('\n')
+      .reduce((sum, line) => sum + 1 + Math.floor((line.length * fontScale) / (atDesk ? 60 : 28)), 0),
   );
   return (
     <Row style={{ alignItems: 'flex-end' }}>
@@ -40,7 +43,7 @@ export function WriteBar({ label, value, onChange, onSend, before }: Props): Rea
             event.preventDefault();
             onSend();
           }}
-          style={{ minHeight: 48, height: 26 + lines * 22, lineHeight: 22 }}
+          style={{ minHeight: 48, height: 26 + lines * 22 * fontScale, lineHeight: 22 }}
         />
       </Column>
       <Tap

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from '@/ui/above-keyboard';
 import { Column, Row } from '@/ui/layout';
 import { Floodlights, Mark } from '@/ui/pictures';
 import { Text } from '@/ui/text';
@@ -38,7 +39,7 @@ export function AuthFrame({ title, text, compact, children }: Props): ReactNode 
     </View>
   );
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={styles.frame}>
+    <AboveKeyboard role="main" spare={0} style={styles.frame}>
       {wide && poster}
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -56,7 +57,7 @@ export function AuthFrame({ title, text, compact, children }: Props): ReactNode 
           {children}
         </Column>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

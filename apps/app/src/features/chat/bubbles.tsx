@@ -10,6 +10,7 @@ import { Button } from '@/ui/button';
 import { Gallery } from '@/ui/gallery';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
+import { LinkedText } from '@/ui/linked-text';
 import { MenuSheet } from '@/ui/menu';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
@@ -39,6 +40,7 @@ export function Bubble({
   const [menu, setMenu] = useState(false);
   const time = format.local(createdAt);
   const newDay = !earlier || !format.local(earlier.createdAt).hasSame(time, 'day');
+  const footnote = [format.clock(time), status].filter(Boolean).join(' · ');
   const inGroup = !mine && !isPair(thread.kind);
   const named = inGroup && (newDay || earlier?.sender.id !== sender.id);
   return (
@@ -52,21 +54,29 @@ export function Bubble({
         {inGroup && <View style={styles.face}>{named && <Avatar person={sender} size={32} />}</View>}
         <View testID="message" style={[styles.bubble, mine && styles.mine, image && styles.pictured]}>
           {image && <Gallery media={[image]} />}
-          <Tap
-            accessibilityHint="Opens this message's options"
-            onPress={() => setMenu(true)}
-            style={styles.words}
-          >
+          <View style={styles.words}>
             {named && (
-              <Text variant="smallStrong" color="accent">
+              <Text variant="smallStrong" color="accent" numberOfLines={1}>
                 {sender.displayName}
               </Text>
             )}
-            {text ? <Text>{text}</Text> : null}
-            <Text variant="small" color="quiet" style={styles.time}>
-              {[format.clock(time), status].filter(Boolean).join(' · ')}
-            </Text>
-          </Tap>
+            {text ? (
+              <Text selectable>
+                <LinkedText text={text} />
+              </Text>
+            ) : null}
+            <Tap
+              aria-label={`${footnote}, options`}
+              onPress={() => setMenu(true)}
+              hitSlop={SPACE.m}
+              style={[styles.time, styles.options]}
+            >
+              <Text variant="small" color="quiet" style={{ fontSize: 12 }}>
+                {footnote}
+              </Text>
+              <Icon name="dots-horizontal" size={16} color="quiet" />
+            </Tap>
+          </View>
         </View>
       </Row>
       {menu && (
@@ -74,7 +84,7 @@ export function Bubble({
           title="Message"
           onClose={() => setMenu(false)}
           items={[
-            { icon: 'content-copy', title: 'Copy text', onPress: () => setStringAsync(text) },
+            text !== '' && { icon: 'content-copy', title: 'Copy text', onPress: () => setStringAsync(text) },
             !mine && reportItem('message', id),
           ]}
         />
@@ -128,5 +138,6 @@ const useStyles = themed((colors) => ({
   pending: { borderStyle: 'dashed', borderColor: colors.edge },
   pictured: { width: 280 },
   words: { paddingHorizontal: SPACE.m, paddingVertical: 6 },
-  time: { alignSelf: 'flex-end', fontSize: 12 },
+  options: { minHeight: 24, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  time: { alignSelf: 'flex-end' },
 }));

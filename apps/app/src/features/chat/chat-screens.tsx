@@ -35,7 +35,7 @@ function ThreadRow({
   const { title, partner, lastMessage: last, lastMessageAt, unreadCount, muted } = thread;
   const mine = useSession(({ session }) => session?.userId === last?.senderId);
   const preview = last
-    ? (mine ? 'You: ' : partner ? '' : `${last.senderName}: `) + (last.text || 'Photo')
+    ? (mine ? 'You: ' : partner ? '' : `${last.senderName.split(' ')[0]}: `) + (last.text || 'Photo')
     : '';
   return (
     <ListRow

@@ -5,6 +5,7 @@ import { openDirections } from '@/platform/directions';
 import { Button } from '@/ui/button';
 import { Icon, type IconName } from '@/ui/icon';
 import { Column, Row, Section } from '@/ui/layout';
+import { LinkedText } from '@/ui/linked-text';
 import { SportList } from '@/ui/sports';
 import { Text } from '@/ui/text';
 import { themed } from '@/ui/theme';
@@ -77,7 +78,7 @@ export function About({ event }: { event: SharedEvent }): ReactNode {
     <Section title="About">
       {event.description ? (
         <Text selectable style={{ marginBottom: SPACE.s }}>
-          {event.description}
+          <LinkedText text={event.description} />
         </Text>
       ) : null}
       <Fact icon="signal-cellular-2" text={LEVELS[event.level]} />

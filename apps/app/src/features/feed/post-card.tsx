@@ -1,6 +1,6 @@
 import { contract, type Post } from '@fieldday/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { api } from '@/data/api';
 import { SharedActivityCard } from '@/features/activities';
 import { EventRow } from '@/features/events';
@@ -30,7 +30,7 @@ const { feed } = contract;
 const LONG = { characters: 400, lines: 8 };
 
 /** `alone` is on the post's own screen. */
-export function PostCard({ post, alone }: { post: Post; alone?: boolean }): ReactNode {
+export const PostCard = memo(function PostCard({ post, alone }: { post: Post; alone?: boolean }): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const format = useFormat();
@@ -63,10 +63,14 @@ export function PostCard({ post, alone }: { post: Post; alone?: boolean }): Reac
           {club ? <ClubLogo club={club} size={40} /> : <Avatar person={author} />}
           <RowText title={club?.name ?? author.displayName} text={byline.filter(Boolean).join(' · ')} />
         </Tap>
-        {post.mood ? <Tag label={post.mood} /> : null}
-        {post.pinned && <Tag label="Pinned" />}
         <PostMenu post={post} alone={alone} />
       </Row>
+      {(Boolean(post.mood) || post.pinned) && (
+        <Row wrap style={styles.tags}>
+          {post.pinned && <Tag label="Pinned" />}
+          {post.mood ? <Tag label={post.mood} /> : null}
+        </Row>
+      )}
       {(post.text !== '' || post.hidden) && (
         <Column gap="s" style={styles.words}>
           {post.hidden && (
@@ -121,11 +125,12 @@ export function PostCard({ post, alone }: { post: Post; alone?: boolean }): Reac
       </Row>
     </Card>
   );
-}
+});
 
 const useStyles = themed((colors) => ({
   head: { paddingLeft: SPACE.l, paddingRight: 6, paddingVertical: SPACE.m },
   author: { flex: 1, minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  tags: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.s },
   words: { paddingHorizontal: SPACE.l, paddingBottom: SPACE.m },
   linked: {
     marginHorizontal: SPACE.l,

@@ -3,6 +3,7 @@ import { AccessibilityInfo, Animated, PanResponder, View, type ViewStyle } from 
 import { Tap } from '@/ui/tap';
 import { themed } from '@/ui/theme';
 import { FLOATING, SPACE } from '@/ui/tokens';
+import { useSystemBack } from '@/ui/use-system-back';
 
 export type Detent = 'low' | 'middle' | 'high';
 
@@ -26,6 +27,7 @@ export function PullUp({ heights, detent, onDetent, above, heading, children }: 
   const resting = heights[detent];
   const [height] = useState(() => new Animated.Value(resting));
   const [releases, setReleases] = useState(0);
+  useSystemBack(detent === 'high' && (() => onDetent('middle')));
 
   // biome-ignore lint/correctness/useExhaustiveDependencies: a release settles it even when the detent stays
   useEffect(() => {

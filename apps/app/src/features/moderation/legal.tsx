@@ -17,7 +17,7 @@ export function LegalScreen({ route: { params } }: StaticScreenProps<{ page: Pag
     <Screen title={PAGES[params.page] ?? 'Not found'}>
       <Loaded query={useRead(contract.moderation.page, { params })}>
         {({ text }) => (
-          <Body>
+          <Body prose>
             {text.split(/^(?=# )/m).map((section) => {
               const [, heading, body] = section.match(/^(?:# (.*))?([\s\S]*)/) ?? [];
               return (

@@ -17,6 +17,7 @@ import { Checkbox, FieldError } from '@/ui/field';
 import { FormError, submitter } from '@/ui/form';
 import { Column, Row } from '@/ui/layout';
 import { useColors } from '@/ui/theme';
+import { useSystemBack } from '@/ui/use-system-back';
 import { PermissionCards } from './permission-cards';
 
 const STEPS: { title: string; text: string; fields: (keyof ProfileDraft)[] }[] = [
@@ -48,6 +49,8 @@ export function OnboardingScreen(): ReactNode {
   const [step, setStep] = useState(0);
   const { title, text, fields } = STEPS[step] ?? { title: '', text: '', fields: [] };
   const last = step === STEPS.length - 1;
+  const back = (): void => setStep(step - 1);
+  useSystemBack(step > 0 && back);
   const finish = submitter(form, (draft) => saveProfile(draft, { first: true }));
   const next = async (): Promise<unknown> =>
     (await form.trigger(fields, { shouldFocus: true })) && setStep(step + 1);
@@ -85,7 +88,7 @@ export function OnboardingScreen(): ReactNode {
         onPress={last ? finish : next}
       />
       {step > 0 ? (
-        <Button kind="plain" label="Back" onPress={() => setStep(step - 1)} />
+        <Button kind="plain" label="Back" onPress={back} />
       ) : (
         <Button kind="plain" label="Sign out" onPress={signOut} />
       )}

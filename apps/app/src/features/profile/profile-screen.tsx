@@ -14,6 +14,7 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 import { useWide } from '@/ui/theme';
+import { SPACE } from '@/ui/tokens';
 import { ProfileView } from './profile-view';
 
 export function ProfileScreen(): ReactNode {
@@ -53,7 +54,7 @@ export function ProfileScreen(): ReactNode {
             </Notice>
           )}
           <VerifyEmailNotice />
-          <Column>
+          <Column style={{ marginHorizontal: -SPACE.l }}>
             <MenuRow icon="hand-back-right" title="Wishes" onPress={() => navigation.navigate('Wishes')} />
             <MenuRow icon="shield-star" title="Clubs" onPress={() => navigation.navigate('Clubs')} />
             <MenuRow

@@ -3,6 +3,7 @@ import { DateTime } from 'luxon';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { PickerField } from '@/ui/field';
+import { useScheme } from '@/ui/theme';
 import { useFormat } from '@/ui/use-format';
 import type { DateInputProps } from './types';
 
@@ -10,6 +11,7 @@ const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
 export function DateInput({ mode, value, onChange, label, invalid }: DateInputProps): ReactNode {
   const format = useFormat();
+  const scheme = useScheme();
   // Only the figures matter. They are put on a day and hour at which no zone changes its clocks.
   const shown = DateTime.fromISO(mode === 'date' ? `${value}T12:00` : `2020-01-15T${value}`);
   const picker = {
@@ -23,6 +25,7 @@ export function DateInput({ mode, value, onChange, label, invalid }: DateInputPr
       <DateTimePicker
         {...picker}
         display="compact"
+        themeVariant={scheme}
         accessibilityLabel={label}
         style={{ alignSelf: 'flex-start', minHeight: 48 }}
       />

@@ -24,7 +24,7 @@ export function MapView(props: MapViewProps): ReactElement {
   const isWide = useWindowDimensions().width >= WIDE;
   const { camera, viewport, inset, onLayout, settle } = useViewport(props);
   const { url, onStyleError, onTileError } = useHostedStyle(props, camera.center);
-  const { engine, isUnavailable } = useEngine(container, {
+  const { engine, isUnavailable } = useEngine(container, viewport !== undefined, {
     camera,
     inset,
     interactive,

@@ -3,9 +3,10 @@ import type { Engine, startEngine } from './engine';
 
 type EngineOptions = Omit<Parameters<typeof startEngine>[0], 'container'>;
 
-/** Loads the map library and starts it in the container, with the options of that moment. */
+/** Once the container has been laid out, loads the map library and starts it there, with the options of that moment. */
 export function useEngine(
   container: RefObject<HTMLElement | null>,
+  isLaidOut: boolean,
   options: EngineOptions,
 ): { engine?: Engine; isUnavailable?: boolean } {
   const [state, setState] = useState<{ engine?: Engine; isUnavailable?: boolean }>({});
@@ -13,6 +14,7 @@ export function useEngine(
   const { interactive } = options;
 
   useEffect(() => {
+    if (!isLaidOut) return;
     let engine: Engine | undefined;
     let isCurrent = true;
     import('./engine')
@@ -35,7 +37,7 @@ export function useEngine(
       engine?.remove();
       setState({});
     };
-  }, [container, interactive]);
+  }, [container, isLaidOut, interactive]);
 
   return state;
 }

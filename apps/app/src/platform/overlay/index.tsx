@@ -1,0 +1,1 @@
+export { Window as Overlay } from './window';
