@@ -3,6 +3,9 @@ export const speed = `
 drop index event_participants_by_user;
 create index event_participants_by_user on event_participants (user_id, event_id) include (status, turn);
 
+-- Nearly every list shows people.
+create index profiles_shown on profiles (user_id) include (display_name, avatar_key);
+
 create index orders_rated_by_buyer on orders (seller_id, buyer_id, id) where rating is not null;
 
 -- Each server counts events for wide maps in memory, and hears through this what to read again.

@@ -1,5 +1,7 @@
+import { availableParallelism } from 'node:os';
 import { invalid } from '@fieldday/core';
 import { hash, verify } from '@node-rs/argon2';
+import pLimit from 'p-limit';
 import type { Ctx } from '../../platform/context';
 import { logSecurity } from '../../platform/log';
 import { randomToken } from '../../platform/signer';
@@ -9,6 +11,9 @@ import { isCommon } from './common-passwords';
 /** OWASP's argon2id settings; argon2id is the library's default variant. */
 const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
+/** Hashing shares Node's four background threads with files and compression, and the cores with every request. */
+const inTurn = pLimit(Math.min(2, Math.ceil(availableParallelism() / 4)));
+
 const CONFIRMATIONS: Limit = { name: 'wrong passwords', max: 10, minutes: 15 };
 
 /** One password can be typed as different code points on different keyboards. */
@@ -17,7 +22,7 @@ const canonical = (password: string): string => password.normalize('NFKC');
 export async function hashNewPassword(password: string): Promise<string> {
   if (isCommon(canonical(password)))
     throw invalid({ password: 'This password is too easy to guess. Try a few unrelated words.' });
-  return hash(canonical(password), COST);
+  return inTurn(() => hash(canonical(password), COST));
 }
 
 const decoyHash = hash(randomToken(), COST);
@@ -27,7 +32,8 @@ export async function matchesHash(
   passwordHash: string | null | undefined,
   password: string,
 ): Promise<boolean> {
-  return verify(passwordHash ?? (await decoyHash), canonical(password));
+  const expected = passwordHash ?? (await decoyHash);
+  return inTurn(() => verify(expected, canonical(password)));
 }
 
 /** Guards what a stolen token alone must not do. False when the account has no password to confirm. */

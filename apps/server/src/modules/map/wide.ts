@@ -30,7 +30,8 @@ async function eventsIn(ctx: Ctx, viewerId: string, survey: Survey, tally: Tally
       isCounted || nextTurn().then(() => survey.countInto(tally)),
     ]);
     if (loaded.length < MAX_PINS && mayBeMore) continue;
-    for (const { lat, lng } of hits) tally.add(lat, lng, -1);
+    // Few enough to be pins leave no clusters, so then the hidden ones are not counted either.
+    for (const { lat, lng } of loaded.length < MAX_PINS ? hits : loaded) tally.add(lat, lng, -1);
     const byId = new Map(loaded.map((event) => [event.id, event]));
     return hits.flatMap(({ id }) => byId.get(id) ?? []);
   }
