@@ -168,6 +168,9 @@ test('someone moves in with files and an export, decides about a double, and tak
   await ivy.press('Keep both');
   await expect.poll(() => activitiesOf(account)).toHaveLength(4);
 
+  await ivy.press('Analysis', 'tab');
+  await expect(figure(ivy, 'All time')).toContainText(/2026\s*4 activities/);
+
   const download = ivy.page.waitForEvent('download');
   await ivy.press('Training options');
   await ivy.press('Export the list as CSV');

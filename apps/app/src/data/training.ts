@@ -12,6 +12,7 @@ export const refreshTraining = (): Promise<unknown> =>
     analysis.totals,
     analysis.summaries,
     analysis.records,
+    analysis.years,
     analysis.weights,
     goals.list,
     gear.list,

@@ -18,6 +18,8 @@ const dayTotals = z.object({
   load: z.int(),
 });
 
+const yearTotals = dayTotals.omit({ day: true, sport: true, load: true }).extend({ year: z.int() });
+
 const daySummary = z.object({
   day: z.string(),
   steps: z.int(),
@@ -59,6 +61,7 @@ const trainingSettings = z.object({ maxHr: z.int(), privacyZones: z.array(zone) 
 
 export type DayTotals = z.output<typeof dayTotals>;
 export type DaySummary = z.output<typeof daySummary>;
+export type YearTotals = z.output<typeof yearTotals>;
 export type Records = z.output<typeof records>;
 export type Weight = z.output<typeof weight>;
 export type NewPrivacyZone = z.output<typeof newZone>;
@@ -72,6 +75,14 @@ export const analysis = {
     access: 'member',
     query: daySpan,
     reply: listOf(dayTotals),
+  }),
+  years: route({
+    method: 'GET',
+    path: '/analysis/years',
+    summary: "Training by year in one's own time zone, the latest first",
+    access: 'member',
+    query: z.object({ ...athlete, sport: sport.optional() }),
+    reply: listOf(yearTotals),
   }),
   summaries: route({
     method: 'GET',

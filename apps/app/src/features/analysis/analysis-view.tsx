@@ -18,11 +18,13 @@ import { Goals } from './goals';
 import { HeatMap } from './heat-map';
 import { RecordList } from './records';
 import { Volume } from './volume';
+import { Years } from './years';
 
 const { analysis } = contract;
 
 /** 53 weeks for the calendar. */
 const HISTORY_DAYS = 371;
+const RESTING_DAYS = 14;
 
 /** One's own, or with `userId` a client's. */
 export function AnalysisView({ userId }: { userId?: string }): ReactNode {
@@ -38,6 +40,15 @@ export function AnalysisView({ userId }: { userId?: string }): ReactNode {
   ).data;
   const exercises =
     useRead(contract.workouts.progress, { query: { userId } }, userId ? {} : KEPT).data?.items ?? [];
+  const years =
+    useRead(
+      analysis.years,
+      { query: { userId, sport: sport ?? undefined } },
+      { placeholderData: keepPreviousData },
+    ).data?.items ?? [];
+  const allTime = years.length > 0 && <Years years={years} sport={sport} />;
+  // After an import of old files, the latest weeks have nothing to show for it.
+  const isResting = history?.every(({ day }) => day < addDays(today, -RESTING_DAYS));
   const sports = records?.sports ?? [];
   return (
     <Panels
@@ -68,6 +79,7 @@ export function AnalysisView({ userId }: { userId?: string }): ReactNode {
         )
       }
     >
+      {isResting && allTime}
       <Volume userId={userId} sport={sport} />
       {!userId && <Goals />}
       {history && <Condition totals={history} span={span} />}
@@ -75,6 +87,7 @@ export function AnalysisView({ userId }: { userId?: string }): ReactNode {
         <HeatMap totals={history.filter((totals) => !sport || totals.sport === sport)} sport={sport} />
       )}
       <BodyWeight userId={userId} />
+      {!isResting && allTime}
       {records?.sport && <RecordList records={records} />}
       {exercises.length > 0 && <ExerciseRecords userId={userId} exercises={exercises} />}
     </Panels>

@@ -20,6 +20,8 @@ import { refreshWishes } from './queries';
 
 const { wishes } = contract;
 
+const USUAL_DAYS: Record<string, string> = { 1234567: 'Any day', 12345: 'Weekdays', 67: 'Weekends' };
+
 function WishRow({
   wish: { id, sport, level, weekdays, times, radiusM, placeName, expiresAt },
 }: {
@@ -30,7 +32,7 @@ function WishRow({
   const remove = useDeletion('Delete this wish?', 'Its alerts stop.', () =>
     api(wishes.delete, { params: { id } }).then(refreshWishes),
   );
-  const days = weekdays.length === 7 ? 'Any day' : weekdays.map((weekday) => weekdayName(weekday)).join(', ');
+  const days = USUAL_DAYS[weekdays.join('')] ?? weekdays.map((weekday) => weekdayName(weekday)).join(', ');
   const hours =
     times.length === 3 ? '' : `, ${times.map((part) => DAY_PART_NAMES[part].toLowerCase()).join(' or ')}`;
   return (

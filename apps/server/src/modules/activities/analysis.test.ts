@@ -153,3 +153,27 @@ test('default gear collects distance from the day it is in use, and reminds once
     status: 400,
   });
 });
+
+test("years end at the person's own midnight, count a double once, and are their own", async () => {
+  const [kiri, other] = [
+    await world.member('Kiri', { timeZone: 'Pacific/Auckland' }),
+    await world.member('Bo'),
+  ];
+  await logRun(kiri, '2019-06-01T00:00:00Z', 20_000, { sport: 'cycling' });
+  await logRun(kiri, '2025-12-31T10:00:00Z', 3000);
+  await logRun(kiri, '2025-12-31T11:30:00Z', 5000);
+  await logRun(kiri, '2025-12-31T11:30:00Z', 5000, { source: 'watch' });
+  const years = async (query) =>
+    (await kiri.call(analysis.years, { query })).items.map(({ year, count, distanceM }) => [
+      year,
+      count,
+      distanceM,
+    ]);
+  expect(await years({})).toEqual([
+    [2026, 1, 5000],
+    [2025, 1, 3000],
+    [2019, 1, 20_000],
+  ]);
+  expect(await years({ sport: 'cycling' })).toEqual([[2019, 1, 20_000]]);
+  expect((await refusal(other.call(analysis.years, { query: { userId: kiri.id } }))).status).toBe(404);
+});

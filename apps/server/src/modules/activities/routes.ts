@@ -20,7 +20,7 @@ import { getSession, listSessions } from './plan/sessions';
 import { listActivities } from './queries';
 import { personalRecords } from './records';
 import { addPrivacyZone, getSettings, removePrivacyZone, setMaxHeartRate } from './settings';
-import { daySummaries, dayTotals } from './totals';
+import { daySummaries, dayTotals, yearTotals } from './totals';
 import { deleteWeight, listWeights, saveWeight } from './weights';
 import { importWorkouts } from './workouts/import';
 import { correctSets, getSets, logWorkout } from './workouts/log';
@@ -72,6 +72,9 @@ export const endpoints = (effects: ActivityEffects): Endpoint[] => [
     wholeList(await dayTotals(ctx, await athleteFor(ctx, viewer.id, query.userId), query)),
   ),
   read(analysis.summaries, (ctx, { viewer, query }) => daySummaries(ctx, viewer.id, query).then(wholeList)),
+  read(analysis.years, async (ctx, { viewer, query }) =>
+    yearTotals(ctx, await athleteFor(ctx, viewer.id, query.userId), query.sport).then(wholeList),
+  ),
   read(analysis.records, async (ctx, { viewer, query }) =>
     personalRecords(ctx, await athleteFor(ctx, viewer.id, query.userId), query.sport),
   ),

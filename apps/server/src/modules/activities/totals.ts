@@ -1,8 +1,20 @@
-import { addDays, type DaySpan, type DaySummary, type DayTotals, dayStarts, daysOf } from '@fieldday/core';
+import {
+  addDays,
+  type DaySpan,
+  type DaySummary,
+  type DayTotals,
+  dayStarts,
+  daysOf,
+  instantOf,
+  type Sport,
+  type YearTotals,
+} from '@fieldday/core';
 import { type RawBuilder, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
 import { timeZoneOf } from '../accounts';
 import { checkSpan } from './access';
+
+const FIRST_YEAR = 1970;
 
 /** The counted activities of a span, each with the index of its day in the person's own zone. */
 async function byDay(ctx: Ctx, userId: string, span: DaySpan): Promise<RawBuilder<unknown>> {
@@ -45,4 +57,18 @@ export async function daySummaries(ctx: Ctx, userId: string, span: DaySpan): Pro
     if (totals.steps || totals.distanceM || totals.calories)
       summaries.set(totals.day, { ...totals, source: 'health' });
   return daysOf(span).flatMap((day) => summaries.get(day) ?? []);
+}
+
+export async function yearTotals(ctx: Ctx, userId: string, sport: Sport | undefined): Promise<YearTotals[]> {
+  const zone = await timeZoneOf(ctx, userId);
+  const starts = Array.from({ length: ctx.now.getUTCFullYear() + 1 - FIRST_YEAR }, (_, index) =>
+    instantOf(zone, `${FIRST_YEAR + 1 + index}-01-01`),
+  );
+  const { rows } = await sql<YearTotals>`
+    select ${sql.lit(FIRST_YEAR)} + width_bucket(started_at, ${starts.map((start) => start.toISOString())}::timestamptz[]) as year,
+      count(*) as count, sum(duration_sec) as duration_sec,
+      coalesce(sum(distance_m), 0) as distance_m, coalesce(sum(ascent_m), 0) as ascent_m
+    from activities where user_id = ${userId} and duplicate_of is null ${sport ? sql`and sport = ${sport}` : sql``}
+    group by 1 order by 1 desc`.execute(ctx.db);
+  return rows;
 }

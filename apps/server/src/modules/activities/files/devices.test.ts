@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { fitFile, gpx, northward, tcx } from '../../../../test/tracks';
+import { fitFile, gpx, northward, stravaList, tcx } from '../../../../test/tracks';
 import { readActivities } from './read';
+import { readStravaList } from './strava-list';
 
 const START = '2027-02-01T07:00:00.000Z';
 const RUN = { durationSec: 1000, distanceM: expect.closeTo(3000, -1), startedAt: new Date(START) };
@@ -60,6 +61,24 @@ test('an altitude of 0 is no valley in the hills, and is real by the sea', async
       .ascentM;
   expect(await ascentOf((n) => (n < 10 || n % 40 === 0 ? 0 : 800))).toBe(0);
   expect(await ascentOf((n) => (n < 100 ? 0 : 12))).toBe(12);
+});
+
+test('a pool swim that notes its distance only at the wall is moving all the way', async () => {
+  const point = (_, sec) =>
+    `<Trackpoint><Time>${new Date(Date.parse(START) + sec * 1000).toISOString()}</Time>${
+      sec % 40 === 0 ? `<DistanceMeters>${(25 * sec) / 40}</DistanceMeters>` : ''
+    }</Trackpoint>`;
+  const file = tcx(START, { seconds: 800, metres: 500, points: [] })
+    .toString()
+    .replace('<Track>', `<Track>${Array.from({ length: 801 }, point).join('')}`);
+  const [{ movingSec, track }] = await read(file, { sport: 'swimming' });
+  expect(movingSec).toBe(800);
+  expect(track.bestEfforts[0]).toMatchObject({ distanceM: 100, durationSec: expect.closeTo(160, 0) });
+});
+
+test('a Strava list whose first columns were moved is refused', () => {
+  const moved = stravaList([{ date: 'Feb 1, 2027, 7:00:00 AM' }]).replace(/\n1,/, '\nRun,');
+  expect(() => readStravaList(Buffer.from(moved))).toThrow('moved or removed');
 });
 
 describe('a FIT file is the same run, with its route,', () => {

@@ -6,6 +6,7 @@ import { dropBlips } from './blips';
 import { readFit } from './fit';
 import { isFit } from './fit-decoding';
 import { gpxReader } from './gpx';
+import { spreadLengths } from './lengths';
 import { type Outing, unreadable, within } from './outing';
 import { straightened } from './segments';
 import { tcxReader } from './tcx';
@@ -95,6 +96,7 @@ function activityOf(told: Outing, file: ActivityFile): ReadActivity {
   const sport = told.sport === 'other' ? (file.unnamedSport ?? told.sport) : told.sport;
   const outing = { ...told, sport, segments: straightened(told.segments) };
   dropBlips(outing.segments);
+  for (const points of outing.segments) spreadLengths(points);
   const startSec = anchor(outing, file.latestSec) ?? file.startSec;
   if (startSec === undefined) {
     throw new ApiError(400, 'date_needed', 'This file has no real date. Say when it started.', {

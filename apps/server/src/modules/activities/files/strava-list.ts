@@ -59,7 +59,8 @@ export function readStravaList(bytes: Uint8Array): ListedActivity[] {
       ...Array(COLUMN.gear - COLUMN.notes - 1).fill(''),
       ...row.cells.slice(COLUMN.gear + shift),
     ];
-  if (rows.some(({ cells }) => !/^$|\.[a-z]+$/i.test(cells[COLUMN.file] ?? '')))
+  const hasIds = rows.length === 0 || rows.some(({ cells }) => /^\d/.test(cells[COLUMN.id] ?? ''));
+  if (!hasIds || rows.some(({ cells }) => !/^$|\.[a-z]+$/i.test(cells[COLUMN.file] ?? '')))
     throw unreadable(
       "Columns of the archive's activities.csv were moved or removed. Use the file as Strava wrote it.",
     );

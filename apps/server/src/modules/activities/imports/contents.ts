@@ -30,6 +30,7 @@ export interface ItemResult {
 
 const ACTIVITY_FILE = /\.(fit|gpx|tcx)(\.gz)?$/i;
 const MAX_ITEMS = 50_000;
+const UNDATED = 'This file has no real date. Unpack it and import it by itself, to say when it started.';
 
 export function readFile(ctx: Ctx, file: Omit<ActivityFile, 'latestSec'>): Promise<ReadActivity[]> {
   return orRefusal(inWorker('readFile', { ...file, latestSec: latestStart(ctx.now).getTime() / 1000 }));
@@ -173,8 +174,9 @@ export async function importItem(
 ): Promise<ItemResult> {
   const { activities, message, isSkipped } = await readItem(ctx, zip, item).catch((error: unknown) => {
     if (!(error instanceof ApiError)) throw error;
+    const message = error.code === 'date_needed' ? UNDATED : error.message;
     // A watch's export has several logs for every day, which would bury the files that really failed.
-    return { activities: [], message: error.message, isSkipped: isDeviceLog(error) };
+    return { activities: [], message, isSkipped: isDeviceLog(error) };
   });
   const result = await transact(ctx, async (tx) => {
     const stored = await storeRead(tx, effects, userId, activities, item.listed);
