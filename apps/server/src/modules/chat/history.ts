@@ -12,6 +12,7 @@ export async function presentMessages(
   ctx: Ctx,
   viewerId: string,
   rows: Selectable<Messages>[],
+  mayHaveImages = true,
 ): Promise<Message[]> {
   const [senders, mediaOf] = await Promise.all([
     loadPeople(
@@ -19,11 +20,7 @@ export async function presentMessages(
       viewerId,
       rows.map(({ senderId }) => senderId),
     ),
-    loadMedia(
-      ctx,
-      viewerId,
-      rows.map(({ id }) => id),
-    ),
+    loadMedia(ctx, viewerId, mayHaveImages ? rows.map(({ id }) => id) : []),
   ]);
   return rows.flatMap(({ createdAt, ...message }) => {
     const sender = senders.get(message.senderId);

@@ -2,12 +2,13 @@ import { conflict, invalid, type Message, type NewMessage, notFound } from '@fie
 import type { Selectable } from 'kysely';
 import { v7 as uuid } from 'uuid';
 import type { Tx } from '../../platform/context';
+import { prepared } from '../../platform/db/prepared';
 import type { Messages } from '../../platform/db/tables.generated';
 import { deliver, MAX_MESSAGE_BYTES } from '../../platform/realtime/bus';
 import { type Limit, throttle } from '../../platform/throttle';
 import { attachMedia } from '../media';
 import { notify, retract } from '../notifications';
-import { audienceOf, type Listener, type Membership, requireMembership } from './access';
+import { audienceOf, type Listener, lockThread, type Membership } from './access';
 import { askFirst } from './direct';
 import { presentMessages } from './history';
 
@@ -50,32 +51,38 @@ async function tellOthers(
   );
 }
 
-async function present(tx: Tx, row: Selectable<Messages>): Promise<Message> {
-  const [message] = await presentMessages(tx, row.senderId, [row]);
+type Row = Selectable<Messages>;
+
+async function present(tx: Tx, row: Row, mayHaveImage: boolean): Promise<Message> {
+  const [message] = await presentMessages(tx, row.senderId, [row], mayHaveImage);
   if (!message) throw notFound('chat');
   return message;
 }
 
-function store({ db, send }: Tx, row: Selectable<Messages>): void {
-  const { threadId, senderId, seq, createdAt } = row;
-  send(db.insertInto('messages').values(row).compile());
-  send(
+const sentBefore = prepared(
+  ({ db }, { senderId, threadId, clientId }: Pick<Row, 'senderId' | 'threadId' | 'clientId'>) =>
     db
-      .updateTable('threads')
-      .set({ lastSeq: seq, lastMessageAt: createdAt })
-      .where('id', '=', threadId)
-      .compile(),
-  );
-  // Answering a request accepts it.
-  send(
-    db
-      .updateTable('threadMembers')
-      .set({ state: 'active', readSeq: seq })
-      .where('threadId', '=', threadId)
-      .where('userId', '=', senderId)
-      .compile(),
-  );
-}
+      .selectFrom('messages')
+      .selectAll()
+      .where((row) => row.and({ senderId, threadId, clientId })),
+);
+
+const store = prepared(({ db }, { id, threadId, senderId, clientId, seq, text, createdAt }: Row) =>
+  db
+    .with('thread', (db) =>
+      db.updateTable('threads').set({ lastSeq: seq, lastMessageAt: createdAt }).where('id', '=', threadId),
+    )
+    // Answering a request accepts it.
+    .with('sender', (db) =>
+      db
+        .updateTable('threadMembers')
+        .set({ state: 'active', readSeq: seq })
+        .where('threadId', '=', threadId)
+        .where('userId', '=', senderId),
+    )
+    .insertInto('messages')
+    .values({ id, threadId, senderId, clientId, seq, text, createdAt }),
+);
 
 export async function sendMessage(
   tx: Tx,
@@ -85,21 +92,14 @@ export async function sendMessage(
 ): Promise<Message> {
   if (!text && !imageKey) throw invalid({ text: 'Write something, or add a photo.' });
   const fields = { threadId, senderId, clientId: clientId ?? null };
-  // The lock lasts until the commit, so sequence numbers become visible in order and a catch-up misses none.
-  tx.send(tx.db.selectFrom('threads').select('id').where('id', '=', threadId).forNoKeyUpdate().compile());
-  const [membership, before] = await Promise.all([
-    requireMembership(tx, senderId, threadId),
-    clientId &&
-      tx.db
-        .selectFrom('messages')
-        .selectAll()
-        .where((row) => row.and(fields))
-        .executeTakeFirst(),
+  const [membership, [before]] = await Promise.all([
+    lockThread(tx, senderId, threadId),
+    clientId ? sentBefore.rows(tx, fields) : [],
   ]);
-  if (before) return present(tx, before);
+  if (before) return present(tx, before, true);
 
   const row = { ...fields, id: uuid(), seq: membership.lastSeq + 1, text, createdAt: tx.now };
-  store(tx, row);
+  tx.send(store.compile(tx, row));
   if (imageKey)
     await attachMedia(tx, {
       ownerId: senderId,
@@ -108,7 +108,7 @@ export async function sendMessage(
       record: { type: 'message', id: row.id },
     });
   const [message, audience] = await Promise.all([
-    present(tx, row),
+    present(tx, row, Boolean(imageKey)),
     audienceOf(tx, threadId, senderId),
     throttle(tx, MESSAGES, senderId),
   ]);

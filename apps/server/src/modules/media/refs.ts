@@ -42,6 +42,7 @@ export async function loadMedia(
   recordIds: string[],
   only?: 'first',
 ): Promise<(recordId: string) => MediaRef[]> {
+  if (recordIds.length === 0) return () => [];
   const rows = await ctx.db
     .selectFrom('media')
     .selectAll()

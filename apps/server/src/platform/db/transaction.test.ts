@@ -32,6 +32,15 @@ test.each([
   expect([await stored(), effects]).toEqual([[], []]);
 });
 
+test('statements that travel behind a failure report it, and not that they were aborted', async () => {
+  let outcomes: unknown;
+  const failing = inTransaction(async ({ db }) => {
+    outcomes = await Promise.allSettled([sql`select 1 / 0`.execute(db), stored(db)]);
+  });
+  await expect(failing).rejects.toThrow();
+  expect(outcomes).toMatchObject([{ reason: { code: '22012' } }, { reason: { code: '22012' } }]);
+});
+
 test('a failure that the work swallows still fails the transaction', async () => {
   const swallowing = inTransaction(async (tx) => {
     await store(tx, 'a').execute();

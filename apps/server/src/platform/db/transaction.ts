@@ -11,6 +11,8 @@ export interface Transaction {
   send(statement: CompiledQuery): void;
 }
 
+const ALREADY_ABORTED = '25P02';
+
 const ignore = (): void => {};
 
 /** Every wait for Postgres costs more than a small statement does, so `begin` and `commit` travel with others. */
@@ -22,15 +24,21 @@ export async function runTransaction<Result>(
   const { stream } = client.connection;
   let isOpen = true;
   let sent: Promise<unknown> = Promise.resolve();
+  let cause: unknown;
 
   /** A failure aborts all that follows it, and is reported in their place. */
+  function blameTheFirst(error: { code?: string }): never {
+    if (error.code !== ALREADY_ABORTED) cause = error;
+    throw cause ?? error;
+  }
+
   function query(text: string, values: unknown[], goesOn = false): Promise<Answer> {
     if (!isOpen) throw new Error('This transaction has ended.');
     if (stream.writableCorked === 0) {
       stream.cork();
       process.nextTick(() => stream.uncork());
     }
-    const answer = runStatement(client, text, values);
+    const answer = runStatement(client, text, values).catch(blameTheFirst);
     answer.catch(ignore);
     const inTurn = sent.then(() => answer);
     if (goesOn) sent = inTurn;

@@ -1,6 +1,7 @@
 import type { LatLng, ServerMessage } from '@fieldday/core';
 import { sql } from 'kysely';
 import type { Ctx, Tx } from '../context';
+import { prepared } from '../db/prepared';
 
 export const CHANNEL = 'fieldday';
 
@@ -11,13 +12,17 @@ export type Broadcast =
   // Sent by a trigger, with the place that the event had before.
   | { type: 'event-pin-changed'; eventId: string; was: LatLng | null };
 
+const notifyAll = prepared(
+  (_, { payloads }: { payloads: string[] }) =>
+    sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`,
+);
+
 /** Inside a transaction, nothing is sent unless it commits. */
 export async function broadcast(ctx: Ctx | Tx, messages: Broadcast[]): Promise<void> {
   if (messages.length === 0) return;
   const payloads = messages.map((message) => JSON.stringify(message));
-  const notices = sql`select pg_notify(${CHANNEL}, payload) from unnest(${payloads}::text[]) as payload`;
-  if ('send' in ctx) ctx.send(notices.compile(ctx.db));
-  else await notices.execute(ctx.db);
+  if ('send' in ctx) ctx.send(notifyAll.compile(ctx, { payloads }));
+  else await notifyAll.rows(ctx, { payloads });
 }
 
 const PEOPLE_PER_PAYLOAD = 50;
