@@ -127,7 +127,7 @@ async function readEverything({ viewer, host, other, ...all }) {
             lat: 52.52,
             lng: 13.405,
             q: 'zeb',
-            ...(/analysis|^\/week|^\/clubs/.test(route.path) && { from: '2027-02-01', to: '2027-04-01' }),
+            ...(/analysis|\/week|^\/clubs/.test(route.path) && { from: '2027-02-01', to: '2027-04-01' }),
           },
         })
         .catch(
