@@ -7,6 +7,12 @@ export interface Area {
   radiusM?: number;
 }
 
+export const circleAround = (center: LatLng, radiusM: number): Area => ({
+  center,
+  radiusM,
+  box: boxAround(center, radiusM),
+});
+
 export function areaOf({
   lat,
   lng,
@@ -17,8 +23,7 @@ export function areaOf({
   north,
 }: LatLng & Partial<Box> & { radius_m: number }): Area {
   const center = { lat, lng };
-  if ([west, south, east, north].every((edge) => edge === undefined))
-    return { center, radiusM, box: boxAround(center, radiusM) };
+  if ([west, south, east, north].every((edge) => edge === undefined)) return circleAround(center, radiusM);
   if (west === undefined || south === undefined || east === undefined || north === undefined) {
     throw invalid({ west: 'Give all of west, south, east and north, or none of them.' });
   }
@@ -31,7 +36,7 @@ const squareDegrees = (box: Box): number => boxWidth(box) * (box.north - box.sou
 
 /** Ever wider circles around the centre, while they take at most a sixteenth of the area's reading. */
 export function innerCircles({ center, box }: Area): Area[] {
-  return INNER_RADII_M.map((radiusM) => ({ center, radiusM, box: boxAround(center, radiusM) })).filter(
+  return INNER_RADII_M.map((radiusM) => circleAround(center, radiusM)).filter(
     (circle) => squareDegrees(circle.box) <= squareDegrees(box) / 16,
   );
 }

@@ -52,15 +52,21 @@ interface Found {
   clusters: Cluster[] | null;
 }
 
-/** Takes pins only from the part of the area that is in `reach`, and clusters only when the pins are full. */
-async function findInReach(ctx: Ctx, layers: Layer[], area: Area, reach: Area): Promise<Found | undefined> {
+/** Takes pins only from the part of the area that is in `reach`. Clusters are counted once there are `full` pins. */
+async function findInReach(
+  ctx: Ctx,
+  layers: Layer[],
+  area: Area,
+  reach: Area,
+  full = MAX_PINS,
+): Promise<Found | undefined> {
   const limit = sql.lit(MAX_PINS);
   const steps = clusterSteps(area.box);
   const hitsOf = (where: Area): RawBuilder<unknown>[] =>
     layers.map(({ candidates }) => hitsIn(where, candidates));
   const all = layers.map((_, n) => sql.id(`hits${n}`));
   // Postgres reads these only as far as they are used, and once.
-  const found = hitsOf(area).map((hits, n) => sql`${all[n]} as materialized ${hits}`);
+  const found = hitsOf(area).map((hits, n) => sql`${all[n]} as ${hits}`);
   const nearest = (reach === area ? all : hitsOf(reach)).map(
     (hits, n) => sql`
       select ${sql.lit(layers[n]?.kind)} as kind, id::text collate "C", lat, lng, starts_at, remoteness from (
@@ -76,7 +82,7 @@ async function findInReach(ctx: Ctx, layers: Layer[], area: Area, reach: Area): 
     pins as materialized (${sql.join(nearest, sql` union all `)} order by remoteness, starts_at, id limit ${limit})
     select
       (select json_agg(json_build_array(kind, id) order by remoteness, starts_at, id) from pins) as pins,
-      case when (select count(*) from pins) = ${limit} then (select json_agg(rest) from (
+      case when (select count(*) from pins) >= ${sql.lit(full)} then (select json_agg(rest) from (
         select sum(lat * weight) / sum(weight) as lat, sum(lng * weight) / sum(weight) as lng, sum(weight) as count
         from (${sql.join(everything, sql` union all `)} union all select lat, lng, -1 from pins) as counted
         group by floor(lat / ${steps.lat}), floor(lng / ${steps.lng}), '0'::xid
@@ -95,25 +101,30 @@ async function findPins(ctx: Ctx, layers: Layer[], area: Area): Promise<Found | 
   return findInReach(ctx, layers, area, area);
 }
 
-/** The nearest pins of the wanted kinds, and clusters that count all the others. */
+/** The nearest pins of the wanted kinds, and clusters that count all the others. With `reach`, only what is in it becomes a pin. */
 export async function searchMap(
   ctx: Ctx,
   viewerId: string,
   area: Area,
   kinds: PinKind[],
   filter: MapFilter,
+  reach?: Area,
 ): Promise<MapView> {
   const layers = [...new Set(kinds)].map((kind) => ({
     kind,
     candidates: LAYERS[kind].candidates(ctx, viewerId, filter),
   }));
-  const found = layers.length > 0 ? await findPins(ctx, layers, area) : undefined;
-  const lists: Record<string, unknown[]> = {};
-  for (const [kind, layer] of Object.entries<MapLayer<{ id: string }>>(LAYERS)) {
-    const ids = (found?.pins ?? []).filter((pin) => pin[0] === kind).map(([, id]) => id);
-    const items = ids.length > 0 ? await layer.load(ctx, viewerId, ids) : [];
-    const byId = new Map(items.map((item) => [item.id, item]));
-    lists[kind] = ids.flatMap((id) => byId.get(id) ?? []);
-  }
-  return { ...(lists as MapPins), clusters: found?.clusters ?? [] };
+  const found =
+    layers.length === 0
+      ? undefined
+      : await (reach ? findInReach(ctx, layers, area, reach, 0) : findPins(ctx, layers, area));
+  const lists = await Promise.all(
+    Object.entries<MapLayer<{ id: string }>>(LAYERS).map(async ([kind, layer]) => {
+      const ids = (found?.pins ?? []).filter((pin) => pin[0] === kind).map(([, id]) => id);
+      const items = ids.length > 0 ? await layer.load(ctx, viewerId, ids) : [];
+      const byId = new Map(items.map((item) => [item.id, item]));
+      return [kind, ids.flatMap((id) => byId.get(id) ?? [])];
+    }),
+  );
+  return { ...(Object.fromEntries(lists) as MapPins), clusters: found?.clusters ?? [] };
 }

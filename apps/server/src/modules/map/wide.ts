@@ -1,8 +1,15 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { boxWidth, type EventSummary, MAX_PINS, type MapFilter, type PinKind } from '@fieldday/core';
+import {
+  boxWidth,
+  distanceM,
+  type EventSummary,
+  MAX_PINS,
+  type MapFilter,
+  type PinKind,
+} from '@fieldday/core';
 import type { Ctx } from '../../platform/context';
 import { eventLayer, windowOf } from '../events';
-import type { Area } from './area';
+import { type Area, circleAround } from './area';
 import type { Atlas } from './atlas/in-step';
 import { sieveOf } from './atlas/square';
 import { remotenessFrom, Survey } from './atlas/survey';
@@ -48,16 +55,12 @@ export async function searchWideMap(
 ): Promise<MapView> {
   const tally = new Tally(area.box);
   const sieve = sieveOf(windowOf(ctx.now, filter));
-  const [{ clusters, ...others }, events] = await Promise.all([
-    searchMap(
-      ctx,
-      viewerId,
-      area,
-      kinds.filter((kind) => kind !== 'events'),
-      filter,
-    ),
-    atlas(ctx).then((squares) => eventsIn(ctx, viewerId, new Survey(squares, area, sieve), tally)),
-  ]);
+  const events = await eventsIn(ctx, viewerId, new Survey(await atlas(ctx), area, sieve), tally);
+  // Nothing beyond the last event that is sure of a pin can become one.
+  const last = events[MAX_PINS - 1];
+  const reach = last && circleAround(area.center, distanceM(area.center, last) + 1);
+  const otherKinds = kinds.filter((kind) => kind !== 'events');
+  const { clusters, ...others } = await searchMap(ctx, viewerId, area, otherKinds, filter, reach);
   const lists = { ...others, events };
   const remoteness = remotenessFrom(area.center);
   const surplus = new Set(

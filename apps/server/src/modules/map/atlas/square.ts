@@ -73,13 +73,17 @@ export class Square {
     const [bySport, byStart] = [(first | other) !== 0, Number.isFinite(startsBefore)];
     if (passed.length <= size) passed = new Int32Array(2 * size + 1);
     const rows = passed;
-    let count = 0;
     // Adding up truths is several times quicker than branching on them, since they follow no pattern.
-    for (let row = 0; row < size; row++) {
+    let ofSport = bySport ? 0 : size;
+    for (let row = 0; bySport && row < size; row++) {
+      rows[ofSport] = row;
+      ofSport += +((((firstSports[row] as number) & first) | ((otherSports[row] as number) & other)) !== 0);
+    }
+    let count = 0;
+    for (let n = 0; n < ofSport; n++) {
+      const row = bySport ? (rows[n] as number) : n;
       let passes =
         +((endsAt[row] as number) > endsAfter) & +((previousEndsAt[row] as number) <= previousEndsBy);
-      if (bySport)
-        passes &= +((((firstSports[row] as number) & first) | ((otherSports[row] as number) & other)) !== 0);
       if (byStart) passes &= +((startsAt[row] as number) < startsBefore);
       if (levels) passes &= +(((traits[row] as number) & levels) !== 0);
       if (wanted) passes &= +(((traits[row] as number) & wanted) !== 0);
