@@ -78,6 +78,18 @@ test('Acceptance check 6, assigned training: it is in the plan, and marked done 
   await cleo.press('Schedule');
 
   const ana = await browse(client, 'activity?view=plan');
+  // On a slow line, the session as it was before can arrive after it was marked done.
+  const marked = ana.page.waitForResponse(/\/done$/);
+  await ana.page.route(
+    /\/scheduled-sessions\/[\w-]+$/,
+    async (route) => {
+      const response = await route.fetch();
+      await marked;
+      await ana.page.waitForTimeout(300);
+      await route.fulfill({ response });
+    },
+    { times: 1 },
+  );
   await ana.press(/^Leg day 2 exercises/);
   await expect(ana.control(/^A Barbell squat 3 × 10 · 62,5 kg/)).toBeVisible();
   await ana.press('Mark done');

@@ -11,7 +11,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { enqueue, useQueued, whenSent } from '@/data/outbox';
 import { KEPT } from '@/data/query-client';
-import { useRead } from '@/data/reads';
+import { remember, useRead } from '@/data/reads';
 import { refreshTraining, useQueuedActivities } from '@/data/training';
 import { useFormat } from '@/ui/use-format';
 
@@ -25,7 +25,11 @@ export interface Query<Data> {
 
 export type PlannedSession = ScheduledSession & { isPending?: boolean };
 
-whenSent(plan.complete, refreshTraining);
+// A first read that is still under way would otherwise land afterwards, and show the session as not done.
+whenSent(plan.complete, (session) => {
+  remember(plan.get, { params: { id: session.id } }, session);
+  return refreshTraining();
+});
 
 /** One's own plan from four weeks ago to a year ahead, which stays on the device. */
 export const usePlan = (): UseQueryResult<Page<ScheduledSession>> => useRead(plan.list, {}, KEPT);
