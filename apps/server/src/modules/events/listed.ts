@@ -4,7 +4,7 @@ import type { Ctx } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
 import { LISTED } from './map-layer';
 
-/** What a map's filters ask of an event. Times are in milliseconds. */
+/** What a map's filters ask of an event. Times are in whole seconds, rounded so that it lasts no shorter. */
 export interface ListedEvent {
   id: string;
   lat: number;
@@ -20,11 +20,8 @@ export interface ListedEvent {
 const BATCH = 2000;
 const NO_CELL = 2 ** 31 - 1;
 
-const TIMES = sql.join(
-  ['startsAt', 'endsAt', 'previousEndsAt'].map(
-    (time) => sql`coalesce(round(date_part('epoch', ${sql.ref(time)}) * 1000), 0) as ${sql.raw(`"${time}"`)}`,
-  ),
-);
+const TIMES = sql`floor(date_part('epoch', starts_at)) as "startsAt", ceil(date_part('epoch', ends_at)) as "endsAt",
+  coalesce(ceil(date_part('epoch', previous_ends_at)), 0) as "previousEndsAt"`;
 
 async function listedEvents({ db, now }: Ctx, chosen: RawBuilder<unknown>): Promise<ListedEvent[]> {
   // As one JSON value, which Node reads several times faster than rows.

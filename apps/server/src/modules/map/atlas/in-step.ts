@@ -1,7 +1,7 @@
 import { type LatLng, LINGER_MS } from '@fieldday/core';
 import type { Ctx } from '../../../platform/context';
 import { allListedEvents, type ListedEvent, listedEventsAmong } from '../../events';
-import { SQUARE_DEGREES, Square } from './square';
+import { SQUARE_DEGREES, Square, seconds } from './square';
 
 /** With more waiting than this, everything is read again. */
 const MAX_CHANGES = 20_000;
@@ -33,7 +33,7 @@ export function keepAtlas({ hub }: Ctx): Atlas {
   }
 
   const add = ({ now }: Ctx, event: ListedEvent, within = squares): void =>
-    squareAt(event, within).add(event, now.getTime() - LINGER_MS);
+    squareAt(event, within).add(event, seconds(now) - LINGER_MS / 1000);
 
   async function readAll(ctx: Ctx): Promise<void> {
     [isStale, changes] = [false, []];

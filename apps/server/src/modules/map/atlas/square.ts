@@ -14,7 +14,9 @@ const OTHER_SPORTS = SPORTS.slice(SPORTS_A_WORD);
 const bitsOf = (all: string[], some: string[]): number =>
   some.reduce((bits, one) => (all.includes(one) ? bits | (1 << all.indexOf(one)) : bits), 0);
 
-/** A window as bits. Zero lets everything through. */
+export const seconds = (time: Date): number => time.getTime() / 1000;
+
+/** A window in bits and seconds. No bits let everything through. */
 export interface Sieve {
   firstSports: number;
   otherSports: number;
@@ -31,25 +33,26 @@ export function sieveOf({ sports = [], levels = [], wanted = [], ...times }: Eve
     otherSports: bitsOf(OTHER_SPORTS, sports),
     levels: bitsOf(TRAITS, levels),
     wanted: bitsOf(TRAITS, wanted),
-    endsAfter: times.endsAfter.getTime(),
-    previousEndsBy: times.previousEndsBy.getTime(),
-    startsBefore: times.startsBefore?.getTime() ?? Number.POSITIVE_INFINITY,
+    endsAfter: seconds(times.endsAfter),
+    previousEndsBy: seconds(times.previousEndsBy),
+    startsBefore: times.startsBefore ? seconds(times.startsBefore) : Number.POSITIVE_INFINITY,
   };
 }
 
 const newColumns = (length: number): Columns => ({
   lat: new Float64Array(length),
   lng: new Float64Array(length),
-  startsAt: new Float64Array(length),
-  endsAt: new Float64Array(length),
-  previousEndsAt: new Float64Array(length),
+  startsAt: new Uint32Array(length),
+  endsAt: new Uint32Array(length),
+  previousEndsAt: new Uint32Array(length),
   firstSports: new Int32Array(length),
   otherSports: new Int32Array(length),
   traits: new Int32Array(length),
   ids: Buffer.alloc(length * ID_BYTES),
 });
 
-type Columns = Record<'lat' | 'lng' | 'startsAt' | 'endsAt' | 'previousEndsAt', Float64Array> &
+type Columns = Record<'lat' | 'lng', Float64Array> &
+  Record<'startsAt' | 'endsAt' | 'previousEndsAt', Uint32Array> &
   Record<'firstSports' | 'otherSports' | 'traits', Int32Array> & { ids: Buffer };
 
 const ID_BYTES = 16;
