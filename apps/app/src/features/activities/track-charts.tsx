@@ -127,6 +127,7 @@ export function TrackCharts({ sport, series, cursor, onCursor }: Props): ReactNo
             </Row>
             <LineChart
               {...chart}
+              dense
               label={`${name}, from ${chart.tick(Math.min(...known(values)))} to ${chart.tick(Math.max(...known(values)))} ${unit}`}
               positions={positions}
               marks={marks}

@@ -6,6 +6,7 @@ import { useColors } from '../theme';
 import { type Axis, shareOf } from './axes';
 import { ChartFrame } from './frame';
 import type { Line } from './plot';
+import { Trace } from './trace';
 
 const Plot = lazy(() => import('./plot'));
 
@@ -21,6 +22,8 @@ interface Props {
   cursor: number | undefined;
   onCursor(index: number | undefined): void;
   height?: number;
+  /** Hundreds of readings, as along a track. */
+  dense?: boolean;
 }
 
 export function LineChart({
@@ -31,9 +34,11 @@ export function LineChart({
   cursor,
   onCursor,
   height = 140,
+  dense,
   ...frame
 }: Props): ReactNode {
   const colors = useColors();
+  const Lines = dense ? Trace : Plot;
   const across = { min: positions[0] ?? 0, max: positions.at(-1) ?? 1 };
   function nearest(share: number): number {
     const gaps = positions.map((position) => Math.abs(shareOf(position, across) - share));
@@ -57,7 +62,7 @@ export function LineChart({
             }
           >
             <Suspense>
-              <Plot positions={positions} lines={lines} axis={axis} width={width} height={height} />
+              <Lines positions={positions} lines={lines} axis={axis} width={width} height={height} />
             </Suspense>
           </ErrorBoundary>
           {cursor !== undefined && (

@@ -9,7 +9,7 @@ export interface Line {
   values: (number | null)[];
 }
 
-interface PlotProps {
+export interface PlotProps {
   positions: number[];
   lines: Line[];
   axis: Axis;
