@@ -1,5 +1,5 @@
 import type { TrackView } from '@fieldday/core';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { Column, Row } from '@/ui/layout';
 import { Board, Figure, Figures, Panels } from '@/ui/panels';
 import { SportTile } from '@/ui/sports';
@@ -26,7 +26,8 @@ export function TrackPage({ activity, when, actions, lead, children }: Props): R
   const [cursor, setCursor] = useState<number>();
   const { sport, track } = activity;
   const [lat, lng] = [track?.series.lat[cursor ?? -1], track?.series.lng[cursor ?? -1]];
-  const hasSplits = (track?.splits.km.length ?? 0) > 0;
+  // Deferred, so that React draws a hundred splits in slices once the page is up.
+  const hasSplits = useDeferredValue((track?.splits.km.length ?? 0) > 0, false);
   return (
     <Panels
       top={
