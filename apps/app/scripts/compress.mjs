@@ -10,7 +10,8 @@ await Promise.all(
   files.map(async (name) => {
     const bytes = readFileSync(new URL(name, dist));
     const brotli = await promisify(brotliCompress)(bytes, {
-      params: { [constants.BROTLI_PARAM_QUALITY]: 10 },
+      // The slowest setting only for what the first screen waits for.
+      params: { [constants.BROTLI_PARAM_QUALITY]: /index-\w+\.js$/.test(name) ? 11 : 10 },
     });
     writeFileSync(new URL(`${name}.br`, dist), brotli);
     writeFileSync(new URL(`${name}.gz`, dist), await promisify(gzip)(bytes, { level: 9 }));

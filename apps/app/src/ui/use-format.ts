@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { deviceRegion } from '@/platform/region';
 import { createFormat, type Format } from './format';
 import { usePreferences } from './preferences';
@@ -18,7 +19,7 @@ function currentFormat(): Format {
 const useCurrentFormat = create<Format>(currentFormat);
 const update = (): void => useCurrentFormat.setState(currentFormat());
 
-usePreferences.subscribe(update);
+usePreferences.subscribe((now, before) => shallow(now, before) || update());
 // A phone may have crossed into another zone, or another day, while the app was away.
 AppState.addEventListener('change', (state) => state === 'active' && update());
 
