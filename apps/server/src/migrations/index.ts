@@ -16,8 +16,8 @@ import { wishes } from './014-wishes';
 import { week } from './015-week';
 import { gearSales } from './016-gear-sales';
 import { mediaSizes } from './017-media-sizes';
-import { disputes } from './021-disputes';
-import { speed } from './022-speed';
+import { disputes } from './018-disputes';
+import { speed } from './019-speed';
 
 const script = (text: string): Migration => ({ up: async (db) => void (await sql.raw(text).execute(db)) });
 
@@ -40,6 +40,6 @@ export const migrations: Record<string, Migration> = {
   '015-week': script(week),
   '016-gear-sales': script(gearSales),
   '017-media-sizes': script(mediaSizes),
-  '021-disputes': script(disputes),
-  '022-speed': script(speed),
+  '018-disputes': script(disputes),
+  '019-speed': script(speed),
 };
