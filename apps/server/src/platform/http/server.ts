@@ -83,6 +83,8 @@ export async function createHttpServer(config: Config, log: Log): Promise<Fastif
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 8192,
+    // On the background threads, a reply would wait behind photos and files.
+    syncThreshold: 256 * 1024,
     zlibOptions: { level: 1 },
     globalDecompression: false,
   });
