@@ -6,7 +6,13 @@ create index event_participants_by_user on event_participants (user_id, event_id
 -- Nearly every list shows people.
 create index profiles_shown on profiles (user_id) include (display_name, avatar_key);
 
-create index orders_rated_by_buyer on orders (seller_id, buyer_id, id) where rating is not null;
+-- Whichever index is chosen then finds one membership without reading all of someone's.
+drop index thread_members_by_user;
+create index thread_members_by_user on thread_members (user_id, thread_id);
+
+-- Comments are counted without the hidden people's.
+drop index comments_by_post;
+create index comments_by_post on comments (post_id, id) include (author_id);
 
 -- Each server counts events for wide maps in memory, and hears through this what to read again.
 create function tell_of_event_pin() returns trigger language plpgsql as $$

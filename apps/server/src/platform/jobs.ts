@@ -46,6 +46,9 @@ export async function eachOrRetry<Item>(
 /** Doubling from five seconds, this keeps trying for about a day. */
 const RETRIES = { retryLimit: 14, retryDelay: 5, retryBackoff: true };
 
+const BATCH_SIZE = 100;
+const GATHER_MS = 40;
+
 function executorOn(pool: pg.Pool): PgBoss.Db {
   return {
     async executeSql(text, values) {
@@ -93,6 +96,7 @@ export function createJobRunner(pool: pg.Pool, log: Log): JobRunner {
   const boss = new PgBoss({ db, archiveCompletedAfterSeconds: 3600, deleteAfterDays: 1 });
   const leases = createLeases(db, log, wake);
   boss.on('error', (err) => log.error({ err }, 'job queue failed'));
+  const gathering = new Map<string, boolean>();
   const listed = new Set<string>();
   const workers = new Map<string, string>();
 
@@ -101,14 +105,27 @@ export function createJobRunner(pool: pg.Pool, log: Log): JobRunner {
     if (worker) boss.notifyWorker(worker);
   }
 
+  /** The first wakes the worker at once. Those that follow it closely are gathered, so that a rush makes few, large batches. */
+  function wakeSoon(name: string): void {
+    if (gathering.has(name)) return void gathering.set(name, true);
+    wake(name);
+    gathering.set(name, false);
+    setTimeout(() => {
+      const isWanted = gathering.get(name);
+      gathering.delete(name);
+      if (isWanted) wakeSoon(name);
+    }, GATHER_MS).unref();
+  }
+
   async function work(job: Job<object>, context: () => Ctx): Promise<void> {
+    const batchSize = job.merge ? BATCH_SIZE : 1;
     if (job.schedule) await boss.schedule(job.name, job.schedule);
     const worker = await boss.work<object>(
       job.name,
-      { pollingIntervalSeconds: 5, batchSize: job.merge ? 100 : 1 },
+      { pollingIntervalSeconds: 5, batchSize },
       async (batch) => {
         // More may be waiting: look again at once instead of after the polling interval.
-        wake(job.name);
+        if (batch.length === batchSize) wake(job.name);
         const release = leases.hold(batch.map(({ id }) => id));
         try {
           const payloads = batch.map(({ data }) => data);
@@ -135,7 +152,7 @@ export function createJobRunner(pool: pg.Pool, log: Log): JobRunner {
         },
       };
       await boss.send(job.name, payload, { ...RETRIES, db, startAfter: job.delaySec });
-      if (!job.delaySec) tx.afterCommit(() => wake(job.name));
+      if (!job.delaySec) tx.afterCommit(() => (job.merge ? wakeSoon : wake)(job.name));
     },
     async start(jobs, context) {
       await boss.start();

@@ -1,4 +1,4 @@
-import type { Message, Page } from '@fieldday/core';
+import type { MediaRef, Message, Page, Person } from '@fieldday/core';
 import type { Selectable } from 'kysely';
 import { z } from 'zod';
 import type { Ctx } from '../../platform/context';
@@ -8,25 +8,40 @@ import { loadPeople, visibleTo } from '../accounts';
 import { loadMedia } from '../media';
 import { requireMembership } from './access';
 
-export async function presentMessages(
-  ctx: Ctx,
-  viewerId: string,
-  rows: Selectable<Messages>[],
-  mayHaveImages = true,
-): Promise<Message[]> {
+type Row = Selectable<Messages>;
+
+export const presentMessage = (
+  { id, threadId, seq, senderId, clientId, text, createdAt }: Row,
+  sender: Person,
+  image: MediaRef | undefined,
+): Message => ({
+  id,
+  threadId,
+  seq,
+  senderId,
+  clientId,
+  text,
+  sender,
+  image: image ?? null,
+  createdAt: createdAt.toISOString(),
+});
+
+export async function presentMessages(ctx: Ctx, viewerId: string, rows: Row[]): Promise<Message[]> {
   const [senders, mediaOf] = await Promise.all([
     loadPeople(
       ctx,
       viewerId,
       rows.map(({ senderId }) => senderId),
     ),
-    loadMedia(ctx, viewerId, mayHaveImages ? rows.map(({ id }) => id) : []),
+    loadMedia(
+      ctx,
+      viewerId,
+      rows.map(({ id }) => id),
+    ),
   ]);
-  return rows.flatMap(({ createdAt, ...message }) => {
-    const sender = senders.get(message.senderId);
-    return sender
-      ? { ...message, sender, image: mediaOf(message.id)[0] ?? null, createdAt: createdAt.toISOString() }
-      : [];
+  return rows.flatMap((row) => {
+    const sender = senders.get(row.senderId);
+    return sender ? presentMessage(row, sender, mediaOf(row.id)[0]) : [];
   });
 }
 

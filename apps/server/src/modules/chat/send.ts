@@ -1,4 +1,4 @@
-import { conflict, invalid, type Message, type NewMessage, notFound } from '@fieldday/core';
+import { conflict, invalid, type MediaRef, type Message, type NewMessage, notFound } from '@fieldday/core';
 import type { Selectable } from 'kysely';
 import { v7 as uuid } from 'uuid';
 import type { Tx } from '../../platform/context';
@@ -6,11 +6,12 @@ import { prepared } from '../../platform/db/prepared';
 import type { Messages } from '../../platform/db/tables.generated';
 import { deliver, MAX_MESSAGE_BYTES } from '../../platform/realtime/bus';
 import { type Limit, throttle } from '../../platform/throttle';
-import { attachMedia } from '../media';
+import { loadPeople } from '../accounts';
+import { attachMedia, loadMedia } from '../media';
 import { notify, retract } from '../notifications';
 import { audienceOf, type Listener, lockThread, type Membership } from './access';
 import { askFirst } from './direct';
-import { presentMessages } from './history';
+import { presentMessage } from './history';
 
 const MESSAGES: Limit = { name: 'messages', max: 600, minutes: 10 };
 
@@ -34,7 +35,9 @@ async function tellOthers(
 
   // An image's address is made for one reader, so each fetches their own.
   const travels = !message.image && Buffer.byteLength(JSON.stringify(message)) < MAX_MESSAGE_BYTES - 200;
-  const listening = audience.filter(({ state }) => state !== 'declined').map(({ userId }) => userId);
+  const listening = audience
+    .filter(({ userId, state }) => userId === sender.id || state !== 'declined')
+    .map(({ userId }) => userId);
   await deliver(tx, listening, { type: 'message', threadId, seq, message: travels ? message : undefined });
 
   // Each inbox holds only a thread's latest message. A request is announced without its words.
@@ -52,12 +55,6 @@ async function tellOthers(
 }
 
 type Row = Selectable<Messages>;
-
-async function present(tx: Tx, row: Row, mayHaveImage: boolean): Promise<Message> {
-  const [message] = await presentMessages(tx, row.senderId, [row], mayHaveImage);
-  if (!message) throw notFound('chat');
-  return message;
-}
 
 const sentBefore = prepared(
   ({ db }, { senderId, threadId, clientId }: Pick<Row, 'senderId' | 'threadId' | 'clientId'>) =>
@@ -92,11 +89,19 @@ export async function sendMessage(
 ): Promise<Message> {
   if (!text && !imageKey) throw invalid({ text: 'Write something, or add a photo.' });
   const fields = { threadId, senderId, clientId: clientId ?? null };
-  const [membership, [before]] = await Promise.all([
+  // Everything is asked at once, and read once the lock is held.
+  const [membership, [before], audience, people] = await Promise.all([
     lockThread(tx, senderId, threadId),
     clientId ? sentBefore.rows(tx, fields) : [],
+    audienceOf(tx, threadId, senderId),
+    loadPeople(tx, senderId, [senderId]),
+    throttle(tx, MESSAGES, senderId),
   ]);
-  if (before) return present(tx, before, true);
+  const sender = people.get(senderId);
+  if (!sender) throw notFound('chat');
+  const imageOf = async (id: string): Promise<MediaRef | undefined> =>
+    (await loadMedia(tx, senderId, [id]))(id)[0];
+  if (before) return presentMessage(before, sender, await imageOf(before.id));
 
   const row = { ...fields, id: uuid(), seq: membership.lastSeq + 1, text, createdAt: tx.now };
   tx.send(store.compile(tx, row));
@@ -107,11 +112,7 @@ export async function sendMessage(
       field: 'imageKey',
       record: { type: 'message', id: row.id },
     });
-  const [message, audience] = await Promise.all([
-    present(tx, row, Boolean(imageKey)),
-    audienceOf(tx, threadId, senderId),
-    throttle(tx, MESSAGES, senderId),
-  ]);
+  const message = presentMessage(row, sender, imageKey ? await imageOf(row.id) : undefined);
   await tellOthers(tx, membership, audience, message);
   return message;
 }

@@ -41,10 +41,10 @@ export function commitmentsOf(
     .selectAll('events')
     .select(['mine.status as seat', leads.as('leads')])
     .select((viewerId === userId ? sql<boolean>`true` : isOpen).as('isOpen'))
-    .where(sql<boolean>`events.id in (
+    .where(sql<boolean>`events.id = any(array(
       select event_id from event_participants where user_id = ${userId} and status <> 'left'
-      union select id from events where club_id in ${clubsOf(userId)} and ${during}
-    )`)
+      union all select id from events where club_id = any(array${clubsOf(userId)}) and ${during}
+    ))`)
     .where(during)
     .where('cancelledAt', 'is', null)
     .where(sql<boolean>`(mine.status <> 'left' or ${leads} or (mine.status is null and ${isInvited}))`)

@@ -1,6 +1,7 @@
 import { type Cluster, MAX_PINS, type MapFilter, type MapPins, type PinKind } from '@fieldday/core';
 import { type Expression, type RawBuilder, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
+import { cellRuns } from '../../platform/db/cells';
 import { remoteness, remotenessAt } from '../../platform/db/distance';
 import type { MapLayer, PinCandidate } from '../../platform/map-layer';
 import { clubLayer } from '../clubs';
@@ -8,7 +9,7 @@ import { coachLayer } from '../coaching';
 import { eventLayer } from '../events';
 import { wishLayer } from '../matching';
 import { venueLayer } from '../places';
-import { type Area, cellRuns, innerCircles } from './area';
+import { type Area, innerCircles } from './area';
 import { clusterSteps } from './clusters';
 
 /** A new kind of pin is one entry here and one list in the contract. */

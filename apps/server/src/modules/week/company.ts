@@ -50,14 +50,21 @@ function stateOf(event: EventSummary, isOnTheDay: boolean): NonNullable<Company[
   return isSeated(event.myStatus) ? 'going' : 'waiting';
 }
 
-function publicNear(ctx: Ctx, userId: string, center: LatLng, wanted: Wanted): Promise<{ id: string }[]> {
+async function publicNear(
+  ctx: Ctx,
+  userId: string,
+  center: LatLng,
+  wanted: Wanted,
+): Promise<{ id: string }[]> {
   const { from, to } = wanted;
-  const events = eventLayer.candidates(ctx, userId, {
+  const candidates = eventLayer.candidates(ctx, userId, {
     ...wanted,
     from: from.toISOString(),
     to: to.toISOString(),
   });
-  return nearestStarting(ctx, events, { center, radiusM: LOCAL_RADIUS_M, from, limit: NEAREST });
+  return (
+    await nearestStarting(ctx, [{ candidates, center, radiusM: LOCAL_RADIUS_M, from, limit: NEAREST }])
+  ).flat();
 }
 
 /** Events that one is already expected at come first, and then the nearest that have room. */

@@ -8,13 +8,14 @@ import { loadPeople, people, presentPerson, visibleTo } from '../../accounts';
 import { sellerShownTo } from './access';
 
 /** One voice for each buyer, or anything free could be taken a hundred times to make or break a seller. */
-const IS_LATEST_RATING = sql<boolean>`orders.rating is not null and not exists (
-  select from orders later
-  where (later.seller_id, later.buyer_id) = (orders.seller_id, orders.buyer_id) and later.rating is not null and later.id > orders.id)`;
+const latestRatings = (sellerId: string): RawBuilder<unknown> => sql`(
+  select distinct on (coalesce(buyer_id, id)) id, buyer_id, rating from orders
+  where seller_id = ${sellerId} and rating is not null order by coalesce(buyer_id, id), id desc
+) as latest`;
 
 export async function getSeller(ctx: Ctx, viewerId: string, id: string): Promise<Seller> {
   const ratings = sql<Pick<Seller, 'rating' | 'ratingCount'>>`(
-    select round(avg(rating), 1)::float8 as rating, count(*) as rating_count from orders where seller_id = ${id} and ${IS_LATEST_RATING}
+    select round(avg(rating), 1)::float8 as rating, count(*) as rating_count from ${latestRatings(id)}
   )`;
   const offers = (used: boolean): RawBuilder<boolean> =>
     sql`exists (select from listings where seller_id = person.id and status in ('active', 'reserved') and (kind = 'used_item') = ${sql.lit(used)} and ${sellerShownTo(ctx, viewerId)})`;
@@ -38,12 +39,11 @@ export async function listReviews(
   const rows = await ctx.db
     .selectFrom('orders')
     .select(['id', 'buyerId', 'title', 'rating', 'review', 'createdAt'])
-    .where('sellerId', '=', sellerId)
-    .where(IS_LATEST_RATING)
-    .where(visibleTo(viewerId, 'buyerId'))
-    .where('id', '<', readCursor(paging, idCursor) ?? LAST_UUID)
+    .where(sql<boolean>`id = any(array(
+      select id from ${latestRatings(sellerId)}
+      where id < ${readCursor(paging, idCursor) ?? LAST_UUID} and ${visibleTo(viewerId, 'buyerId')} order by id desc limit ${paging.limit + 1}
+    ))`)
     .orderBy('id', 'desc')
-    .limit(paging.limit + 1)
     .execute();
   const authors = await loadPeople(
     ctx,
