@@ -2,10 +2,10 @@ import type { ExerciseDay, ExerciseProgress } from '@fieldday/core';
 import { type RawBuilder, sql } from 'kysely';
 import type { Ctx } from '../../../platform/context';
 
-/** A workout's sets count once, whichever recording of it holds them. */
+/** A workout's sets count once, whichever recording of it holds them. `offset 0` keeps Postgres from reading all other activities. */
 const logged = (userId: string): RawBuilder<unknown> => sql`
-  logged_exercises e join activities a on a.id = e.activity_id
-  where e.user_id = ${userId} and a.user_id = ${userId}
+  logged_exercises e, lateral (select id, started_at, duplicate_of from activities where id = e.activity_id offset 0) as a
+  where e.user_id = ${userId}
     and (a.duplicate_of is null or not exists (select from logged_exercises o where o.activity_id = a.duplicate_of))`;
 
 const BESTS = sql`max(top_kg) as top_kg, max(one_rep_max_kg) as one_rep_max_kg, max(top_reps) as top_reps, sum(volume_kg) as volume_kg`;
@@ -34,7 +34,7 @@ export async function exerciseHistory(
   >`
     select a.id as activity_id, started_at, json_agg(sets order by position) as sets, ${BESTS}
     from ${logged(userId)} and exercise_id = ${exerciseId}
-    group by a.id order by started_at desc limit 500`.execute(db);
+    group by a.id, started_at order by started_at desc limit 500`.execute(db);
   return rows
     .reverse()
     .map((row) => ({ ...row, startedAt: row.startedAt.toISOString(), sets: row.sets.flat() }));
