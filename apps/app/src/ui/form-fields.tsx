@@ -151,6 +151,7 @@ export function SportInput({
         label={label}
         icon={SPORT_LOOKS[value ?? 'other'][0]}
         value={value ? SPORT_NAMES[value] : none}
+        placeholder="Choose a sport"
         invalid={invalid}
         onPress={() => setOpen(true)}
       />

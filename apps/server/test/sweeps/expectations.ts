@@ -30,15 +30,15 @@ export const EXPECTED = {
     private: 'edit$ cancel revokeShareLink',
   },
   wishes: {
-    own: 'create list proposals demand',
+    own: 'create list games proposals demand',
     private: 'edit host gap fillGap$ stopFilling',
     ignored: 'delete pass',
   },
   map: { own: 'search eventsNear', unblockable: 'venue' },
-  activities: { own: 'list create syncHealth csv', private: 'get edit delete keepBoth gpx' },
+  activities: { own: 'list create syncHealth csv deleteCopies', private: 'get edit delete keepBoth gpx' },
   imports: { own: 'file archive list', private: 'results' },
   analysis: {
-    own: 'totals summaries records weights saveWeight deleteWeight settings saveSettings addZone',
+    own: 'totals years summaries records weights saveWeight deleteWeight settings saveSettings addZone',
     ignored: 'removeZone',
   },
   goals: { own: 'list create', private: 'edit delete' },
