@@ -7,7 +7,7 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, type ReactNode, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { type ComponentType, type ReactNode, useEffect, useRef, useState } from 'react';
 import { takeDestination } from '@/data/destination';
 import { useSession } from '@/data/session';
 import { SERVER_URL } from '@/platform/server-url';
@@ -36,8 +36,6 @@ export function Navigation({ stage, inside }: { stage: Stage; inside: Arrival['i
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const wide = useWide();
   const [ready, setReady] = useState(false);
-  // What runs behind the screens can wait until the first is painted.
-  const settled = useDeferredValue(ready);
   const [screen, setScreen] = useState<string>();
   const shownKey = useRef<string>(undefined);
   function noteScreen(): void {
@@ -93,7 +91,7 @@ export function Navigation({ stage, inside }: { stage: Stage; inside: Arrival['i
           </OpenAddress>
         </Column>
       </Row>
-      {stage === 'member' && settled && inside && <inside.MemberServices open={open} screen={screen} />}
+      {stage === 'member' && ready && inside && <inside.MemberServices open={open} screen={screen} />}
     </NavigationContainer>
   );
 }

@@ -26,7 +26,7 @@ export const presentMessage = (
   createdAt: createdAt.toISOString(),
 });
 
-export async function presentMessages(ctx: Ctx, viewerId: string, rows: Row[]): Promise<Message[]> {
+async function presentMessages(ctx: Ctx, viewerId: string, rows: Row[]): Promise<Message[]> {
   const [senders, mediaOf] = await Promise.all([
     loadPeople(
       ctx,
