@@ -4,12 +4,15 @@ import { auth } from './auth';
 import { billing } from './billing';
 import { calendars } from './calendars';
 import { chat } from './chat';
+import { clubMembers } from './club-members';
 import { clubPosts } from './club-posts';
 import { clubSessions } from './club-sessions';
 import { clubs } from './clubs';
 import { coaching } from './coaching';
+import { enquiries } from './enquiries';
 import { events } from './events';
 import { feed } from './feed';
+import { fees } from './fees';
 import { followUps } from './follow-ups';
 import { follows, search } from './follows';
 import { gear } from './gear';
@@ -21,7 +24,8 @@ import { map } from './map';
 import { media } from './media';
 import { moderation } from './moderation';
 import { notifications } from './notifications';
-import { fees, orders, payments } from './orders';
+import { orders } from './orders';
+import { payments } from './payments';
 import { people } from './people';
 import { places } from './places';
 import { plan } from './plan';
@@ -58,12 +62,12 @@ export const contract = {
   coaching,
   programmes,
   followUps,
-  clubs,
+  clubs: { ...clubs, ...clubMembers },
   clubSessions,
   rosterFiles,
   calendars,
   clubPosts,
-  listings,
+  listings: { ...listings, ...enquiries },
   orders,
   payments,
   fees,

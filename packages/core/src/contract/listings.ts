@@ -172,22 +172,6 @@ const savedSearch = z.object({
     .partial(),
 });
 
-const enquiry = z.object({
-  id: z.string(),
-  threadId: z.string(),
-  buyerId: z.string(),
-  listing: listingCard,
-  /** Whether the buyer can still buy it. */
-  available: z.boolean(),
-  offer: z
-    .object({
-      amountCents: z.int(),
-      mine: z.boolean(),
-      status: z.enum(['open', 'accepted', 'declined', 'expired']),
-    })
-    .nullable(),
-});
-
 export type ListingKind = z.output<typeof listingKind>;
 export type ListingStatus = z.output<typeof status>;
 export type ItemCondition = z.output<typeof condition>;
@@ -200,7 +184,6 @@ export type Review = z.output<typeof review>;
 export type MarketFilter = z.output<typeof marketFilter>;
 export type MarketSort = z.output<typeof sort>;
 export type SavedSearch = z.output<typeof savedSearch>;
-export type Enquiry = z.output<typeof enquiry>;
 
 const screened = ['title', 'description', 'brand', 'size', 'stock'];
 const toRead = { method: 'GET', access: 'account', params: byId } as const;
@@ -304,26 +287,5 @@ export const listings = {
     summary: 'Delete a saved search',
     ...toChange,
     reply: done,
-  }),
-  enquire: route({
-    method: 'POST',
-    path: '/listings/:id/enquiry',
-    summary: "One's thread with the seller about a listing, made if there is none",
-    ...toChange,
-    reply: enquiry,
-  }),
-  enquiry: route({
-    ...toRead,
-    path: '/enquiries/:id',
-    summary: "The listing and latest offer of a thread, by the thread's `subjectId`",
-    reply: enquiry,
-  }),
-  offer: route({
-    method: 'POST',
-    path: '/enquiries/:id/offer',
-    summary: "Offer or counter with an amount, or accept or decline the other's offer of that amount",
-    ...toChange,
-    body: z.object({ amountCents: cents, answer: z.enum(['accept', 'decline']).optional() }),
-    reply: enquiry,
   }),
 };

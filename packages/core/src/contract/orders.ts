@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { thread } from './chat';
-import { byId, calendarDay, cents, done, id, line, listOf, paging, paragraphs, sport, time } from './fields';
+import { byId, calendarDay, id, line, listOf, paging, paragraphs, sport, time } from './fields';
 import { gearHistory } from './gear';
 import { listingKind, price } from './listings';
 import { mediaRef } from './media';
@@ -10,7 +10,7 @@ import { route } from './route';
 const kind = z.enum([...listingKind.options, 'dues']);
 const status = z.enum(['pending', 'paid', 'failed', 'refunded', 'fulfilled']);
 const failure = z.enum(['declined', 'expired', 'cancelled']);
-const method = z.enum(['card', 'in_person', 'free']);
+export const paymentMethod = z.enum(['card', 'in_person', 'free']);
 const delivery = z.enum(['pickup', 'shipping']);
 const stepKind = z.enum([
   'placed',
@@ -101,7 +101,7 @@ const orderSummary = z.object({
   status,
   /** Why it failed. After `declined` it can be paid again. */
   failure: failure.nullable(),
-  method,
+  method: paymentMethod,
   delivery: delivery.nullable(),
   shipped: z.boolean(),
   /** The buyer has reported a problem, and no moderator has decided yet. */
@@ -109,7 +109,7 @@ const orderSummary = z.object({
   createdAt: time,
 });
 
-const order = orderSummary.extend({
+export const order = orderSummary.extend({
   postageCents: z.int(),
   /** For the buyer, and for the seller while it is paid and not fulfilled. */
   address: z
@@ -163,44 +163,10 @@ const salesSummary = z.object({
   best: z.array(z.object({ title: z.string(), ...sums })),
 });
 
-const payouts = z.object({
-  /** How this seller's buyers pay. */
-  mode: z.enum(['test_cards', 'in_person', 'not_set_up', 'unfinished', 'ready']),
-  balances: z.array(z.object({ currency: price.currency, availableCents: z.int(), pendingCents: z.int() })),
-});
-
-export const feeFields = z.object({
-  title: line(3, 80),
-  amountCents: cents.min(1, 'Enter an amount above zero.'),
-  currency: price.currency,
-  dueDate: calendarDay,
-  teamId: id.nullable().default(null).describe('Without one, every member is asked'),
-});
-
-const payer = z.object({
-  /** The roster entry's id. */
-  id: z.string(),
-  name: z.string(),
-  paid: method.nullable(),
-});
-
-const fee = z.object({
-  id: z.string(),
-  title: z.string(),
-  amountCents: z.int(),
-  currency: price.currency,
-  dueDate: z.string(),
-  /** For staff; 0 for others. */
-  askedCount: z.int(),
-  paidCount: z.int(),
-  /** The entries that the viewer answers for. */
-  mine: z.array(payer),
-});
-
 export type OrderKind = z.output<typeof kind>;
 export type OrderStatus = z.output<typeof status>;
 export type OrderFailure = z.output<typeof failure>;
-export type PaymentMethod = z.output<typeof method>;
+export type PaymentMethod = z.output<typeof paymentMethod>;
 export type Delivery = z.output<typeof delivery>;
 export type StepKind = z.output<typeof stepKind>;
 export type OrderAction = z.output<typeof action>;
@@ -212,10 +178,6 @@ export type Meeting = z.output<typeof meeting>;
 export type OrderSummary = z.output<typeof orderSummary>;
 export type Order = z.output<typeof order>;
 export type SalesSummary = z.output<typeof salesSummary>;
-export type Payouts = z.output<typeof payouts>;
-export type FeeFields = z.output<typeof feeFields>;
-export type Fee = z.output<typeof fee>;
-export type Payer = z.output<typeof payer>;
 
 const step = { method: 'POST', access: 'member', params: byId, reply: order } as const;
 
@@ -359,98 +321,5 @@ export const orders = {
     summary: "Twelve months of one's paid sales with their postage, and what sold best, in each currency",
     access: 'account',
     reply: salesSummary,
-  }),
-};
-
-export const payments = {
-  payouts: route({
-    method: 'GET',
-    path: '/me/payouts',
-    summary: 'How one is paid, and the balance at Stripe',
-    access: 'account',
-    reply: payouts,
-  }),
-  openPayouts: route({
-    method: 'POST',
-    path: '/me/payouts',
-    summary: "A single-use address at Stripe: its onboarding, or once that is done, the seller's payouts",
-    access: 'member',
-    body: z.object({
-      country: z
-        .string()
-        .max(2)
-        .toUpperCase()
-        .regex(/^[A-Z]{2}$/, 'Use a country code such as DE.')
-        .optional()
-        .describe('Needed the first time'),
-    }),
-    reply: z.object({ url: z.string() }),
-    secret: true,
-  }),
-  stripeWebhook: route({
-    method: 'POST',
-    path: '/payments/stripe',
-    summary: "Stripe's signed events",
-    access: 'public',
-    body: 'bytes',
-    reply: done,
-  }),
-};
-
-const ofFee = { access: 'member', params: byId } as const;
-const ofPayer = { access: 'member', params: byId.extend({ memberId: id }) } as const;
-
-export const fees = {
-  list: route({
-    method: 'GET',
-    path: '/clubs/:id/fees',
-    summary: "A club's fees: one's own, and for staff all (members)",
-    ...ofFee,
-    reply: listOf(fee),
-  }),
-  create: route({
-    method: 'POST',
-    path: '/clubs/:id/fees',
-    summary: "Ask today's members, or a team, for a fee (staff)",
-    ...ofFee,
-    body: feeFields,
-    screened: ['title'],
-    reply: fee,
-  }),
-  delete: route({
-    method: 'DELETE',
-    path: '/fees/:id',
-    summary: 'Withdraw a fee that nobody has paid (staff)',
-    ...ofFee,
-    reply: done,
-  }),
-  payers: route({
-    method: 'GET',
-    path: '/fees/:id/payers',
-    summary: 'Who was asked, and how each has paid (staff)',
-    ...ofFee,
-    reply: listOf(payer),
-  }),
-  order: route({
-    method: 'POST',
-    path: '/fees/:id/payers/:memberId/order',
-    summary: "The order by which to pay one's own or one's junior's fee",
-    ...ofPayer,
-    reply: order,
-  }),
-  record: route({
-    method: 'PUT',
-    path: '/fees/:id/payers/:memberId',
-    summary: 'Record cash, take a payment back, or stop asking someone (staff). A card is refunded',
-    ...ofPayer,
-    body: z.object({ state: z.enum(['cash', 'unpaid', 'waived']) }),
-    reply: done,
-  }),
-  remind: route({
-    method: 'POST',
-    path: '/fees/:id/remind',
-    summary: 'Remind those who have not paid (staff)',
-    ...ofFee,
-    reply: z.object({ count: z.int() }),
   }),
 };
