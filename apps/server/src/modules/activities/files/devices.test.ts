@@ -81,6 +81,35 @@ test('a Strava list whose first columns were moved is refused', () => {
   expect(() => readStravaList(Buffer.from(moved))).toThrow('moved or removed');
 });
 
+describe('a Strava list is refused', () => {
+  const row = { date: '2027-02-01 07:00:00', name: 'Fog', notes: 'Cold' };
+  const changed = (list, change) =>
+    Buffer.from(list.replace(/^.+$/gm, (line) => change(line.split(',')).join()));
+
+  test.each([
+    ['without its titles', (cells) => cells.toSpliced(2, 1)],
+    ['without its descriptions', (cells) => cells.toSpliced(4, 1)],
+    ['without its moving times', (cells) => cells.toSpliced(16, 1)],
+    ['with a column added before the titles', (cells) => cells.toSpliced(2, 0, 'Mine')],
+  ])('%s', (_, change) => {
+    for (const file of ['activities/1.gpx', ''])
+      expect(() => readStravaList(changed(stravaList([{ ...row, file }]), change))).toThrow(
+        'moved or removed',
+      );
+  });
+
+  test('in an encoding that would garble its names', () => {
+    const list = Buffer.from(stravaList([{ ...row, name: 'Köln' }]), 'latin1');
+    expect(() => readStravaList(list)).toThrow("isn't UTF-8");
+  });
+
+  test('but not for a description that is a number', () => {
+    expect(readStravaList(Buffer.from(stravaList([{ ...row, notes: '42' }])))).toMatchObject([
+      { notes: '42' },
+    ]);
+  });
+});
+
 describe('a FIT file is the same run, with its route,', () => {
   const leg = { sport: 'running', points: northward(), metres: 3000, seconds: 1000 };
   const withSize = (sizeOf) => {

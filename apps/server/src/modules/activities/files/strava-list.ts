@@ -1,6 +1,6 @@
 import { MAX_ACTIVITY_SEC, parseDecimal, type Sport } from '@fieldday/core';
 import { sportNamed } from '../../../platform/sport-names';
-import { readTable } from '../../../platform/tables';
+import { readTable, type Table, textOf } from '../../../platform/tables';
 import { readDates } from '../../../platform/written-dates';
 import { unreadable, within } from './outing';
 import { storable, titleOf } from './read';
@@ -12,6 +12,8 @@ const COLUMN = {
   title: 2,
   sport: 3,
   notes: 4,
+  shownElapsed: 5,
+  shownDistance: 6,
   gear: 11,
   file: 12,
   elapsed: 15,
@@ -41,29 +43,58 @@ export interface ListedActivity {
 
 const PHOTO = /^media\/[^|]+\.(jpe?g|png|heic|webp)$/i;
 
-export function readStravaList(bytes: Uint8Array): ListedActivity[] {
-  const table = readTable(bytes, (cells) => cells.filter(Boolean).length > 7);
-  if (!table) throw unreadable("The archive's activities.csv doesn't have the columns of a Strava export.");
+/** The rows with their cells at the places of `COLUMN`. A list whose columns were changed would be misread. */
+function alignedRows(table: Table): Table['rows'] {
   const first = table.headings.findIndex(Boolean);
+  const headings = table.headings.slice(first);
   const rows = table.rows
     .map(({ line, cells }) => ({ line, cells: cells.slice(first) }))
     .filter(({ cells }) => cells[COLUMN.date]);
-  // Older exports have fewer columns before the gear, so the later ones are found from the file's.
+  if (rows.length === 0) return rows;
+
+  // Elapsed time and distance each stand twice, under one heading in any language.
+  const againAt = (column: number): number | undefined => {
+    const again = headings.indexOf(headings[column] ?? '', column + 1);
+    return again < 0 ? undefined : again;
+  };
   const filed = rows
     .map(({ cells }) => cells.findIndex((cell) => /^activities\/\S+$/.test(cell)))
     .find((column) => column > 0);
-  const shift = (filed ?? COLUMN.file) - COLUMN.file;
-  for (const row of rows)
-    row.cells = [
-      ...row.cells.slice(0, COLUMN.notes + 1),
-      ...Array(COLUMN.gear - COLUMN.notes - 1).fill(''),
-      ...row.cells.slice(COLUMN.gear + shift),
-    ];
-  const hasIds = rows.length === 0 || rows.some(({ cells }) => /^\d/.test(cells[COLUMN.id] ?? ''));
-  if (!hasIds || rows.some(({ cells }) => !/^$|\.[a-z]+$/i.test(cells[COLUMN.file] ?? '')))
+  // Older exports have fewer columns before the gear, which moves all later ones alike.
+  const shifts = [
+    filed && filed - COLUMN.file,
+    (againAt(COLUMN.shownElapsed) ?? Number.NaN) - COLUMN.elapsed,
+    (againAt(COLUMN.shownDistance) ?? Number.NaN) - COLUMN.metres,
+  ].filter(Number.isInteger);
+  const [shift = 0] = shifts;
+
+  const cellsOf = (column: number): string[] => rows.map(({ cells }) => cells[column] ?? '');
+  const isFigure = (cell: string): boolean => parseDecimal(cell) !== undefined;
+  const isAsWritten =
+    shifts.every((other) => other === shift) &&
+    cellsOf(COLUMN.id).some((cell) => /^\d/.test(cell)) &&
+    cellsOf(COLUMN.shownElapsed).some(isFigure) &&
+    (againAt(COLUMN.shownDistance) !== undefined || !cellsOf(COLUMN.notes).every(isFigure)) &&
+    cellsOf(COLUMN.file + shift).every((cell) => /^$|\.[a-z]+$/i.test(cell));
+  if (!isAsWritten)
     throw unreadable(
       "Columns of the archive's activities.csv were moved or removed. Use the file as Strava wrote it.",
     );
+  return rows.map(({ line, cells }) => ({
+    line,
+    cells: [
+      ...cells.slice(0, COLUMN.notes + 1),
+      ...Array(COLUMN.gear - COLUMN.notes - 1).fill(''),
+      ...cells.slice(COLUMN.gear + shift),
+    ],
+  }));
+}
+
+export function readStravaList(bytes: Uint8Array): ListedActivity[] {
+  const text = textOf(bytes, 'Use activities.csv as Strava wrote it.');
+  const table = readTable(Buffer.from(text), (cells) => cells.filter(Boolean).length > 7);
+  if (!table) throw unreadable("The archive's activities.csv doesn't have the columns of a Strava export.");
+  const rows = alignedRows(table);
   const dates = readDates(
     rows.map(({ cells }) => cells[COLUMN.date] ?? ''),
     'utc',

@@ -5,7 +5,8 @@ import { removeStored } from '../../../platform/storage';
 import { notify } from '../../notifications';
 import type { ActivityEffects } from '../effects';
 import { titleOf } from '../files/read';
-import { importItem, itemsOf } from './contents';
+import { itemsOf } from './contents';
+import { importItem } from './item';
 import { openZip } from './zip';
 
 /** Items read at the same time, so that the workers need not wait for the database. */

@@ -160,6 +160,30 @@ test("an older export's fewer columns are read, and a list that is not Strava's 
   );
 });
 
+test("a repacked export whose list can't be read brings its files, not its planned routes, and says what is missing", async () => {
+  const list = stravaList([{ date: '2027-02-01 07:00:00', name: 'Fog', file: 'activities/1.tcx' }]);
+  const zip = zipOf({
+    'export/export/activities.csv': list.replace('Activity Name,', '').replace('"Fog",', ''),
+    'export/export/activities/1.tcx': tcx('2027-02-01T07:00:00Z'),
+    'export/export/routes/1.gpx': gpx('2027-02-02T07:00:00Z'),
+  });
+  expect(await importFile(await world.member('Ana'), zip)).toMatchObject({
+    items: [{ startedAt: '2027-02-01T07:00:00.000Z' }],
+    refused: [{ message: expect.stringMatching(/moved or removed.*without its names/) }],
+  });
+});
+
+test.each([
+  ['a password', { at: 8, value: 1 }],
+  ['Deflate64', { at: 10, value: 9 }],
+])('a file that is packed with %s is refused for that reason', async (reason, { at, value }) => {
+  const zip = zipOf({ 'a.tcx': tcx('2027-02-01T07:00:00Z') });
+  zip.writeUInt16LE(value, zip.lastIndexOf('PK\x01\x02') + at);
+  expect((await importFile(await world.member('Ana'), zip)).refused).toMatchObject([
+    { message: expect.stringContaining(reason) },
+  ]);
+});
+
 test('a photo that is too large, and larger than the zip says, is left out of its activity', async () => {
   const megabyte = 1024 * 1024;
   const zip = zipOf({

@@ -9,7 +9,8 @@ import type { ActivityEffects } from '../effects';
 import { unreadable } from '../files/outing';
 import { loadActivities } from '../queries';
 import type { Stored } from '../store';
-import { importItem, itemsOf, nothingToImport, readFile, storeRead } from './contents';
+import { itemsOf, nothingToImport } from './contents';
+import { importItem, readFile, storeRead } from './item';
 import { isZip, openZip } from './zip';
 
 const FILES: Limit = { name: 'imported files', max: 10_000, minutes: 60 };

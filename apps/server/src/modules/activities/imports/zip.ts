@@ -43,7 +43,7 @@ const damaged =
   (what: string) =>
   (error: unknown): never => {
     if (error instanceof StorageFailure) throw error;
-    throw unreadable(`${what} is damaged, cut short or locked with a password.`);
+    throw unreadable(`${what} is damaged or cut short.`);
   };
 
 /** Reads one entry at a time from where the archive lies. `sentSize` is less than its size if it came packed. */
@@ -66,6 +66,9 @@ export async function openZip(
   async function read(name: string): Promise<Buffer> {
     const entry = entries.get(name);
     if (!entry) throw unreadable("This file isn't in the archive.");
+    if (entry.isEncrypted()) throw unreadable('This file is locked with a password. Unpack the zip first.');
+    if (!entry.canDecodeFileData())
+      throw unreadable('This file is packed in an unusual way, such as Deflate64. Unpack the zip first.');
     // The library fails an entry that turns out larger than it says here.
     if (entry.uncompressedSize > IMPORT_LIMITS.file * MEGABYTE)
       throw tooLarge(`A file can be at most ${IMPORT_LIMITS.file} MB.`);
