@@ -17,7 +17,8 @@ export default defineConfig({
     timezoneId: 'Europe/Berlin',
     actionTimeout: 30_000,
     contextOptions: { reducedMotion: 'reduce' },
-    screenshot: 'only-on-failure',
+    // CI keeps only the end of its log, which should say what failed.
+    screenshot: process.env.CI ? 'off' : 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
       args: ['--disable-background-networking', '--disable-component-update'],

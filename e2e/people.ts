@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { contract, createClient, HOUR_MS } from '@fieldday/core';
 import { test as base, expect } from '@playwright/test';
+import { somewhere } from './spots';
 
 export { expect };
 
@@ -10,9 +11,6 @@ export const PASSWORD = 'correct horse battery';
 export const WIDE = { viewport: { width: 1440, height: 900 } };
 
 export const newEmail = () => `${randomUUID()}@example.org`;
-
-/** Tests share one server, so each plays at a spot of its own. */
-const somewhere = () => ({ lat: 55 + Math.random() * 10, lng: 60 + Math.random() * 70 });
 
 /** An account without a profile, made through the API. */
 export async function account() {

@@ -6,6 +6,7 @@ import { Linking } from 'react-native';
 import { queryClient } from '@/data/query-client';
 import { useSession } from '@/data/session';
 import { App } from '@/shell/app';
+import { somewhere } from '../../../e2e/spots';
 
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -19,12 +20,8 @@ export async function account() {
   return { session, id: session.userId, call: createClient(process.env.E2E_URL, () => session.token) };
 }
 
-/** Tests share one server, so each person lives at a spot of their own. */
 export async function member(displayName) {
-  const person = {
-    ...(await account()),
-    home: { lat: 55 + Math.random() * 10, lng: 60 + Math.random() * 70 },
-  };
+  const person = { ...(await account()), home: somewhere() };
   const body = {
     displayName,
     sports: ['football'],
