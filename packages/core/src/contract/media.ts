@@ -55,10 +55,13 @@ export const media = {
   download: route({
     method: 'GET',
     path: '/media/:userId/:fileId',
-    summary: 'Read a file at the signed address that another reply gave; a video is MP4, and ranges work',
+    summary: 'Read a file at the address that another reply gave; a video is MP4, and ranges work',
     access: 'public',
     params: file,
-    query: z.object({ ...signed, for: token, size: z.enum(['full', 'thumb']).default('full') }),
+    query: z
+      .object({ ...signed, for: token })
+      .partial()
+      .extend({ size: z.enum(['full', 'thumb']).default('full') }),
     reply: 'image/jpeg',
   }),
 };

@@ -12,7 +12,7 @@ import type { Ctx } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
 import { idCursor, type Paging, pageOf, readCursor } from '../../platform/db/paging';
 import { prepared } from '../../platform/db/prepared';
-import { ANYONE, mediaUrl } from '../media';
+import { pictureUrl, pictureUrlIn } from '../media';
 import { openTo, visibleTo } from './visibility';
 
 export interface PersonRow {
@@ -27,11 +27,11 @@ export function people<Alias extends string>(alias: Alias): AliasedRawBuilder<Pe
 }
 
 /** A row of `people(alias)` as one value, for loading it with the record that it belongs to. */
-export const personJson = (alias: string): RawBuilder<PersonRow> =>
-  sql`json_build_object('id', ${sql.ref(`${alias}.id`)}, 'displayName', ${sql.ref(`${alias}.displayName`)}, 'avatarKey', ${sql.ref(`${alias}.avatarKey`)})`;
+export const personJson = (ctx: Ctx, alias: string): RawBuilder<Person> =>
+  sql`json_build_object('id', ${sql.ref(`${alias}.id`)}, 'displayName', ${sql.ref(`${alias}.displayName`)}, 'avatarUrl', ${pictureUrlIn(ctx, `${alias}.avatarKey`)})`;
 
 export function presentPerson(ctx: Ctx, { id, displayName, avatarKey }: PersonRow): Person {
-  return { id, displayName, avatarUrl: avatarKey && mediaUrl(ctx, avatarKey, 'thumb', ANYONE) };
+  return { id, displayName, avatarUrl: pictureUrl(ctx, avatarKey) };
 }
 
 const visibleAmong = prepared(({ db }, { viewerId, ids }: { viewerId: string; ids: string[] }) =>

@@ -71,6 +71,19 @@ test('an avatar is shown to others, and a replaced one is removed from disk', as
   expect((await save(ada, { avatarKey: null })).profile.avatarUrl).toBeNull();
 });
 
+test('an address without a signature opens a picture in use, and no other file', async () => {
+  const ada = await world.member('Ada');
+  const [avatar, posted, unused] = [await uploadPhoto(ada), await uploadPhoto(ada), await uploadPhoto(ada)];
+  await save(ada, { avatarKey: avatar.key });
+  await ada.call(contract.feed.create, { body: { text: 'Look', mediaKeys: [posted.key] } });
+  const statusOf = async ({ key }, query = '') => (await fetch(`${world.url}/${key}${query}`)).status;
+  expect([await statusOf(avatar), await statusOf(posted), await statusOf(unused)]).toEqual([200, 404, 404]);
+  for (const reader of ['anyone', ada.id]) expect(await statusOf(posted, `?for=${reader}`)).toBe(403);
+
+  await save(ada, { avatarKey: null });
+  expect(await statusOf(avatar)).toBe(404);
+});
+
 test("nobody can use another person's upload, or one that never arrived", async () => {
   const [ada, ben] = await world.members('Ada', 'Ben');
   const unfinished = await ada.call(media.startUpload, { body: { type: 'image' } });

@@ -17,7 +17,7 @@ import { type Limit, throttle } from '../../platform/throttle';
 import { workerPool } from '../../platform/workers';
 import { isSuspended } from '../accounts';
 import { plannedEntries } from '../activities';
-import { type BadgeRow, badgeOf, clubsOf, findClub, presentBadge, requireRole } from '../clubs';
+import { badgeOf, clubsOf, findClub, requireRole } from '../clubs';
 import { clubEntries, ownEntries } from '../events';
 import { findTeam } from './teams';
 import type * as Tasks from './worker';
@@ -41,7 +41,7 @@ export async function listFeeds(ctx: Ctx, userId: string): Promise<CalendarFeed[
     .selectFrom('calendarFeeds')
     .select(['id', 'clubId', 'teamId', 'key', 'lastReadAt'])
     .select([
-      sql<BadgeRow | null>`${badgeOf('calendarFeeds.clubId')}`.as('club'),
+      badgeOf(ctx, 'calendarFeeds.clubId').as('club'),
       sql<boolean>`club_id is not null and club_id not in ${clubsOf(userId)}`.as('paused'),
     ])
     .where('userId', '=', userId)
@@ -51,7 +51,7 @@ export async function listFeeds(ctx: Ctx, userId: string): Promise<CalendarFeed[
     const token = `${key}.${ctx.signer.sign(PURPOSE, key)}`;
     return {
       ...feed,
-      clubName: club && presentBadge(ctx, club).name,
+      clubName: club?.name ?? null,
       url: ctx.config.publicUrl + pathOf(contract.calendars.feedFile, { params: { token } }),
       lastReadAt: lastReadAt?.toISOString() ?? null,
     };

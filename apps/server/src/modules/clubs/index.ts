@@ -21,7 +21,7 @@ export {
 export type { ClubEffects, Entry } from './effects';
 export { roster, setWantsMail } from './entries';
 export { reportableClubs } from './profile';
-export { type BadgeRow, badgeOf, clubLayer, getClubFacts, presentBadge, searchClubs } from './queries';
+export { badgeOf, clubLayer, getClubFacts, searchClubs } from './queries';
 export { listTeams } from './teams';
 
 export function clubsModule(effects: ClubEffects): Module {

@@ -10,27 +10,25 @@ import {
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
+import { jsonRow } from '../../platform/db/json';
 import type { DB } from '../../platform/db/tables.generated';
 import { hasWordsStarting } from '../../platform/db/words';
 import type { MapLayer } from '../../platform/map-layer';
-import { ANYONE, mediaUrl } from '../media';
+import { pictureUrl, pictureUrlIn } from '../media';
 import { clubsFollowedBy, findClub, holdsRole, isRunning, roleIn } from './access';
 import { listTeams } from './teams';
 import { awaits, entriesWaitingFor } from './waiting';
 
 const RESULTS = 20;
 
-export type BadgeRow = [id: string, name: string, logoKey: string | null];
-
-/** The club whose id is in `column`, if any, for `presentBadge`. */
-export const badgeOf = (column: string): RawBuilder<BadgeRow | null> =>
-  sql`case when ${sql.ref(column)} is not null then (select array[c.id::text, c.name, c.logo_key] from clubs c where c.id = ${sql.ref(column)}) end`;
-
-export const presentBadge = (ctx: Ctx, [id, name, logoKey]: BadgeRow): ClubBadge => ({
-  id,
-  name,
-  logoUrl: logoKey && mediaUrl(ctx, logoKey, 'thumb', ANYONE),
-});
+/** The club whose id is in `column`, if any. */
+export function badgeOf(ctx: Ctx, column: string): RawBuilder<ClubBadge | null> {
+  const badge = jsonRow<ClubBadge>(
+    { id: 'c.id', name: 'c.name', logoUrl: pictureUrlIn(ctx, 'c.logoKey') },
+    sql`from clubs c where c.id = ${sql.ref(column)}`,
+  );
+  return sql`case when ${sql.ref(column)} is not null then ${badge} end`;
+}
 
 const statusIn = (viewerId: string): RawBuilder<ClubSummary['myStatus']> =>
   sql`(select state from (
@@ -46,7 +44,7 @@ async function summaries(ctx: Ctx, viewerId: string, clubs: Clubs): Promise<Club
   const rows = await clubs
     .select([...FACTS, statusIn(viewerId).as('myStatus'), roleIn(viewerId).as('myRole')])
     .execute();
-  return rows.map((row) => ({ ...row, ...presentBadge(ctx, [row.id, row.name, row.logoKey]) }));
+  return rows.map((row) => ({ ...row, logoUrl: pictureUrl(ctx, row.logoKey) }));
 }
 
 const loadClubs = (ctx: Ctx, viewerId: string, ids: string[]): Promise<ClubSummary[]> =>
@@ -84,7 +82,7 @@ export async function getClubFacts(ctx: Ctx, clubId: string): Promise<ClubFacts>
     .where('id', '=', clubId)
     .executeTakeFirst();
   if (!row) throw notFound('club');
-  return { ...row, ...presentBadge(ctx, [row.id, row.name, row.logoKey]) };
+  return { ...row, logoUrl: pictureUrl(ctx, row.logoKey) };
 }
 
 export async function getClub(ctx: Ctx, viewerId: string, clubId: string): Promise<Club> {
@@ -106,7 +104,7 @@ export async function getClub(ctx: Ctx, viewerId: string, clubId: string): Promi
   return {
     ...club,
     ...counts,
-    ...presentBadge(ctx, [club.id, club.name, club.logoKey]),
+    logoUrl: pictureUrl(ctx, club.logoKey),
     myRole: club.role,
     readOnly: !club.running,
     invitedNames: (await entriesWaitingFor(ctx, clubId, viewerId)).map(({ name }) => name),

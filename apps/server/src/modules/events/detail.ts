@@ -1,13 +1,13 @@
-import { type EventDetail, notFound, type Page, type Participant } from '@fieldday/core';
+import { type EventDetail, notFound, type Page, type Participant, type Person } from '@fieldday/core';
 import { type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import type { Ctx } from '../../platform/context';
 import { type Paging, pageOf, readCursor } from '../../platform/db/paging';
 import { prepared } from '../../platform/db/prepared';
-import { type PersonRow, people, personJson, presentPerson, visibleTo } from '../accounts';
+import { people, personJson, presentPerson, visibleTo } from '../accounts';
 import { clubsOf } from '../clubs';
 import { eventVisibleTo, findEvent } from './access';
-import { presentSummary, selectSummaries } from './queries';
+import { selectSummaries } from './queries';
 import { sessionDetails } from './sessions/details';
 
 const FACES = 8;
@@ -45,8 +45,8 @@ export async function listParticipants(
   );
 }
 
-const firstPlayers = (viewerId: string): RawBuilder<PersonRow[]> => sql`to_json(array(
-  select ${personJson('person')} from event_participants seat join ${people('person')} on person.id = seat.user_id
+const firstPlayers = (ctx: Ctx, viewerId: string): RawBuilder<Person[]> => sql`to_json(array(
+  select ${personJson(ctx, 'person')} from event_participants seat join ${people('person')} on person.id = seat.user_id
   where ${seated(viewerId)} and seat.status = 'joined' order by seat.turn limit ${sql.lit(FACES)}
 ))`;
 
@@ -67,7 +67,7 @@ const oneEvent = prepared((ctx, { viewerId, eventId }: { viewerId: string; event
       'coachId',
       'replyHours',
       waitlistPosition.as('waitlistPosition'),
-      firstPlayers(viewerId).as('players'),
+      firstPlayers(ctx, viewerId).as('players'),
     ])
     .where('events.id', '=', eventId)
     .where(eventVisibleTo(viewerId)),
@@ -76,13 +76,13 @@ const oneEvent = prepared((ctx, { viewerId, eventId }: { viewerId: string; event
 export async function getEvent(ctx: Ctx, viewerId: string, eventId: string): Promise<EventDetail> {
   const [row] = await oneEvent.rows(ctx, { viewerId, eventId });
   if (!row) throw notFound('event');
-  return Object.assign(presentSummary(ctx, row), {
+  return Object.assign(row.summary, {
     description: row.description,
     minimum: row.minimum,
     decideHours: row.decideHours,
     decided: row.decidedAt !== null,
     waitlistPosition: row.waitlistPosition,
-    players: row.players.map((player) => presentPerson(ctx, player)),
+    players: row.players,
     session: row.clubId
       ? await sessionDetails(ctx, viewerId, row.clubId, {
           ...row,

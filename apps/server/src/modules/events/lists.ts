@@ -6,7 +6,7 @@ import { type Paging, pageOf, readCursor, timeCursor } from '../../platform/db/p
 import { prepared } from '../../platform/db/prepared';
 import { clubsOf } from '../clubs';
 import { eventVisibleTo, findEvent } from './access';
-import { presentSummary, selectSummaries } from './queries';
+import { selectSummaries } from './queries';
 
 type When = 'upcoming' | 'past';
 
@@ -30,7 +30,7 @@ async function inTimeOrder(
     rows,
     paging,
     ({ summary }) => [summary.startsAt, summary.id],
-    (row) => presentSummary(ctx, row),
+    ({ summary }) => summary,
   );
 }
 
@@ -71,7 +71,7 @@ export async function loadEvents(
 ): Promise<Map<string, EventSummary>> {
   if (ids.length === 0) return new Map();
   const rows = await visibleAmong.rows(ctx, { viewerId, ids });
-  return new Map(rows.map((row) => [row.summary.id, presentSummary(ctx, row)]));
+  return new Map(rows.map(({ summary }) => [summary.id, summary]));
 }
 
 /** People who have a seat in one of the viewer's latest events, as `id`, with one such event's `title`. */

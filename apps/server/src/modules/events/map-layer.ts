@@ -1,17 +1,10 @@
-import {
-  type EventSummary,
-  type Level,
-  LINGER_MS,
-  type MapFilter,
-  type Sport,
-  type Wanted,
-} from '@fieldday/core';
+import { type Level, LINGER_MS, type MapFilter, type Sport, type Wanted } from '@fieldday/core';
 import { sql } from 'kysely';
 import { anyOf } from '../../platform/db/any';
 import { prepared } from '../../platform/db/prepared';
 import type { MapLayer } from '../../platform/map-layer';
 import { visibleTo } from '../accounts';
-import { presentSummary, selectSummaries } from './queries';
+import { selectSummaries, summaryJson } from './queries';
 
 export const LISTED = sql<boolean>`visibility = 'public' and cancelled_at is null`;
 
@@ -40,12 +33,21 @@ export function windowOf(now: Date, { sports, from, to, level, wanted }: MapFilt
 
 const listedAmong = prepared((ctx, { viewerId, ids }: { viewerId: string; ids: string[] }) =>
   selectSummaries(ctx, viewerId)
+    .clearSelect()
+    .select(['events.id', sql<string>`${summaryJson(ctx)}::text`.as('json')])
     .where('events.id', '=', anyOf(ids))
     .where(LISTED)
     .where(visibleTo(viewerId, 'hostId')),
 );
 
-export const eventLayer: MapLayer<EventSummary> = {
+/** A map holds hundreds, which Node passes on as Postgres wrote them. */
+export interface EventPin {
+  id: string;
+  /** An `EventSummary`. */
+  json: string;
+}
+
+export const eventLayer: MapLayer<EventPin> = {
   // Every column here is in the index `events_on_map`, so the search never visits the table.
   candidates({ db, now }, viewerId, filter) {
     const { endsAfter, previousEndsBy, startsBefore, sports, levels, wanted } = windowOf(now, filter);
@@ -63,8 +65,5 @@ export const eventLayer: MapLayer<EventSummary> = {
     return query;
   },
 
-  async load(ctx, viewerId, ids) {
-    const rows = await listedAmong.rows(ctx, { viewerId, ids });
-    return rows.map((row) => presentSummary(ctx, row));
-  },
+  load: (ctx, viewerId, ids) => listedAmong.rows(ctx, { viewerId, ids }),
 };

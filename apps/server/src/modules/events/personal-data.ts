@@ -1,17 +1,17 @@
 import type { PersonalData } from '../../platform/module';
 import { roster } from '../clubs';
-import { presentFacts } from './queries';
+import { factsJson } from './queries';
 import { deleteEvents, vacateSeats } from './removal';
 
 export const personalData: PersonalData = {
   tables: ['events', 'eventParticipants', 'eventLinkHolders'],
 
-  async export({ db, now }, userId) {
+  async export(ctx, userId) {
+    const { db } = ctx;
     const rows = await db
       .selectFrom('eventParticipants')
       .innerJoin('events', 'events.id', 'eventId')
-      .selectAll('events')
-      .select(['status as myStatus', 'joinedAt'])
+      .select([factsJson(ctx).as('facts'), 'description', 'status as myStatus', 'joinedAt'])
       .where('userId', '=', userId)
       .orderBy('startsAt')
       .execute();
@@ -26,10 +26,8 @@ export const personalData: PersonalData = {
       .execute();
     return {
       attendance,
-      events: rows.map(({ myStatus, joinedAt, ...event }) =>
-        myStatus === 'host'
-          ? { ...presentFacts(event, now), description: event.description, myStatus }
-          : { id: event.id, myStatus, joinedAt },
+      events: rows.map(({ myStatus, joinedAt, facts, description }) =>
+        myStatus === 'host' ? { ...facts, description, myStatus } : { id: facts.id, myStatus, joinedAt },
       ),
     };
   },

@@ -1,57 +1,49 @@
-import { type EventFacts, type EventSummary, eventStatus, type SeatStatus } from '@fieldday/core';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import type { EventFacts, EventSummary } from '@fieldday/core';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
-import { isoTime, jsonRow } from '../../platform/db/json';
+import { isoTime, type JsonFields, jsonRow } from '../../platform/db/json';
 import type { DB } from '../../platform/db/tables.generated';
-import { people, presentPerson } from '../accounts';
+import { people, personJson } from '../accounts';
 import { holdsPlan } from '../billing';
-import { type BadgeRow, badgeOf, presentBadge } from '../clubs';
-import type { EventRow } from './access';
+import { badgeOf } from '../clubs';
 
-const PLAIN = [
-  'id',
-  'title',
-  'sports',
-  'timeZone',
-  'lat',
-  'lng',
-  'placeName',
-  'capacity',
-  'joinedCount',
-  'waitlistCount',
-  'level',
-  'wanted',
-  'priceNote',
-  'visibility',
-  'repeatWeeks',
-  'repeatWeekdays',
-] as const;
+const factFields = ({ now }: Ctx): JsonFields<EventFacts> => ({
+  id: 'events.id',
+  title: 'events.title',
+  sports: 'events.sports',
+  startsAt: isoTime('events.startsAt'),
+  endsAt: isoTime('events.endsAt'),
+  timeZone: 'events.timeZone',
+  lat: 'events.lat',
+  lng: 'events.lng',
+  placeName: 'events.placeName',
+  capacity: 'events.capacity',
+  joinedCount: 'events.joinedCount',
+  waitlistCount: 'events.waitlistCount',
+  level: 'events.level',
+  wanted: 'events.wanted',
+  priceNote: 'events.priceNote',
+  visibility: 'events.visibility',
+  status: sql`case when events.cancelled_at is not null then 'cancelled' when events.ends_at <= ${now} then 'finished' else 'scheduled' end`,
+  repeat: sql`case when events.repeat_weeks is not null then json_build_object('everyWeeks', events.repeat_weeks, 'weekdays', events.repeat_weekdays) end`,
+});
 
-type Plain = Pick<EventRow, (typeof PLAIN)[number]>;
+/** What a row of `events` shows to someone who is signed out. */
+export const factsJson = (ctx: Ctx): RawBuilder<EventFacts> => jsonRow<EventFacts>(factFields(ctx));
 
-interface Facts extends Plain {
-  startsAt: string;
-  endsAt: string;
-  cancelledAt: Date | string | null;
-}
-
-interface Summary extends Facts {
-  hostId: string;
-  isPro: boolean;
-  displayName: string;
-  avatarKey: string | null;
-  myStatus: SeatStatus | null;
-  club: BadgeRow | null;
-}
-
-interface SummaryRow {
-  summary: Summary;
-}
-
-const PLAIN_COLUMNS = Object.fromEntries(PLAIN.map((name) => [name, `events.${name}`])) as Record<
-  keyof Plain,
-  string
->;
+/** A row of `selectSummaries`. */
+export const summaryJson = (ctx: Ctx): RawBuilder<EventSummary> =>
+  jsonRow<EventSummary>(
+    {
+      ...factFields(ctx),
+      hostId: 'events.hostId',
+      host: personJson(ctx, 'host'),
+      isPro: sql`case when events.is_pro then ${holdsPlan(ctx, 'pro', 'events.hostId')} else false end`,
+      myStatus: 'mine.status',
+      club: badgeOf(ctx, 'events.clubId'),
+    },
+    sql`from ${people('host')} where host.id = events.host_id`,
+  );
 
 type Tables = DB & { mine: DB['eventParticipants'] };
 
@@ -59,76 +51,11 @@ type Tables = DB & { mine: DB['eventParticipants'] };
 export function selectSummaries(
   ctx: Ctx,
   viewerId: string,
-): SelectQueryBuilder<Tables, 'events' | 'mine', SummaryRow> {
-  const summary = jsonRow<Summary>(
-    {
-      ...PLAIN_COLUMNS,
-      startsAt: isoTime('events.startsAt'),
-      endsAt: isoTime('events.endsAt'),
-      cancelledAt: 'events.cancelledAt',
-      hostId: 'events.hostId',
-      isPro: sql`case when events.is_pro then ${holdsPlan(ctx, 'pro', 'events.hostId')} else false end`,
-      displayName: 'host.displayName',
-      avatarKey: 'host.avatarKey',
-      myStatus: 'mine.status',
-      club: badgeOf('events.clubId'),
-    },
-    sql`from ${people('host')} where host.id = events.host_id`,
-  );
+): SelectQueryBuilder<Tables, 'events' | 'mine', { summary: EventSummary }> {
   return ctx.db
     .selectFrom('events')
     .leftJoin('eventParticipants as mine', (join) =>
       join.onRef('mine.eventId', '=', 'events.id').on('mine.userId', '=', viewerId),
     )
-    .select(summary.as('summary')) as unknown as ReturnType<typeof selectSummaries>;
-}
-
-function factsOf(row: Facts, now: Date): EventFacts {
-  return {
-    id: row.id,
-    title: row.title,
-    sports: row.sports,
-    startsAt: row.startsAt,
-    endsAt: row.endsAt,
-    timeZone: row.timeZone,
-    lat: row.lat,
-    lng: row.lng,
-    placeName: row.placeName,
-    capacity: row.capacity,
-    joinedCount: row.joinedCount,
-    waitlistCount: row.waitlistCount,
-    level: row.level,
-    wanted: row.wanted,
-    priceNote: row.priceNote,
-    visibility: row.visibility,
-    status: eventStatus(
-      {
-        cancelledAt: row.cancelledAt === null ? null : new Date(row.cancelledAt),
-        endsAt: new Date(row.endsAt),
-      },
-      now,
-    ),
-    repeat:
-      row.repeatWeeks && row.repeatWeekdays
-        ? { everyWeeks: row.repeatWeeks, weekdays: row.repeatWeekdays }
-        : null,
-  };
-}
-
-export const presentFacts = (
-  row: Plain & Pick<EventRow, 'startsAt' | 'endsAt' | 'cancelledAt'>,
-  now: Date,
-): EventFacts =>
-  factsOf({ ...row, startsAt: row.startsAt.toISOString(), endsAt: row.endsAt.toISOString() }, now);
-
-export function presentSummary(ctx: Ctx, { summary: row }: SummaryRow): EventSummary {
-  const { hostId, displayName, avatarKey, myStatus, isPro } = row;
-  const host = presentPerson(ctx, { id: hostId, displayName, avatarKey });
-  return Object.assign(factsOf(row, ctx.now), {
-    hostId,
-    host,
-    myStatus,
-    isPro,
-    club: row.club && presentBadge(ctx, row.club),
-  });
+    .select(summaryJson(ctx).as('summary')) as unknown as ReturnType<typeof selectSummaries>;
 }

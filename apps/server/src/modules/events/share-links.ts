@@ -4,7 +4,7 @@ import type { Ctx, Tx } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
 import { randomToken } from '../../platform/signer';
 import { type EventRow, findEvent } from './access';
-import { presentFacts } from './queries';
+import { factsJson } from './queries';
 import { lockDates } from './series';
 
 const TOKEN_BYTES = 16;
@@ -68,8 +68,13 @@ export async function findShared(ctx: Ctx, token: string): Promise<SharedEvent |
     .selectAll()
     .where('shareToken', '=', token)
     .executeTakeFirst();
-  const event = linked && (await dateToShow(ctx, linked));
-  return event && { ...presentFacts(event, ctx.now), description: event.description };
+  if (!linked) return undefined;
+  const event = await ctx.db
+    .selectFrom('events')
+    .select([factsJson(ctx).as('facts'), 'description'])
+    .where('id', '=', (await dateToShow(ctx, linked)).id)
+    .executeTakeFirst();
+  return event && { ...event.facts, description: event.description };
 }
 
 export async function getShared(ctx: Ctx, token: string): Promise<SharedEvent> {

@@ -4,7 +4,7 @@ import type { Ctx } from '../../platform/context';
 import { hiddenFrom } from '../accounts';
 import { clubsOf } from '../clubs';
 import { eventVisibleTo } from './access';
-import { presentSummary, selectSummaries } from './queries';
+import { selectSummaries } from './queries';
 
 const MAX_TOGETHER = 10;
 
@@ -34,7 +34,7 @@ export async function eventsTogether(
     .orderBy('events.id')
     .limit(MAX_TOGETHER)
     .execute();
-  return rows.map((row) => presentSummary(ctx, row));
+  return rows.map(({ summary }) => summary);
 }
 
 /** An event with who of the two has a seat in it. Undefined when that is not theirs to know. */
@@ -49,5 +49,5 @@ export async function eventBetween(
     .where('events.id', '=', eventId)
     .where(openToBoth(viewerId, otherId))
     .executeTakeFirst();
-  return row && { event: presentSummary(ctx, row), viewerGoes: row.viewerGoes, otherGoes: row.otherGoes };
+  return row && { event: row.summary, viewerGoes: row.viewerGoes, otherGoes: row.otherGoes };
 }

@@ -2,7 +2,7 @@ import type { Post } from '@fieldday/core';
 import { sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
-import { badgeOf, holdsRole, presentBadge, roleIn } from '../clubs';
+import { badgeOf, holdsRole, roleIn } from '../clubs';
 
 type ClubParts = Pick<Post, 'club' | 'membersOnly' | 'pinned' | 'poll'>;
 
@@ -20,7 +20,7 @@ export async function loadClubParts(
     .selectFrom('posts')
     .select(['id', 'membersOnly', 'pinned', 'pollOptions', 'pollMultiple', 'pollClosed'])
     .select([
-      badgeOf('posts.clubId').as('badge'),
+      badgeOf(ctx, 'posts.clubId').as('badge'),
       roleIn(viewerId, 'posts.clubId').as('role'),
       sql<
         number[]
@@ -37,7 +37,7 @@ export async function loadClubParts(
       id,
       {
         club: badge && {
-          ...presentBadge(ctx, badge),
+          ...badge,
           isMember: holdsRole(row, 'member'),
           isStaff: holdsRole(row, 'staff'),
         },

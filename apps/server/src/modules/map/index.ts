@@ -1,6 +1,7 @@
-import { contract, type MapFilter, type PinKind } from '@fieldday/core';
+import { contract, type EventSummary, type MapFilter, type PinKind } from '@fieldday/core';
 import type { Ctx } from '../../platform/context';
 import { read } from '../../platform/http/endpoint';
+import { JsonText } from '../../platform/http/json-text';
 import type { Module } from '../../platform/module';
 import { type Area, areaOf } from './area';
 import { type Atlas, keepAtlas } from './atlas/in-step';
@@ -28,12 +29,13 @@ export function mapModule(): Module {
       atlas(ctx).catch((err: unknown) => ctx.log.warn({ err }, 'events were not read ahead'));
     },
     endpoints: [
-      read(contract.map.search, (ctx, { viewer, query }) =>
-        search(ctx, viewer.id, areaOf(query), query.kinds, query),
-      ),
+      read(contract.map.search, async (ctx, { viewer, query }) => {
+        const view = await search(ctx, viewer.id, areaOf(query), query.kinds, query);
+        return { ...view, events: JsonText.list<EventSummary>(view.events) };
+      }),
       read(contract.map.eventsNear, async (ctx, { viewer, query }) => {
         const { events, clusters } = await search(ctx, viewer.id, areaOf(query), ['events'], query);
-        return { items: events, clusters };
+        return { items: JsonText.list<EventSummary>(events), clusters };
       }),
       read(contract.map.venue, (ctx, { viewer, params }) => showVenue(ctx, viewer.id, params.id)),
     ],

@@ -6,14 +6,16 @@ import { remoteness, remotenessAt } from '../../platform/db/distance';
 import type { MapLayer, PinCandidate } from '../../platform/map-layer';
 import { clubLayer } from '../clubs';
 import { coachLayer } from '../coaching';
-import { eventLayer } from '../events';
+import { type EventPin, eventLayer } from '../events';
 import { wishLayer } from '../matching';
 import { venueLayer } from '../places';
 import { type Area, innerCircles } from './area';
 import { clusterSteps } from './clusters';
 
+type Pins = Omit<MapPins, 'events'> & { events: EventPin[] };
+
 /** A new kind of pin is one entry here and one list in the contract. */
-const LAYERS: { [Kind in PinKind]: MapLayer<MapPins[Kind][number]> } = {
+const LAYERS: { [Kind in PinKind]: MapLayer<Pins[Kind][number]> } = {
   events: eventLayer,
   clubs: clubLayer,
   coaches: coachLayer,
@@ -21,7 +23,7 @@ const LAYERS: { [Kind in PinKind]: MapLayer<MapPins[Kind][number]> } = {
   venues: venueLayer,
 };
 
-export type MapView = MapPins & { clusters: Cluster[] };
+export type MapView = Pins & { clusters: Cluster[] };
 
 function within({ box, radiusM }: Area): RawBuilder<boolean> {
   if (radiusM !== undefined) return sql`remoteness <= ${remotenessAt(radiusM)}`;
@@ -127,5 +129,5 @@ export async function searchMap(
       return [kind, ids.flatMap((id) => byId.get(id) ?? [])];
     }),
   );
-  return { ...(Object.fromEntries(lists) as MapPins), clusters: found?.clusters ?? [] };
+  return { ...(Object.fromEntries(lists) as Pins), clusters: found?.clusters ?? [] };
 }

@@ -127,6 +127,7 @@ test('memory gives the pins and clusters that Postgres would, for any area, filt
       );
       expect({ ...found, clusters: sorted(found) }).toEqual({
         ...expected,
+        events: expected.events.map(({ json }) => JSON.parse(json)),
         clusters: sorted(expected).map(about),
       });
       clustered += total(found);

@@ -1,14 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import {
-  boxWidth,
-  distanceM,
-  type EventSummary,
-  MAX_PINS,
-  type MapFilter,
-  type PinKind,
-} from '@fieldday/core';
+import { boxWidth, distanceM, type LatLng, MAX_PINS, type MapFilter, type PinKind } from '@fieldday/core';
 import type { Ctx } from '../../platform/context';
-import { eventLayer, windowOf } from '../events';
+import { type EventPin, eventLayer, windowOf } from '../events';
 import { type Area, circleAround } from './area';
 import type { Atlas } from './atlas/in-step';
 import { sieveOf } from './atlas/square';
@@ -23,7 +16,12 @@ export const isWide = ({ box }: Area): boolean =>
   boxWidth(box) * (box.north - box.south) > WIDE_SQUARE_DEGREES;
 
 /** Memory proposes the nearest, and Postgres keeps those that the viewer may see. The tally gets all the others. */
-async function eventsIn(ctx: Ctx, viewerId: string, survey: Survey, tally: Tally): Promise<EventSummary[]> {
+async function eventsIn(
+  ctx: Ctx,
+  viewerId: string,
+  survey: Survey,
+  tally: Tally,
+): Promise<(EventPin & LatLng)[]> {
   for (let wanted = MAX_PINS + 10, isCounted = false; ; wanted *= 4, isCounted = true) {
     const hits = survey.nearest(wanted);
     const mayBeMore = hits.length === wanted;
@@ -37,10 +35,14 @@ async function eventsIn(ctx: Ctx, viewerId: string, survey: Survey, tally: Tally
       isCounted || nextTurn().then(() => survey.countInto(tally)),
     ]);
     if (loaded.length < MAX_PINS && mayBeMore) continue;
+    const jsonOf = new Map(loaded.map(({ id, json }) => [id, json]));
+    const pins = hits.flatMap(({ id, lat, lng }) => {
+      const json = jsonOf.get(id);
+      return json ? { id, lat, lng, json } : [];
+    });
     // Few enough to be pins leave no clusters, so then the hidden ones are not counted either.
-    for (const { lat, lng } of loaded.length < MAX_PINS ? hits : loaded) tally.add(lat, lng, -1);
-    const byId = new Map(loaded.map((event) => [event.id, event]));
-    return hits.flatMap(({ id }) => byId.get(id) ?? []);
+    for (const { lat, lng } of pins.length < MAX_PINS ? hits : pins) tally.add(lat, lng, -1);
+    return pins;
   }
 }
 

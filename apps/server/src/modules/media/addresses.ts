@@ -1,10 +1,11 @@
 import { ApiError, DAY_MS, HOUR_MS } from '@fieldday/core';
+import { type RawBuilder, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
 
 export type Size = 'full' | 'thumb';
 type Use = 'upload' | `download for ${string}`;
 
-/** The reader of a file that needs no further check, such as an avatar. */
+/** The reader of a file that needs no further check, such as one that was reported. */
 export const ANYONE = 'anyone';
 
 export const mediaKeyOf = ({ userId, fileId }: { userId: string; fileId: string }): string =>
@@ -29,19 +30,20 @@ export function mediaUrls(ctx: Ctx, key: string, reader: string): Record<Size, s
   return { full: `${signed}&size=full`, thumb: `${signed}&size=thumb` };
 }
 
-export const mediaUrl = (ctx: Ctx, key: string, size: Size, reader: string): string =>
-  mediaUrls(ctx, key, reader)[size];
+/** The thumbnail of an avatar or a logo, which anyone may see for as long as it is in use. */
+export const pictureUrl = (ctx: Ctx, key: string | null): string | null =>
+  key && `${ctx.config.publicUrl}/${key}`;
+
+export const pictureUrlIn = (ctx: Ctx, column: string): RawBuilder<string | null> =>
+  sql`${ctx.config.publicUrl} || '/' || ${sql.ref(column)}`;
 
 export function checkSignature(
   ctx: Ctx,
   use: Use,
   key: string,
-  signed: { expires: number; signature: string },
+  { expires = 0, signature = '' }: { expires?: number | undefined; signature?: string | undefined },
 ): void {
-  if (
-    signed.expires < ctx.now.getTime() ||
-    !ctx.signer.verify(use, `${key} ${signed.expires}`, signed.signature)
-  ) {
+  if (expires < ctx.now.getTime() || !ctx.signer.verify(use, `${key} ${expires}`, signature)) {
     throw new ApiError(403, 'address_expired', 'This address is wrong or has expired.');
   }
 }

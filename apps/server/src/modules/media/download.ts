@@ -15,7 +15,8 @@ export type MediaGuards = Record<
 interface Request {
   key: string;
   size: Size;
-  reader: string;
+  /** Absent for an address without a signature, which opens only avatars and logos. */
+  reader: string | undefined;
   range: string | undefined;
 }
 
@@ -26,14 +27,16 @@ export async function download(
 ): Promise<FileReply> {
   const row = await ctx.db
     .selectFrom('media')
-    .select(['type', 'ownerId', 'recordType', 'recordId'])
+    .select(['type', 'ownerId', 'attached', 'recordType', 'recordId'])
     .where('key', '=', key)
     .executeTakeFirst();
   const allowed =
     row &&
-    (reader === ANYONE ||
-      reader === row.ownerId ||
-      (row.recordId && (await guards[row.recordType as RecordType](ctx, reader, row.recordId))));
+    (reader === undefined
+      ? row.attached && !row.recordType
+      : reader === ANYONE ||
+        reader === row.ownerId ||
+        (row.recordId && (await guards[row.recordType as RecordType](ctx, reader, row.recordId))));
   const length = allowed && (await ctx.storage.size(fileKey(key, size)));
   if (!row || !length) throw notFound('file');
 

@@ -4,7 +4,7 @@ import { sweepUploads } from './lifetime';
 import { personalData } from './personal-data';
 import { endpoints } from './routes';
 
-export { ANYONE, mediaUrl } from './addresses';
+export { ANYONE, pictureUrl, pictureUrlIn } from './addresses';
 export { attachMedia, deleteMedia, deleteMediaOf, giveMedia, replaceMedia } from './lifetime';
 export { StorageFullError } from './quota';
 export { loadMedia, type MediaRow, mediaJson, presentMedia } from './refs';

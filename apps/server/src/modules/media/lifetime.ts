@@ -14,7 +14,7 @@ interface Claim {
   keys: string[];
   /** The request's field, for the error. */
   field: string;
-  /** Whose guard decides who may read them. Without one, they are shown through `ANYONE`. */
+  /** Whose guard decides who may read them. Without one, they are pictures that anyone may see. */
   record?: { type: RecordType; id: string };
   orOneVideo?: boolean;
 }

@@ -13,7 +13,10 @@ export const endpoints = (guards: MediaGuards): Endpoint[] => [
   }),
 
   read(contract.media.download, (ctx, { params, query, range }) => {
-    checkSignature(ctx, `download for ${query.for}`, mediaKeyOf(params), query);
-    return download(ctx, guards, { key: mediaKeyOf(params), size: query.size, reader: query.for, range });
+    const key = mediaKeyOf(params);
+    if (query.for === undefined)
+      return download(ctx, guards, { key, size: 'thumb', reader: undefined, range });
+    checkSignature(ctx, `download for ${query.for}`, key, query);
+    return download(ctx, guards, { key, size: query.size, reader: query.for, range });
   }),
 ];

@@ -7,11 +7,11 @@ export const asJson = <Value>(value: Value): RawBuilder<Value> => sql`${JSON.str
 export const isoTime = (column: string): RawBuilder<string> =>
   sql`to_char(${sql.ref(column)} at time zone 'utc', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
-/** Many columns as one JSON value, which Node reads in a third of the time. A text is the name of a column. */
-export function jsonRow<Row>(
-  fields: Record<keyof Row & string, string | RawBuilder<unknown>>,
-  from: RawBuilder<unknown> = sql``,
-): RawBuilder<Row> {
+/** A text is the name of a column. */
+export type JsonFields<Row> = Record<keyof Row & string, string | RawBuilder<unknown>>;
+
+/** Many columns as one JSON value, which Node reads in a third of the time. */
+export function jsonRow<Row>(fields: JsonFields<Row>, from: RawBuilder<unknown> = sql``): RawBuilder<Row> {
   const columns = Object.entries<string | RawBuilder<unknown>>(fields).map(
     ([name, value]) => sql`${typeof value === 'string' ? sql.ref(value) : value} as ${sql.raw(`"${name}"`)}`,
   );

@@ -4,6 +4,7 @@ import type { Route } from '@fieldday/core';
 import type { z } from 'zod';
 import { type Ctx, type Tx, transact } from '../context';
 import { runOnce } from './idempotency';
+import type { WithJsonText } from './json-text';
 
 export interface Viewer {
   id: string;
@@ -35,10 +36,12 @@ interface Call<R extends Route> {
   address: string | undefined;
 }
 
-type Handler<R extends Route, Context> = (
+type Reply<R extends Route> = R['reply'] extends z.ZodType ? z.output<R['reply']> : FileReply;
+
+type Handler<R extends Route, Context, Result = Reply<R>> = (
   context: Context,
   call: Call<R>,
-) => Promise<R['reply'] extends z.ZodType ? z.output<R['reply']> : FileReply>;
+) => Promise<Result>;
 
 export interface UntypedCall {
   viewer: Viewer | undefined;
@@ -55,12 +58,14 @@ export interface Endpoint {
   handle(ctx: Ctx, call: UntypedCall): Promise<unknown>;
 }
 
-function direct<R extends Route>(route: R, handler: Handler<R, Ctx>): Endpoint {
+function direct<R extends Route>(route: R, handler: Handler<R, Ctx, unknown>): Endpoint {
   return { route, handle: (ctx, call) => handler(ctx, call as unknown as Call<R>) };
 }
 
-export const read: <R extends Route & { method: 'GET' }>(route: R, handler: Handler<R, Ctx>) => Endpoint =
-  direct;
+export const read: <R extends Route & { method: 'GET' }>(
+  route: R,
+  handler: Handler<R, Ctx, WithJsonText<Reply<R>>>,
+) => Endpoint = direct;
 
 /** A write that opens its own transactions, around slow work such as hashing. No reply is stored for it. */
 export const writeDirect: <R extends Route & ({ secret: true } | { access: 'public' } | { body: 'bytes' })>(

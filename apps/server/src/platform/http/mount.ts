@@ -5,6 +5,7 @@ import type { Ctx } from '../context';
 import { callerAddress } from './callers';
 import type { Endpoint, FileReply, Viewer } from './endpoint';
 import { parseInput, queryParser } from './input';
+import { hasJsonText, sendWithJsonText } from './json-text';
 import { wordFilter } from './word-filter';
 
 export interface Gate {
@@ -46,12 +47,13 @@ function idempotencyKeyOf(request: FastifyRequest): string | undefined {
 function mountOne(app: FastifyInstance, gate: Gate, { route, handle }: Endpoint): void {
   const screen = wordFilter(gate.context().config.bannedWords, route.screened);
   const parseQuery = route.query && queryParser(route.query);
+  const replySchema = typeof route.reply === 'string' ? undefined : jsonSchemaOf(route.reply, 'output');
   app.route({
     method: route.method,
     url: route.path,
     bodyLimit: route.maxBytes,
     // Fastify writes only the declared fields, so a column that a query selects by mistake goes nowhere.
-    schema: typeof route.reply === 'string' ? {} : { response: { 200: jsonSchemaOf(route.reply, 'output') } },
+    schema: replySchema ? { response: { 200: replySchema } } : {},
     async handler(request, reply) {
       const ctx = gate.context();
       const result = await handle(ctx, {
@@ -67,6 +69,7 @@ function mountOne(app: FastifyInstance, gate: Gate, { route, handle }: Endpoint)
         idempotencyKey: idempotencyKeyOf(request),
       });
       reply.header('cache-control', 'no-store');
+      if (replySchema && hasJsonText(result)) return sendWithJsonText(reply, replySchema, result);
       if (typeof route.reply !== 'string') return result;
       const { content, status = 200, headers = {} } = result as FileReply;
       const type = route.reply.startsWith('text/') ? `${route.reply}; charset=utf-8` : route.reply;

@@ -14,7 +14,7 @@ import { tooLarge } from '../../../platform/http/bytes';
 import { isSuspended } from '../../accounts';
 import { findClub, type Standing } from '../../clubs';
 import { eventVisibleTo } from '../access';
-import { presentFacts, presentSummary, selectSummaries } from '../queries';
+import { factsJson, selectSummaries } from '../queries';
 
 const MAX_SESSIONS = 5000;
 const ON_PUBLIC_PAGE = 10;
@@ -49,23 +49,23 @@ export async function listSessions(
   if (rows.length > MAX_SESSIONS)
     throw tooLarge(`These days hold over ${MAX_SESSIONS.toLocaleString('en')} sessions. Ask for fewer.`);
   return rows.map((row) => ({
-    ...presentSummary(ctx, row),
+    ...row.summary,
     teamId: club.role && row.teamId,
     coachId: club.role && row.coachId,
   }));
 }
 
-export async function publishedSessions({ db, now }: Ctx, clubId: string): Promise<EventFacts[]> {
-  const rows = await db
+export async function publishedSessions(ctx: Ctx, clubId: string): Promise<EventFacts[]> {
+  const rows = await ctx.db
     .selectFrom('events')
-    .selectAll()
+    .select(factsJson(ctx).as('facts'))
     .where('clubId', '=', clubId)
-    .where('startsAt', '>', now)
+    .where('startsAt', '>', ctx.now)
     .where('visibility', '=', 'public')
     .where('cancelledAt', 'is', null)
     .where(sql<boolean>`not ${isSuspended('events.hostId')}`)
     .orderBy('startsAt')
     .limit(ON_PUBLIC_PAGE)
     .execute();
-  return rows.map((row) => presentFacts(row, now));
+  return rows.map(({ facts }) => facts);
 }

@@ -1,10 +1,11 @@
+import type { ClubBadge } from '@fieldday/core';
 import { type RawBuilder, sql } from 'kysely';
 import { DateTime } from 'luxon';
 import type { Tx } from '../../../platform/context';
 import type { Job } from '../../../platform/jobs';
 import { digest, randomToken } from '../../../platform/signer';
 import { recipients } from '../../accounts';
-import { type BadgeRow, badgeOf, roster } from '../../clubs';
+import { badgeOf, roster } from '../../clubs';
 import type { EventRow } from '../access';
 import { replyDeadline } from './details';
 
@@ -22,7 +23,7 @@ type Unsent = Pick<EventRow, 'startsAt' | 'timeZone' | 'placeName' | 'replyHours
   subject: string;
   name: string;
   to: string;
-  club: BadgeRow;
+  club: ClubBadge;
 };
 
 function textOf(mail: Unsent, link: string): string {
@@ -34,7 +35,7 @@ function textOf(mail: Unsent, link: string): string {
     mail.subject,
     `${at(mail.startsAt)}\n${mail.placeName}`,
     `${mail.cancelledAt ? 'Details:' : question}\n${link}`,
-    `${mail.club[1]} sends this through Fieldday.`,
+    `${mail.club.name} sends this through Fieldday.`,
   ].join('\n\n');
 }
 
@@ -42,7 +43,7 @@ export const sendSessionMails: Job<{ ids: number[] }> = {
   name: 'send-session-mails',
   async run(ctx, { ids }) {
     const { rows } = await sql<Unsent>`
-      select mail.id, subject, entry.name, ${addressOfEntry} as to, ${badgeOf('events.clubId')} as club, starts_at, events.time_zone, place_name, reply_hours, cancelled_at
+      select mail.id, subject, entry.name, ${addressOfEntry} as to, ${badgeOf(ctx, 'events.clubId')} as club, starts_at, events.time_zone, place_name, reply_hours, cancelled_at
       from ${mailsWithEntries}
       where mail.id = any(${ids}::bigint[]) and sent_to is null and ${addressOfEntry} is not null and ends_at > ${ctx.now}
         and case when entry.user_id is null then entry.wants_mail else not 'clubs' = any(recipient.muted_topics) end`.execute(
@@ -53,7 +54,7 @@ export const sendSessionMails: Job<{ ids: number[] }> = {
       const token = randomToken(16);
       const text = textOf(mail, `${ctx.config.publicUrl}/app/r/${token}`);
       // One address that fails must not keep the mail from the others.
-      await ctx.mailer?.send({ to: mail.to, subject: `${mail.club[1]}: ${mail.subject}`, text }).then(
+      await ctx.mailer?.send({ to: mail.to, subject: `${mail.club.name}: ${mail.subject}`, text }).then(
         () =>
           ctx.db
             .updateTable('sessionMails')

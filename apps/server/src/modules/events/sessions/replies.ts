@@ -1,6 +1,8 @@
 import {
   ApiError,
+  type ClubBadge,
   conflict,
+  type EventFacts,
   HOUR_MS,
   MAX_REPLY_HOURS,
   type MailedReply,
@@ -14,7 +16,6 @@ import { digest } from '../../../platform/signer';
 import { type Limit, throttle } from '../../../platform/throttle';
 import { people, presentPerson, visibleTo } from '../../accounts';
 import {
-  type BadgeRow,
   badgeOf,
   type Entry,
   findClub,
@@ -26,7 +27,7 @@ import {
   setWantsMail,
 } from '../../clubs';
 import { type EventRow, findEvent, lockEvent, requireScheduled } from '../access';
-import { presentFacts } from '../queries';
+import { factsJson } from '../queries';
 import { decline, holderOf, requireRepliesOpen, takePlace } from '../seats';
 import { replyDeadline } from './details';
 import { isInvited, replyOfEntry } from './invited';
@@ -143,13 +144,13 @@ export const chaseReplies: Job<object> = {
 
 type Mailed = EventRow &
   Pick<MailedReply, 'name' | 'reply'> &
-  Omit<Entry, 'id'> & { memberId: string; wantsMail: boolean; club: BadgeRow };
+  Omit<Entry, 'id'> & { memberId: string; wantsMail: boolean; club: ClubBadge; facts: EventFacts };
 
-async function findMailed({ db }: Ctx, token: string): Promise<Mailed> {
+async function findMailed(ctx: Ctx, token: string): Promise<Mailed> {
   const { rows } = await sql<Mailed>`
-    select events.*, entry.id as member_id, entry.user_id, entry.is_junior, entry.name, entry.wants_mail, ${replyOfEntry} as reply, ${badgeOf('events.clubId')} as club
+    select events.*, entry.id as member_id, entry.user_id, entry.is_junior, entry.name, entry.wants_mail, ${replyOfEntry} as reply, ${badgeOf(ctx, 'events.clubId')} as club, ${factsJson(ctx)} as facts
     from ${mailsWithEntries}
-    where token_digest = ${digest(token)} and sent_to in (${addressOfEntry}, entry.email)`.execute(db);
+    where token_digest = ${digest(token)} and sent_to in (${addressOfEntry}, entry.email)`.execute(ctx.db);
   if (!rows[0])
     throw new ApiError(404, 'not_found', 'This link no longer works. Ask the club for a new one.');
   return rows[0];
@@ -158,9 +159,9 @@ async function findMailed({ db }: Ctx, token: string): Promise<Mailed> {
 export async function getMailedReply(ctx: Ctx, token: string): Promise<MailedReply> {
   const row = await findMailed(ctx, token);
   return {
-    clubName: row.club[1],
+    clubName: row.club.name,
     name: row.name,
-    event: { ...presentFacts(row, ctx.now), description: row.description },
+    event: { ...row.facts, description: row.description },
     reply: row.reply,
     replyBy: replyDeadline(row)?.toISOString() ?? null,
     wantsMail: row.userId ? null : row.wantsMail,
