@@ -67,7 +67,7 @@ test('a recording survives a closed page, and neither the gap nor a pause adds d
   await startWalk(rita);
   await walk(rita, 47, 10, '0,02 km');
   await rita.page.reload();
-  await rita.sees('Fieldday was closed while recording. Everything up to then is here: resume, or finish.');
+  await rita.sees('Recording was interrupted. Everything up to then is here: resume, or finish.');
   await walk(rita, 47.001, 0, '0,02 km');
   await rita.press('Resume');
   await rita.sees('GPS is good');

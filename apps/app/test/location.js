@@ -28,6 +28,9 @@ const fake = {
   },
   grant: ({ approximate = false } = {}) => void Object.assign(state, { granted: true, approximate }),
   deny: () => void Object.assign(state, { granted: false }),
+  /** Android restores the updates of an app that was killed, but without their foreground service. */
+  kill: () => void Object.assign(state, { hasService: false }),
+  hasService: () => state.started.size > 0 && state.hasService,
   turnOff: () => void Object.assign(state, { enabled: false }),
   /** Resolves once the app has stored the batch. While updates are stopped, it only moves the phone. */
   async emit(fixes) {
@@ -58,6 +61,7 @@ module.exports = {
     if (!state.granted) throw new Error('Not authorized to use location services');
     if (Platform.OS === 'android' && !options.foregroundService)
       throw new Error('Not authorized to use background location services');
+    state.hasService = true;
     state.started.set(name, { accuracy: 3, pausesUpdatesAutomatically: true, ...options });
   },
   async stopLocationUpdatesAsync(name) {

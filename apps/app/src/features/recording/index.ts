@@ -1,3 +1,3 @@
 export { FinishRecordingScreen } from './finish';
 export { RecordButton, RecordScreen } from './record-screen';
-export { discardRecording, loadRecording } from './recorder';
+export { attendToRecording, discardRecording } from './recorder';

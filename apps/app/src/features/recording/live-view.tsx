@@ -106,7 +106,7 @@ export function LiveView({ recording }: { recording: Recording }): ReactNode {
         <Clock recording={recording} distanceM={track.distanceM} speed={speed} />
       </Board>
       {wasInterrupted && (
-        <Notice text="Fieldday was closed while recording. Everything up to then is here: resume, or finish." />
+        <Notice text="Recording was interrupted. Everything up to then is here: resume, or finish." />
       )}
       {recording.usesGps && !tracker.worksLocked && !isPaused(recording) && (
         <Notice text="Keep this page open and the screen on." />

@@ -5,7 +5,7 @@ import { Linking, Platform } from 'react-native';
 import { useMe } from '@/data/account';
 import { useSession } from '@/data/session';
 import { usePlan } from '@/features/plan';
-import { tracker } from '@/platform/tracker';
+import { type Obstacle, tracker } from '@/platform/tracker';
 import { ask } from '@/ui/ask';
 import { Button, IconButton } from '@/ui/button';
 import { Checkbox, Field } from '@/ui/field';
@@ -28,7 +28,7 @@ import {
 } from './recorder';
 import { isPaused, type Recording } from './recording';
 
-const PROBLEMS: Record<Exclude<StartOutcome, 'started'>, string> = {
+const PROBLEMS: Record<Obstacle, string> = {
   refused: "Fieldday isn't allowed to use your location. Allow it, or record the time alone.",
   approximate: 'Recording a route needs your precise location.',
   off: 'Location is off on this device. Turn it on, or record the time alone.',

@@ -34,7 +34,7 @@ async function keep(recording: Recording, more: Partial<Recorder> = {}): Promise
   useRecorder.setState({ recording, isAdrift: false, wasInterrupted: false, ...more });
 }
 
-export function loadRecording(owner: string): Promise<void> {
+function loadRecording(owner: string): Promise<void> {
   return inTurn(async (state) => {
     if (state.owner === owner) return;
     const stored = await readStored(owner);
@@ -43,13 +43,26 @@ export function loadRecording(owner: string): Promise<void> {
   });
 }
 
-/** Pauses a recording that a killed app left running, at the last moment that is known of it. */
+/**
+ * Goes on with a recording that a restart of the app has barely broken. Any other that lost its GPS is paused at
+ * the last moment that is known of it.
+ */
 export function recover(): Promise<void> {
   return inTurn(async (state) => {
-    const { recording } = state;
-    if (recording?.usesGps && !isPaused(recording) && !(await tracker.isRunning()))
-      await keep(paused(recording, lastSign(state)), { wasInterrupted: true });
+    const { recording, isAdrift } = state;
+    if (!recording?.usesGps || isPaused(recording)) return;
+    const wasDead = isAdrift && Date.now() - lastSign(state) > RESTART_GAP_MS;
+    const canGoOn = !wasDead && (await tracker.isRunning());
+    if (canGoOn && (await tracker.start().catch(() => undefined)) === 'started') return;
+    await keep(paused(recording, lastSign(state)), { wasInterrupted: true });
+    await tracker.stop();
   });
+}
+
+/** For whenever the app comes to the front. A browser only looks, since another of its tabs may be recording. */
+export async function attendToRecording(owner: string): Promise<void> {
+  await loadRecording(owner);
+  if (tracker.worksLocked) await recover();
 }
 
 async function receive(batch: Fix[]): Promise<void> {
@@ -57,7 +70,8 @@ async function receive(batch: Fix[]): Promise<void> {
   if (owner) await loadRecording(owner);
   await inTurn(async (state) => {
     let { recording } = state;
-    if (!recording) return;
+    // Updates outlive the app, so a start that was never stored would drain the battery for good.
+    if (!recording) return tracker.stop();
     const fresh = usable(recording, batch, state.fixes.at(-1)?.time);
     const [first] = fresh;
     if (first && state.isAdrift) {
@@ -102,7 +116,7 @@ export function pauseRecording(): Promise<void> {
 export function resumeRecording(): Promise<StartOutcome> {
   const at = Date.now();
   return inTurn(async ({ recording }) => {
-    const outcome = recording?.usesGps && !(await tracker.isRunning()) ? await tracker.start() : 'started';
+    const outcome = recording?.usesGps ? await tracker.start() : 'started';
     if (recording && outcome === 'started') await keep(resumed(recording, at));
     return outcome;
   });

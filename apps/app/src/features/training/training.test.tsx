@@ -1,12 +1,17 @@
 import { contract } from '@fieldday/core';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import * as SecureStore from 'expo-secure-store';
+import Storage from 'expo-sqlite/kv-store';
 import { Platform } from 'react-native';
+import { useSession } from '@/data/session';
 import { pauseRecording, useRecorder } from '@/features/recording/recorder';
+import { tracker } from '@/platform/tracker';
 import { fake as healthConnect } from '../../../test/health-connect';
 import { fake as healthKit } from '../../../test/healthkit';
 import { launch, member, press, relaunch, sees, type } from '../../../test/launch';
 import { fake as gps } from '../../../test/location';
 import { syncHealth } from '../health/sync';
+import { storeFixes, storeRecording } from '../recording/storage';
 
 const store = Platform.OS === 'ios' ? healthKit : healthConnect;
 const activitiesOf = async (person) => (await person.call(contract.activities.list)).items;
@@ -104,4 +109,63 @@ test('batches that arrive for an app that was killed are stored, and the gap is 
   clock.mockRestore();
   relaunch('record');
   expect(await screen.findByLabelText(/^Distance: 0[.,]2 km/)).toBeOnTheScreen();
+});
+
+describe('a recording whose app was killed', () => {
+  /** Leaves a minute's walk on the phone, whose last fix came `agoMs` ago. */
+  async function killedRecording({ agoMs, isPaused = false }) {
+    // Whoever was signed in is signed out first, since that stops GPS.
+    useSession.setState({ session: undefined });
+    const ada = await member('Ada Example');
+    const end = Date.now() - agoMs;
+    const spans = [{ from: end - 60_000, to: isPaused ? end : undefined }];
+    const recording = { id: 'walk', userId: ada.id, sport: 'walking', usesGps: true, spans };
+    gps.grant();
+    await tracker.start();
+    gps.kill();
+    useRecorder.setState({ fixes: [] }, true);
+    Storage.items.clear();
+    SecureStore.items.set('session', JSON.stringify(ada.session));
+    await storeRecording(recording);
+    await storeFixes(ada.id, [{ lat: 47, lng: 8, time: end, accuracy: 5, altitude: null }], 0);
+    return end;
+  }
+  // A last fix that lies ahead is recent however slowly the test runs.
+  const JUST_NOW = -600_000;
+  const spans = () => useRecorder.getState().recording?.spans;
+
+  test('a moment ago goes on behind a locked screen, whichever screen opens', async () => {
+    await killedRecording({ agoMs: JUST_NOW });
+    relaunch('profile');
+    await waitFor(() => expect(gps.hasService()).toBe(true));
+    expect(spans()).toEqual([{ from: expect.any(Number) }]);
+  });
+
+  test.each([
+    ['an hour ago', 3_600_000, () => {}],
+    ['when it was allowed only once', JUST_NOW, gps.deny],
+  ])('%s is paused at its last fix, and GPS rests', async (_, agoMs, meanwhile) => {
+    const end = await killedRecording({ agoMs });
+    meanwhile();
+    relaunch('record');
+    await sees(/^Recording was interrupted/);
+    expect(spans()).toMatchObject([{ to: end }]);
+    await waitFor(() => expect(gps.options()).toBeUndefined());
+  });
+
+  test('during a pause goes on behind a locked screen when it is resumed', async () => {
+    await killedRecording({ agoMs: 60_000, isPaused: true });
+    relaunch('record');
+    await press('Resume');
+    await waitFor(() => expect(gps.hasService()).toBe(true));
+  });
+
+  test('before it was stored does not leave GPS on', async () => {
+    gps.grant();
+    await tracker.start();
+    useRecorder.setState({ fixes: [] }, true);
+    Storage.items.clear();
+    await gps.emit([{ lat: 47, lng: 8 }]);
+    expect(gps.options()).toBeUndefined();
+  });
 });

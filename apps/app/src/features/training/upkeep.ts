@@ -10,7 +10,7 @@ import { useExercises } from '@/features/exercises';
 import { syncQuietly } from '@/features/health';
 import { useMyCoaching } from '@/features/my-coach';
 import { usePlan } from '@/features/plan';
-import { loadRecording } from '@/features/recording';
+import { attendToRecording } from '@/features/recording';
 import { useLastSets } from '@/features/workouts';
 import { useFormat } from '@/ui/use-format';
 
@@ -33,7 +33,7 @@ export function useTrainingUpkeep(): void {
   const timeZone = useFormat().region.zone;
   const [isInForeground, isReachable] = [useInForeground(), useConnection(({ reachable }) => reachable)];
   const userId = me?.id;
-  useEffect(() => void (userId && loadRecording(userId)), [userId]);
+  useEffect(() => void (userId && isInForeground && attendToRecording(userId)), [userId, isInForeground]);
 
   // biome-ignore lint/correctness/useExhaustiveDependencies: a connection that comes back is a reason to sync
   useEffect(() => void (isInForeground && syncQuietly()), [isInForeground, isReachable]);

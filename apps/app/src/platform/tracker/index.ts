@@ -1,9 +1,9 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { deliver, onFixes } from './delivery';
-import type { Tracker } from './types';
+import type { Obstacle, Tracker } from './types';
 
-export type { Fix, Tracker } from './types';
+export type { Fix, Obstacle, Tracker } from './types';
 
 const TASK = 'fieldday-recording';
 
@@ -12,16 +12,29 @@ defineTask<{ locations?: Location.LocationObject[] } | null>(TASK, async ({ data
   if (data?.locations?.length) await deliver(data.locations);
 });
 
+/** It stays so after the app is killed, the phone restarts or the permission ends, when no fixes come any more. */
+const isRegistered = (): Promise<boolean> => Location.hasStartedLocationUpdatesAsync(TASK);
+
+async function obstacle(
+  permission: () => Promise<Location.LocationPermissionResponse>,
+): Promise<Obstacle | undefined> {
+  // Checked first, because iOS reports location that is off as a refusal.
+  if (!(await Location.hasServicesEnabledAsync())) return 'off';
+  const { granted, ios, android } = await permission();
+  if (!granted) return 'refused';
+  return ios?.accuracy === 'reduced' || android?.accuracy === 'coarse' ? 'approximate' : undefined;
+}
+
 export const tracker: Tracker = {
   worksLocked: true,
   onFixes,
 
   async start(): ReturnType<Tracker['start']> {
-    // Checked first, because iOS reports location that is off as a refusal.
-    if (!(await Location.hasServicesEnabledAsync())) return 'off';
-    const { granted, ios, android } = await Location.requestForegroundPermissionsAsync();
-    if (!granted) return 'refused';
-    if (ios?.accuracy === 'reduced' || android?.accuracy === 'coarse') return 'approximate';
+    // Asking can take an Android app off the screen for a moment, so a permission that stands is not asked for.
+    const found =
+      (await obstacle(Location.getForegroundPermissionsAsync)) &&
+      (await obstacle(Location.requestForegroundPermissionsAsync));
+    if (found) return found;
 
     await Location.startLocationUpdatesAsync(TASK, {
       accuracy: Location.Accuracy.Highest,
@@ -41,8 +54,9 @@ export const tracker: Tracker = {
   },
 
   async stop(): Promise<void> {
-    if (await tracker.isRunning()) await Location.stopLocationUpdatesAsync(TASK);
+    if (await isRegistered()) await Location.stopLocationUpdatesAsync(TASK);
   },
 
-  isRunning: (): Promise<boolean> => Location.hasStartedLocationUpdatesAsync(TASK),
+  isRunning: async (): Promise<boolean> =>
+    (await isRegistered()) && !(await obstacle(Location.getForegroundPermissionsAsync)),
 };

@@ -2,7 +2,7 @@ import { deliver, onFixes } from './delivery';
 import type { Tracker } from './types';
 import { keepScreenOn, letScreenSleep } from './wake-lock';
 
-export type { Fix, Tracker } from './types';
+export type { Fix, Obstacle, Tracker } from './types';
 
 type Outcome = Awaited<ReturnType<Tracker['start']>>;
 

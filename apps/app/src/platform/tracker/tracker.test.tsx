@@ -1,4 +1,4 @@
-import { fake } from '../../../test/location';
+import { fake, requestForegroundPermissionsAsync as prompt } from '../../../test/location';
 import { type Fix, tracker } from '.';
 
 const fix = (time: number, accuracy: number | null = 5): Fix => ({
@@ -25,6 +25,14 @@ test.each([
   arrange();
   expect(await tracker.start()).toBe(outcome);
   expect(await tracker.isRunning()).toBe(false);
+});
+
+test('permission is asked for only while it is missing', async () => {
+  prompt.mockClear();
+  await tracker.start();
+  fake.grant();
+  await tracker.start();
+  expect(prompt).toHaveBeenCalledTimes(1);
 });
 
 test('it asks for the highest accuracy, never pauses itself, and shows that it is running', async () => {
@@ -58,6 +66,15 @@ test('a batch waits until the one before is stored, even if that fails', async (
   await tracker.start();
   await Promise.allSettled([fake.emit([fix(1000)]), fake.emit([fix(2000)])]);
   expect(batches).toEqual([[fix(1000)], [fix(2000)]]);
+});
+
+test('updates whose permission has ended no longer count as running, and can still be stopped', async () => {
+  fake.grant();
+  await tracker.start();
+  fake.deny();
+  expect(await tracker.isRunning()).toBe(false);
+  await tracker.stop();
+  expect(fake.options()).toBeUndefined();
 });
 
 test('stopping ends the fixes, and can be repeated', async () => {
