@@ -1,12 +1,10 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
-import { Platform, Share } from 'react-native';
+import { CAN_SHARE, share } from '@/platform/sharing';
 import { Button } from './button';
 import { Row } from './layout';
 import { toast } from './toast';
 import { useAction } from './use-action';
-
-const CAN_SHARE = Platform.OS !== 'web' || (typeof navigator !== 'undefined' && 'share' in navigator);
 
 /** Ways to pass an address on. `text` goes before it in a message. */
 export function LinkButtons({ url, text }: { url: string; text: string }): ReactNode {
@@ -20,7 +18,7 @@ export function LinkButtons({ url, text }: { url: string; text: string }): React
         <Button
           icon="share-variant"
           label="Share"
-          onPress={() => Share.share({ message: `${text} ${url}` }).catch(() => undefined)}
+          onPress={() => share({ message: `${text} ${url}` })}
           style={{ flex: 1 }}
         />
       )}

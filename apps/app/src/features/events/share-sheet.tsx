@@ -3,9 +3,9 @@ import { useQuery } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
-import { Platform, Share } from 'react-native';
 import { api } from '@/data/api';
 import { SERVER_URL } from '@/platform/server-url';
+import { CAN_SHARE, share } from '@/platform/sharing';
 import { Button } from '@/ui/button';
 import { messageOf } from '@/ui/error-message';
 import { Input } from '@/ui/field';
@@ -18,8 +18,6 @@ import { useColors } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
 
 const { shareLink, revokeShareLink, sharedCard } = contract.events;
-
-const CAN_SHARE = Platform.OS !== 'web' || 'share' in navigator;
 
 const cardOf = (url: string): string =>
   SERVER_URL + sharedCard.path.replace(':token', url.slice(url.lastIndexOf('/') + 1));
@@ -77,11 +75,7 @@ export function ShareSheet({ event, onClose }: { event: EventDetail; onClose(): 
                   kind="primary"
                   icon="share-variant"
                   label="Send"
-                  onPress={() =>
-                    Share.share({ title: event.title, message: `${event.title}\n${url}` }).catch(
-                      () => undefined,
-                    )
-                  }
+                  onPress={() => share({ title: event.title, message: `${event.title}\n${url}` })}
                   style={{ flex: 1 }}
                 />
               )}
