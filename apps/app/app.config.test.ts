@@ -3,6 +3,9 @@ import { existsSync, readFileSync } from 'node:fs';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { dependencies } from './package.json';
 
+const HEALTH_PRIVACY =
+  'modules/health-privacy/android/src/main/java/app/fieldday/healthprivacy/HealthPrivacyPackage.kt';
+
 const options = {
   cwd: import.meta.dirname,
   env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
@@ -83,12 +86,43 @@ test("Android libraries' own manifests add only notifications and the state of t
   ]);
 });
 
-test('an EAS build is refused unless its server is on HTTPS', async () => {
+test("Health Connect's link to the privacy policy reaches the module that opens it", () => {
+  const [application] = _internal.modResults.android.manifest.manifest.application;
+  const source = readFileSync(new URL(HEALTH_PRIVACY, import.meta.url), 'utf8');
+  const actions = [...application.activity, ...application['activity-alias']]
+    .flatMap((activity) => activity['intent-filter'] ?? [])
+    .flatMap(({ action }) => action.map(({ $ }) => $['android:name']))
+    .filter((name) => /PERMISSION/.test(name));
+  expect(actions).toHaveLength(2);
+  for (const action of actions) expect(source).toContain(`"${action}"`);
+  const { modules } = JSON.parse(
+    execFileSync('npx expo-modules-autolinking resolve --platform android --json', options).toString(),
+  );
+  expect(modules.flatMap(({ projects = [] }) => projects).flatMap(({ packages }) => packages)).toContain(
+    'app.fieldday.healthprivacy.HealthPrivacyPackage',
+  );
+});
+
+function configFor(serverUrl, profile = 'production') {
   onTestFinished(() => vi.unstubAllEnvs());
-  function configFor(serverUrl) {
-    vi.resetModules().stubEnv('EAS_BUILD_PROFILE', 'production').stubEnv('SERVER_URL', serverUrl);
-    return import('./app.config');
-  }
+  vi.resetModules().stubEnv('EAS_BUILD_PROFILE', profile).stubEnv('SERVER_URL', serverUrl);
+  return import('./app.config');
+}
+
+test("both apps claim the links of a server on HTTPS, and no other's", async () => {
+  expect((await configFor('https://sport.example.org/')).default).toMatchObject({
+    ios: { associatedDomains: ['applinks:sport.example.org'] },
+    android: {
+      intentFilters: [{ autoVerify: true, data: [{ host: 'sport.example.org', pathPrefix: '/app/' }] }],
+    },
+  });
+  expect((await configFor('http://192.168.1.20:4000', '')).default).toMatchObject({
+    ios: { associatedDomains: undefined },
+    android: { intentFilters: undefined },
+  });
+});
+
+test('an EAS build is refused unless its server is on HTTPS', async () => {
   for (const wrong of [undefined, 'http://sport.example.org'])
     await expect(configFor(wrong)).rejects.toThrow('SERVER_URL');
   expect((await configFor('https://sport.example.org')).default.extra.serverUrl).toBe(

@@ -10,6 +10,9 @@ if (process.env.EAS_BUILD_PROFILE && !/^https:\/\/[^\s/]+\/?$/.test(process.env.
     "SERVER_URL: an EAS build needs the server's HTTPS origin, such as https://sport.example.org",
   );
 
+/** Phones verify an app's claim to a host only over HTTPS on its usual port. */
+const LINKED_HOST = /^https:\/\/([^\s/:]+)\/?$/.exec(process.env.SERVER_URL ?? '')?.[1];
+
 const HEALTH_WRITES = ['STEPS', 'DISTANCE', 'ACTIVE_CALORIES_BURNED', 'EXERCISE'];
 // No dialog asks for routes. Declaring them lets a person allow them in Health Connect's settings.
 const HEALTH_READS = [...HEALTH_WRITES, 'HEART_RATE', 'EXERCISE_ROUTES', 'HEALTH_DATA_HISTORY'];
@@ -32,6 +35,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     usesAppleSignIn: true,
+    associatedDomains: LINKED_HOST ? [`applinks:${LINKED_HOST}`] : undefined,
     // Plain HTTP only to a sandbox on the local network.
     infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
     config: { usesNonExemptEncryption: false },
@@ -40,6 +44,16 @@ const config: ExpoConfig = {
     package: APP_ID,
     googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: INK },
+    intentFilters: LINKED_HOST
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: [{ scheme: 'https', host: LINKED_HOST, pathPrefix: '/app/' }],
+          },
+        ]
+      : undefined,
     permissions: [
       ...HEALTH_READS.map((record) => `health.READ_${record}`),
       ...HEALTH_WRITES.map((record) => `health.WRITE_${record}`),
@@ -61,7 +75,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-apple-authentication',
     'expo-iap',
-    'expo-notifications',
+    // Android draws only an icon's outline in the status bar, also for a running recording.
+    ['expo-notifications', { icon: './assets/icon-notification.png', color: INK }],
     'react-native-health-connect',
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     ['expo-splash-screen', { image: './assets/icon-foreground.png', imageWidth: 200, backgroundColor: INK }],

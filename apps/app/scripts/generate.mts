@@ -36,11 +36,11 @@ writeFileSync(
 );
 
 /** A floodlight whose lit lamps spell an F. `scale` leaves the margin that each platform crops. */
-function appIcon(scale: number, background: string): Buffer {
+function appIcon(scale: number, background: string, [lit, unlit] = ['#FFB915', '#2A3345']): Buffer {
   const lamps = ['###', '##.', '#..'].flatMap((row, y) =>
     [...row].map(
       (lamp, x) =>
-        `<rect x="${x * 22 - 31}" y="${y * 22 - 31}" width="18" height="18" rx="2" fill="${lamp === '#' ? '#FFB915' : '#2A3345'}"/>`,
+        `<rect x="${x * 22 - 31}" y="${y * 22 - 31}" width="18" height="18" rx="2" fill="${lamp === '#' ? lit : unlit}"/>`,
     ),
   );
   return Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024" viewBox="-50 -50 100 100">
@@ -49,4 +49,7 @@ function appIcon(scale: number, background: string): Buffer {
 const asset = (name: string): string => new URL(`../assets/${name}`, import.meta.url).pathname;
 await sharp(appIcon(0.95, '#0F1420')).removeAlpha().toFile(asset('icon.png'));
 await sharp(appIcon(0.66, 'none')).toFile(asset('icon-foreground.png'));
+await sharp(appIcon(1.4, 'none', ['#FFFFFF', 'none']))
+  .resize(96)
+  .toFile(asset('icon-notification.png'));
 await sharp(appIcon(1.2, '#0F1420')).resize(96).toFile(asset('favicon.png'));

@@ -8,6 +8,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactNode, useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { takeDestination } from '@/data/destination';
 import { useSession } from '@/data/session';
 import { SERVER_URL } from '@/platform/server-url';
@@ -49,6 +50,10 @@ export function Navigation({ stage, inside }: { stage: Stage; inside: Arrival['i
     prefixes: ['fieldday://', SERVER_URL],
     config: ADDRESSES,
     getStateFromPath: (path) => stateFor(path, stage, screens),
+    // A link that reaches a running phone app opens on top. A browser's address stands for all that is open.
+    ...(Platform.OS !== 'web' && {
+      getActionFromState: ({ routes }) => getActionFromState({ routes: routes.slice(-1) }),
+    }),
   };
 
   // Each change of stage or of account starts afresh, at the place that was kept.

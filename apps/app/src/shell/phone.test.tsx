@@ -8,10 +8,11 @@ import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import Storage from 'expo-sqlite/kv-store';
 import { DateTime } from 'luxon';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { requestPermission } from 'react-native-health-connect';
 import { AppleButton } from '@/platform/apple';
 import {
+  account,
   hostEvent,
   launch,
   member,
@@ -95,6 +96,31 @@ test('messages written offline survive a restart, and arrive once, in order', as
     'two',
     'one',
   ]);
+});
+
+const follow = (url) => act(async () => Linking.addEventListener.mock.lastCall[1]({ url }));
+
+test("a link to the server's host opens on top of a half-typed form", async () => {
+  const host = await member('Hal Host');
+  const { id } = await hostEvent(host);
+  launch(host, 'events/new');
+  await type('Title', 'Sunrise run');
+  await follow(`${process.env.E2E_URL}/app/events/${id}`);
+  await sees('1/2');
+  await press('Back');
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Sunrise run');
+});
+
+test("Health Connect's link shows the privacy policy, signed out and in the middle of onboarding", async () => {
+  launch(undefined, 'legal/privacy');
+  await sees('Health data');
+  screen.unmount();
+  launch(await account());
+  await type('Name', 'Ada Example');
+  await follow('fieldday://app/legal/privacy');
+  await sees('Health data');
+  await press('Back');
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Ada Example');
 });
 
 test("a pin on the phone's map opens its event, which goes to the system's calendar", async () => {

@@ -42,9 +42,37 @@ test.each([
   ['PLAY_SERVICE_ACCOUNT_FILE', import.meta.filename],
   ['PLAY_NOTIFICATION_SECRET', 'short'],
   ['CLUB_PRODUCT_ID', 'fieldday.pro'],
+  ['LINKS_IOS_APP', 'app.fieldday'],
+  ['LINKS_ANDROID_SHA256', 'AB:CD'],
   ['POSTHOG_KEY', 'phx_a_personal_key'],
 ])('a wrong %s stops the start with its name', (name, value) => {
   expect(() => readConfig('local', { ...settings(), [name]: value })).toThrow(`${name}: `);
+});
+
+test('the server names the phone apps that may open its links, and none by default', async () => {
+  async function filesWith(env) {
+    const server = await startServer({ env });
+    const files = [];
+    for (const name of ['apple-app-site-association', 'assetlinks.json']) {
+      const reply = await fetch(`${server.url}/.well-known/${name}`, { redirect: 'error' });
+      expect(reply.headers.get('content-type')).toMatch(/^application\/json/);
+      files.push(await reply.json());
+    }
+    await server.http.close();
+    return files;
+  }
+  const [upload, store] = ['ab', '0F'].map((byte) => Array(32).fill(byte).join(':'));
+  expect(await filesWith({})).toEqual([{ applinks: { details: [] } }, []]);
+  expect(
+    await filesWith({
+      LINKS_IOS_APP: 'ABCDE12345.app.fieldday',
+      LINKS_ANDROID_APP: 'app.fieldday',
+      LINKS_ANDROID_SHA256: `${upload}, ${store}`,
+    }),
+  ).toMatchObject([
+    { applinks: { details: [{ appIDs: ['ABCDE12345.app.fieldday'], components: [{ '/': '/app/*' }] }] } },
+    [{ target: { package_name: 'app.fieldday', sha256_cert_fingerprints: [upload.toUpperCase(), store] } }],
+  ]);
 });
 
 test('the web app may reach the analytics host only when one is set', async () => {

@@ -25,6 +25,11 @@ export interface StoreConfig {
   products: Record<Plan, string>;
   appStore: AppStoreConfig | undefined;
   play: PlayConfig | undefined;
+  /** The phone apps that may open this server's links. */
+  linkedApps: {
+    ios: string | undefined;
+    android: { packageName: string; fingerprints: string[] } | undefined;
+  };
 }
 
 const fileOf = <Content>(what: string, parse: (bytes: Buffer) => Content): z.ZodType<Content, string> =>
@@ -38,6 +43,15 @@ const fileOf = <Content>(what: string, parse: (bytes: Buffer) => Content): z.Zod
   });
 
 const serviceAccount = z.object({ client_email: z.string(), private_key: z.string() });
+
+const fingerprints = z
+  .string()
+  .transform((list) => list.toUpperCase().split(/\s*,\s*/))
+  .pipe(
+    z.array(
+      z.string().regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must list SHA-256 fingerprints such as 14:6D:…'),
+    ),
+  );
 
 export const storeSettings = z.object({
   PRO_PRODUCT_ID: z.string().default('fieldday.pro'),
@@ -56,11 +70,21 @@ export const storeSettings = z.object({
     .string()
     .regex(/^[\w-]{24,200}$/, 'must be 24 to 200 letters, digits or dashes')
     .optional(),
+  LINKS_IOS_APP: z
+    .string()
+    .regex(/^[A-Z\d]{10}\.[\w.-]+$/, 'must be the team id and the bundle id, such as ABCDE12345.app.fieldday')
+    .optional(),
+  LINKS_ANDROID_APP: z
+    .string()
+    .regex(/^\w+(\.\w+)+$/, 'must be a package name, such as app.fieldday')
+    .optional(),
+  LINKS_ANDROID_SHA256: fingerprints.optional(),
 });
 
 export const STORE_GROUPS = [
   ['APP_STORE_BUNDLE_ID', 'APP_STORE_APP_ID', 'APP_STORE_ROOT_FILE'],
   ['PLAY_PACKAGE_NAME', 'PLAY_SERVICE_ACCOUNT_FILE', 'PLAY_NOTIFICATION_SECRET'],
+  ['LINKS_ANDROID_APP', 'LINKS_ANDROID_SHA256'],
 ] as const;
 
 export function storeConfig(env: z.output<typeof storeSettings>): StoreConfig {
@@ -72,6 +96,13 @@ export function storeConfig(env: z.output<typeof storeSettings>): StoreConfig {
   } = env;
   return {
     products: { pro: env.PRO_PRODUCT_ID, club: env.CLUB_PRODUCT_ID },
+    linkedApps: {
+      ios: env.LINKS_IOS_APP,
+      android:
+        env.LINKS_ANDROID_APP && env.LINKS_ANDROID_SHA256
+          ? { packageName: env.LINKS_ANDROID_APP, fingerprints: env.LINKS_ANDROID_SHA256 }
+          : undefined,
+    },
     appStore:
       bundleId && appId && root
         ? { bundleId, appId, rootCertificates: [root], onlineChecks: true }

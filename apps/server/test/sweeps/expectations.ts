@@ -11,7 +11,7 @@
  * A `$` marks a route that asks for payment once the plan has expired.
  */
 export const EXPECTED = {
-  system: { anyone: 'health ready settings openApi' },
+  system: { anyone: 'health ready settings openApi iosLinks androidLinks' },
   auth: {
     anyone: 'signUp signIn appleNonce appleSignIn forgotPassword resetPassword verifyEmail',
     own: 'signOut changePassword sendVerification sessions',

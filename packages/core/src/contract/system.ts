@@ -54,4 +54,18 @@ export const system = {
     access: 'public',
     reply: 'application/json',
   }),
+  iosLinks: route({
+    method: 'GET',
+    path: '/.well-known/apple-app-site-association',
+    summary: "The iOS app that opens this server's links",
+    access: 'public',
+    reply: 'application/json',
+  }),
+  androidLinks: route({
+    method: 'GET',
+    path: '/.well-known/assetlinks.json',
+    summary: "The Android app that opens this server's links",
+    access: 'public',
+    reply: 'application/json',
+  }),
 };
