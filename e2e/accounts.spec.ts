@@ -1,4 +1,5 @@
 import { contract } from '@fieldday/core';
+import { TOTP } from 'otpauth';
 import sharp from 'sharp';
 import { expect, hostEvent, mailedLink, member, newEmail, PASSWORD, test } from './people';
 
@@ -71,6 +72,7 @@ test('settings change the profile and password, and end another device’s sign-
   await ada.press('Settings');
   await ada.press('Signed-in devices');
   await ada.press('Sign out');
+  await ada.fill({ 'Your password': PASSWORD });
   await ada.press('Sign it out');
   await expect(ada.text('Unknown device')).toHaveCount(0);
   await expect(account.call(contract.people.me)).rejects.toMatchObject({ status: 401 });
@@ -89,6 +91,39 @@ test('settings change the profile and password, and end another device’s sign-
   await ada.press('Sign out of this device');
   await ada.signIn(account, 'another good password');
   await ada.sees('No games here yet');
+});
+
+test('two-step sign-in is set up, asked for at sign-in, and turned off with a recovery code', async ({
+  browse,
+}) => {
+  const account = await member('Ada Example');
+  const ada = await browse(account, 'settings/two-step');
+  await ada.press('Set it up');
+  await ada.fill({ 'Your password': PASSWORD });
+  await ada.press('Continue');
+  const key = await ada.text(/^([A-Z2-7]{4}\s*){8}$/).innerText();
+  await ada.fill({ Code: new TOTP({ secret: key.replace(/\s/g, '') }).generate() });
+  await ada.press('Turn on');
+  await ada.sees('Save your recovery codes');
+  const codes = await ada.text(/^(\w{4}-){5}\w{4}$/).allInnerTexts();
+  await ada.press('I have saved them');
+  await ada.sees(/^You have 10 left/);
+
+  const laptop = await browse(null, 'settings/two-step');
+  await laptop.signIn(account);
+  await laptop.press('Use a recovery code');
+  await laptop.fill({ 'Recovery code': codes[0] });
+  await laptop.press('Continue');
+  await laptop.sees(/^You have 9 left/);
+  await laptop.press('Turn off');
+  await laptop.press('Use a recovery code');
+  await laptop.fill({ 'Your password': PASSWORD, 'Recovery code': codes[0] });
+  await laptop.press('Turn it off');
+  await laptop.sees(/already used/);
+  await laptop.fill({ 'Recovery code': codes[1] });
+  await laptop.press('Turn it off');
+  await laptop.sees('A second lock on your account');
+  await ada.sees(/This device was signed out/);
 });
 
 test('with the server out of reach the app keeps its sign-in, says so, and recovers by itself', async ({
@@ -118,11 +153,13 @@ test('one can download one’s data and delete the account', async ({ browse }) 
   const account = await member('Ada Example');
   const ada = await browse(account, 'settings/data');
   const download = ada.page.waitForEvent('download');
-  await ada.fill({ 'Your password': PASSWORD });
   await ada.press('Download my data');
+  await ada.fill({ 'Your password': PASSWORD });
+  await ada.press('Download the zip');
   expect((await download).suggestedFilename()).toBe('fieldday.zip');
 
   await ada.press('Delete my account');
+  await ada.fill({ 'Your password': PASSWORD });
   await ada.press('Delete for good');
   await ada.signIn(account);
   await ada.sees('The email address or password is wrong.');

@@ -75,6 +75,7 @@ const CONTENT = {
   Settings: 'Signed-in devices',
   EditProfile: 'Your sports',
   ChangePassword: 'Current password',
+  TwoStep: 'A second lock on your account',
   Devices: 'This device',
   Blocked: "You've blocked nobody",
   YourData: 'Download my data',

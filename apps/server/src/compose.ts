@@ -130,7 +130,7 @@ export async function compose({
     config,
     log,
     jobs,
-    signer: createSigner(await installationSecret(database.db, config.mode)),
+    signer: createSigner(await installationSecret(database.db, config, log)),
     storage: createStorage(config),
     mailer: createMailer(config),
   };

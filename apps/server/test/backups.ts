@@ -22,11 +22,12 @@ export async function rowsAt({ databaseUrl }, query) {
 /** A server on a database and folder of its own, until the test ends. */
 export async function serverAt(place, options = {}) {
   const database = await openDatabase(place, createLog('silent'));
-  const server = await startServer({ ...options, database, config: place });
+  let server: Awaited<ReturnType<typeof startServer>> | undefined;
   onTestFinished(async () => {
-    await server.http.close();
+    await server?.http.close();
     await database.close();
   });
+  server = await startServer({ ...options, database, config: place });
   return server;
 }
 

@@ -9,7 +9,7 @@ export {
 } from './contract/activities';
 export type * from './contract/analysis';
 export { MAX_PRIVACY_ZONES, MAX_SPAN_DAYS } from './contract/analysis';
-export type { Session, SignedIn } from './contract/auth';
+export type { Proof, Session, SignedIn } from './contract/auth';
 export type * from './contract/billing';
 export * from './contract/calendars';
 export type * from './contract/chat';

@@ -43,6 +43,7 @@ export type RootParams = {
   Settings: undefined;
   EditProfile: undefined;
   ChangePassword: undefined;
+  TwoStep: undefined;
   Devices: undefined;
   Blocked: undefined;
   YourData: undefined;
@@ -149,6 +150,7 @@ export const ADDRESSES: NonNullable<LinkingOptions<RootParams>['config']> = {
     Settings: 'settings',
     EditProfile: 'settings/profile',
     ChangePassword: 'settings/password',
+    TwoStep: 'settings/two-step',
     Devices: 'settings/devices',
     Blocked: 'settings/blocked',
     YourData: 'settings/data',

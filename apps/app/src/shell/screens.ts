@@ -62,6 +62,7 @@ import {
   PreferencesScreen,
   SettingsScreen,
   TrainingSettingsScreen,
+  TwoStepScreen,
   YourDataScreen,
 } from '@/features/settings';
 import { DemandScreen, EditWishScreen, NewWishScreen, WishesScreen } from '@/features/wishes';
@@ -86,6 +87,7 @@ export const SCREENS: Screens = {
   Settings: { for: 'member', title: 'Settings', component: SettingsScreen },
   EditProfile: { for: 'member', title: 'Edit profile', component: EditProfileScreen },
   ChangePassword: { for: 'member', title: 'Password', component: ChangePasswordScreen },
+  TwoStep: { for: 'member', title: 'Two-step sign-in', component: TwoStepScreen },
   Devices: { for: 'member', title: 'Devices', component: DevicesScreen },
   Blocked: { for: 'member', title: 'Blocked people', component: BlockedScreen },
   YourData: { for: 'member', title: 'Your data', component: YourDataScreen },

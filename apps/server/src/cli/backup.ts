@@ -99,7 +99,7 @@ export function addBackupCommands(program: Command): void {
       console.log(
         check
           ? `${file} is whole: ${describe(await verifyBackup(file))}`
-          : `Restored ${describe(await restore(config(), file))}\nStart the server with the same DATA_DIR and DATABASE_URL.`,
+          : `Restored ${describe(await restore(config(), file))}\nStart the server with the same DATA_DIR and DATABASE_URL, and the old ENCRYPTION_KEY if it had one.`,
       ),
     );
 }

@@ -6,6 +6,7 @@ import { addBackupCommands } from './backup';
 import { runDoctor } from './doctor';
 import { runOperatorCommand } from './operator';
 import { runServer } from './run-server';
+import { addSecurityCommands } from './security';
 import { addVenueCommands } from './venues';
 
 const program = new Command('fieldday')
@@ -60,6 +61,7 @@ planCommand('revoke')
   .description('end a granted plan now')
   .action((account: string, plan: Plan) => runOperatorCommand('revokePlan', { account, plan }));
 
+addSecurityCommands(program);
 addVenueCommands(program);
 addBackupCommands(program);
 program

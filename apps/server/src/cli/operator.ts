@@ -7,7 +7,13 @@ import { join } from 'node:path';
 import { json, text } from 'node:stream/consumers';
 import type { Kysely } from 'kysely';
 import { writeBackup } from '../backup/write';
-import { setModerator } from '../modules/accounts';
+import {
+  encryptSecrets,
+  removeSecondFactor,
+  replaceSigningKey,
+  setModerator,
+  signOut,
+} from '../modules/accounts';
 import { grantPlan, revokePlan } from '../modules/billing';
 import { venueCommands } from '../modules/places';
 import { type Config, readConfig, SetupError } from '../platform/config';
@@ -22,6 +28,10 @@ import { digest, randomToken } from '../platform/signer';
 const COMMANDS = {
   addModerator: (db: Kysely<DB>, email: string) => setModerator(db, email, true),
   removeModerator: (db: Kysely<DB>, email: string) => setModerator(db, email, false),
+  signOut,
+  removeSecondFactor,
+  encryptSecrets,
+  replaceSigningKey,
   grantPlan,
   revokePlan,
   ...venueCommands,

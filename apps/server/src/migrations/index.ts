@@ -18,6 +18,7 @@ import { gearSales } from './016-gear-sales';
 import { mediaSizes } from './017-media-sizes';
 import { disputes } from './018-disputes';
 import { speed } from './019-speed';
+import { security } from './020-security';
 
 const script = (text: string): Migration => ({ up: async (db) => void (await sql.raw(text).execute(db)) });
 
@@ -42,4 +43,5 @@ export const migrations: Record<string, Migration> = {
   '017-media-sizes': script(mediaSizes),
   '018-disputes': script(disputes),
   '019-speed': script(speed),
+  '020-security': script(security),
 };

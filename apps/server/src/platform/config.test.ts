@@ -45,7 +45,39 @@ test.each([
   [{ TRUSTED_PROXIES: 'loopback, proxy.example.org' }, 'TRUSTED_PROXIES: must list addresses'],
   [{ TRUSTED_PROXIES: '1' }, 'TRUSTED_PROXIES: must list addresses'],
   [{ TRUSTED_PROXIES: '0.0.0.0/0' }, 'TRUSTED_PROXIES: must list addresses'],
+  [{ ENCRYPTION_KEY: 'secret' }, 'ENCRYPTION_KEY: must be 64 hex digits'],
   [{ MAP_STYLE_URL: 'off' }, 'MAP_STYLE_URL: must be "none"'],
 ])('a wrong setting is named: %j', (env, message) => {
   expect(() => readConfig('local', env)).toThrow(message);
+});
+
+const serve = (env) => readConfig('serve', { PUBLIC_URL: 'https://sport.example.org', ...env });
+const bucket = { S3_BUCKET: 'media', S3_ACCESS_KEY_ID: 'id', S3_SECRET_ACCESS_KEY: 'key' };
+
+test.each([
+  [{ PUBLIC_URL: 'http://sport.example.org' }, 'PUBLIC_URL: must be https'],
+  [{ ...bucket, S3_ENDPOINT: 'http://203.0.113.9:8333' }, 'S3_ENDPOINT: must be https'],
+  [{ DATABASE_URL: 'postgres://db.example.org/fieldday' }, 'DATABASE_URL: needs ?sslmode=verify-full'],
+  [{ DATABASE_URL: 'postgres://[2001:db8::1]/fieldday?sslmode=no-verify' }, 'DATABASE_URL: needs'],
+  [{ DATABASE_URL: 'postgres:///fieldday?host=db.example.org' }, 'DATABASE_URL: needs'],
+])('production sends nothing over the internet in the clear: %j', (env, message) => {
+  expect(() => serve(env)).toThrow(message);
+});
+
+test.each([
+  { PUBLIC_URL: 'http://192.168.1.20:4000' },
+  { ...bucket, S3_ENDPOINT: 'http://files.storage.svc.cluster.local' },
+  { DATABASE_URL: 'postgres://fieldday@database/fieldday' },
+  { DATABASE_URL: 'postgres:///fieldday?host=/run/postgresql-17.2' },
+  { DATABASE_URL: 'postgres://db.example.org/fieldday?sslmode=verify-full' },
+])('a private network, or TLS, will do: %j', (env) => {
+  expect(serve(env).mode).toBe('serve');
+});
+
+test('mail to a server on the internet waits for STARTTLS', () => {
+  const urlFor = (SMTP_URL) => serve({ SMTP_URL, MAIL_FROM: 'hello@example.org' }).smtp.url;
+  expect(urlFor('smtp://app:p%40ss@mail.example.org:587?ignoreTLS=true')).toBe(
+    'smtp://app:p%40ss@mail.example.org:587?requireTLS=true',
+  );
+  expect(urlFor('smtp://mail:25')).toBe('smtp://mail:25');
 });

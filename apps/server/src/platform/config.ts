@@ -4,9 +4,11 @@ import { resolve } from 'node:path';
 import { decodeBuffer } from 'encoding-sniffer';
 import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
+import type { Keys } from './sealing';
 import { S3_GROUP, S3_OPTIONS, type S3Config, s3Config, s3Settings } from './storage-config';
 import { STORE_GROUPS, type StoreConfig, storeConfig, storeSettings } from './store-config';
 import { STRIPE_GROUP, type StripeConfig, stripeConfig, stripeSettings } from './stripe-config';
+import { insistingOnTls, unprotectedSettings } from './tls-config';
 
 /** `local` and `demo` are sandboxes for trying and developing; `serve` is production. */
 export type Mode = 'local' | 'demo' | 'serve';
@@ -33,6 +35,10 @@ export interface Config extends StoreConfig {
   s3: S3Config | undefined;
   /** For each person's photos and videos. */
   mediaQuotaGb: number;
+  trackQuotaGb: number;
+  /** For one account. */
+  requestsPerMinute: number;
+  encryptionKeys: Keys;
   mapStyleUrl: string | null;
   logLevel: string;
   metricsToken: string | undefined;
@@ -74,6 +80,11 @@ const proxy = z
     'must list addresses, ranges such as 10.0.0.0/8, "loopback", "linklocal" or "uniquelocal"',
   );
 
+const encryptionKey = z
+  .string()
+  .toLowerCase()
+  .regex(/^[\da-f]{64}$/, 'must be 64 hex digits, as "openssl rand -hex 32" prints');
+
 const textFile = z
   .string()
   .refine(existsSync, { error: 'names a file that does not exist', abort: true })
@@ -98,6 +109,14 @@ const settings = z
     TRUSTED_PROXIES: commaList.pipe(z.array(proxy)).default(['loopback']),
     DATA_DIR: z.string().default('.data'),
     MEDIA_QUOTA_GB: z.coerce.number('must be a number').positive('must be above 0').default(5),
+    TRACK_QUOTA_GB: z.coerce.number('must be a number').positive('must be above 0').default(1),
+    REQUESTS_PER_MINUTE: z.coerce
+      .number('must be a number')
+      .int('must be a whole number')
+      .min(100, 'must be at least 100')
+      .max(100_000_000)
+      .default(3000),
+    ENCRYPTION_KEY: commaList.pipe(z.array(encryptionKey)).default([]),
     DATABASE_URL: z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
@@ -201,7 +220,9 @@ export function readConfig(mode: Mode, environment: NodeJS.ProcessEnv): Config {
       ([name]) =>
         !(
           demo &&
-          /^(DATABASE_URL|SMTP_URL|MAIL_FROM|APPLE_|APP_STORE_|PLAY_|POSTHOG_|STRIPE_|S3_|EXPO_)/.test(name)
+          /^(DATABASE_URL|SMTP_URL|MAIL_FROM|APPLE_|APP_STORE_|PLAY_|POSTHOG_|STRIPE_|S3_|EXPO_|ENCRYPTION_)/.test(
+            name,
+          )
         ),
     )
     .map(([name, value]) => [name, value?.trim() || undefined]);
@@ -215,6 +236,11 @@ export function readConfig(mode: Mode, environment: NodeJS.ProcessEnv): Config {
   if (mode === 'serve' && !env.PUBLIC_URL) {
     throw new SetupError('PUBLIC_URL: is needed to serve, for example https://fieldday.example.org');
   }
+  if (mode === 'serve') {
+    const problems = unprotectedSettings(env, environment.PGSSLMODE);
+    if (problems.length > 0) throw new SetupError(problems.join('\n'));
+    env.SMTP_URL &&= insistingOnTls(env.SMTP_URL);
+  }
   const host = env.HOST ?? (mode === 'serve' ? '0.0.0.0' : '127.0.0.1');
   const mapStyle = env.MAP_STYLE_URL ?? (demo ? 'none' : DEFAULT_MAP_STYLE);
   return {
@@ -226,6 +252,9 @@ export function readConfig(mode: Mode, environment: NodeJS.ProcessEnv): Config {
     trustedProxies: env.TRUSTED_PROXIES,
     dataDir: resolve(env.DATA_DIR, demo ? 'demo' : '.'),
     mediaQuotaGb: env.MEDIA_QUOTA_GB,
+    trackQuotaGb: env.TRACK_QUOTA_GB,
+    requestsPerMinute: env.REQUESTS_PER_MINUTE,
+    encryptionKeys: env.ENCRYPTION_KEY,
     mapStyleUrl: mapStyle.toLowerCase() === 'none' ? null : mapStyle,
     logLevel: env.LOG_LEVEL ?? (mode === 'serve' ? 'info' : 'warn'),
     metricsToken: env.METRICS_TOKEN,

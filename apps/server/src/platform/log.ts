@@ -27,11 +27,27 @@ export function createLog(level: string, destination?: DestinationStream): Log {
   );
 }
 
-/** What an operator needs to trace a stolen account. It names the account by its id only. */
+type SecurityEvent =
+  | 'signed in'
+  | 'signed out'
+  | 'wrong password'
+  | 'wrong code'
+  | 'code accepted'
+  | 'identity confirmed'
+  | 'password changed'
+  | 'second factor on'
+  | 'second factor off'
+  | 'recovery codes replaced'
+  | 'exported'
+  | 'account deleted'
+  | 'moderated';
+
+/** What an operator needs to trace a stolen account. It names accounts and records by their ids only. */
 export function logSecurity(
   log: Log,
-  event: 'signed in' | 'wrong password' | 'password changed',
+  event: SecurityEvent,
   userId: string | undefined,
+  details?: Record<string, string | boolean>,
 ): void {
-  log.info({ event, userId }, 'security');
+  log.info({ event, userId, ...details }, 'security');
 }

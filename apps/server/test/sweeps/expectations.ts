@@ -14,7 +14,7 @@ export const EXPECTED = {
   system: { anyone: 'health ready settings openApi iosLinks androidLinks' },
   auth: {
     anyone: 'signUp signIn appleNonce appleSignIn forgotPassword resetPassword verifyEmail',
-    own: 'signOut changePassword sendVerification sessions',
+    own: 'signOut changePassword sendVerification sessions endOtherSessions mailCode startSecondFactor enableSecondFactor renewRecoveryCodes disableSecondFactor enterCode',
     private: 'endSession',
   },
   people: { own: 'me saveProfile saveSettings blocked', visible: 'get', unblockable: 'block unblock' },

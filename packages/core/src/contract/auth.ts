@@ -6,6 +6,25 @@ const anyPassword = z.string().min(1, 'Enter your password.').max(256, 'Use at m
 const newPassword = z.string().min(8, 'Use at least 8 characters.').max(256, 'Use at most 256 characters.');
 const deviceName = line(1, 60).optional();
 
+const typedCode = z.string().max(60, 'Use at most 60 characters.');
+const code = typedCode
+  .optional()
+  .describe('From the authenticator app, or a recovery code. Needed where two-step sign-in is on');
+const givenCode = z.object({ code: typedCode.min(1, 'Enter the code.') });
+
+const firstFactor = z.object({
+  password: z.string().max(256).optional().describe('Needed where the account has one'),
+  mailedCode: typedCode.optional().describe('For an account without a password'),
+  appleToken: z.string().max(4096).optional().describe('A new identity token, in place of the mailed code'),
+});
+
+/** What shows that the owner is asking, and not just someone with their token. */
+export const proof = firstFactor.extend({ code });
+
+export type Proof = z.output<typeof proof>;
+
+const recoveryCodes = z.object({ recoveryCodes: z.array(z.string()) });
+
 const signedIn = z.object({ token: z.string(), userId: z.string() });
 
 export type SignedIn = z.output<typeof signedIn>;
@@ -35,7 +54,7 @@ export const auth = {
     path: '/auth/sign-in',
     summary: 'Sign in with an email address and password',
     access: 'public',
-    body: z.object({ email, password: anyPassword, deviceName }),
+    body: z.object({ email, password: anyPassword, code, deviceName }),
     reply: signedIn,
     secret: true,
   }),
@@ -55,6 +74,7 @@ export const auth = {
     body: z.object({
       identityToken: z.string().max(4096),
       authorizationCode: z.string().max(512).optional(),
+      code,
       deviceName,
     }),
     reply: signedIn,
@@ -80,7 +100,7 @@ export const auth = {
     path: '/auth/reset-password',
     summary: 'Set a password with a mailed link, and sign out every other device',
     access: 'public',
-    body: z.object({ token, password: newPassword, deviceName }),
+    body: z.object({ token, password: newPassword, code, deviceName }),
     reply: signedIn,
     secret: true,
   }),
@@ -89,7 +109,7 @@ export const auth = {
     path: '/auth/change-password',
     summary: 'Change the password, and sign out every other device',
     access: 'account',
-    body: z.object({ currentPassword: anyPassword, password: newPassword }),
+    body: z.object({ currentPassword: anyPassword, password: newPassword, code }),
     reply: done,
     secret: true,
   }),
@@ -118,11 +138,74 @@ export const auth = {
     reply: listOf(session),
   }),
   endSession: route({
-    method: 'DELETE',
-    path: '/me/sessions/:id',
+    method: 'POST',
+    path: '/me/sessions/:id/end',
     summary: 'Sign out one device',
     access: 'account',
     params: byId,
+    body: firstFactor,
     reply: done,
+    secret: true,
+  }),
+  endOtherSessions: route({
+    method: 'POST',
+    path: '/me/sessions/end-others',
+    summary: 'Sign out every other device',
+    access: 'account',
+    body: firstFactor,
+    reply: done,
+    secret: true,
+  }),
+  mailCode: route({
+    method: 'POST',
+    path: '/auth/mail-code',
+    summary: 'Mail a code that stands in for the password of an account without one, once and on this device',
+    access: 'account',
+    reply: done,
+  }),
+  startSecondFactor: route({
+    method: 'POST',
+    path: '/me/second-factor/start',
+    summary: 'Get the key for an authenticator app',
+    access: 'account',
+    body: firstFactor,
+    reply: z.object({ key: z.string(), uri: z.string() }),
+    secret: true,
+  }),
+  enableSecondFactor: route({
+    method: 'POST',
+    path: '/me/second-factor/enable',
+    summary: "Turn on two-step sign-in with the app's first code, and sign out every other device",
+    access: 'account',
+    body: givenCode,
+    reply: recoveryCodes,
+    secret: true,
+  }),
+  renewRecoveryCodes: route({
+    method: 'POST',
+    path: '/me/second-factor/recovery-codes',
+    summary: 'Replace the recovery codes',
+    access: 'account',
+    body: proof,
+    reply: recoveryCodes,
+    secret: true,
+  }),
+  disableSecondFactor: route({
+    method: 'POST',
+    path: '/me/second-factor/disable',
+    summary: 'Turn off two-step sign-in, and sign out every other device',
+    access: 'account',
+    body: proof,
+    reply: done,
+    secret: true,
+  }),
+  enterCode: route({
+    method: 'POST',
+    path: '/auth/code',
+    summary: "Give a code, which opens the moderators' routes to this device for 12 hours",
+    access: 'account',
+    body: givenCode,
+    reply: done,
+    secret: true,
   }),
 };

@@ -87,6 +87,8 @@ const me = z.object({
   email: z.string().nullable(),
   emailVerified: z.boolean(),
   hasPassword: z.boolean(),
+  /** Null while two-step sign-in is off. */
+  secondFactor: z.object({ recoveryCodesLeft: z.number() }).nullable(),
   isModerator: z.boolean(),
   ...heldPlans.shape,
   /** Null until onboarding is done. */

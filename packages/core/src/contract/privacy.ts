@@ -1,10 +1,7 @@
 import { z } from 'zod';
+import { proof } from './auth';
 import { done } from './fields';
 import { route } from './route';
-
-const proof = z.object({
-  password: z.string().max(256).optional().describe('Needed where the account has one'),
-});
 
 export const privacy = {
   exportLink: route({

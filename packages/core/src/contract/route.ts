@@ -4,7 +4,7 @@ import type { z } from 'zod';
  * - `public`: no token.
  * - `account`: any signed-in account, even before onboarding.
  * - `member`: a signed-in account that has a profile.
- * - `moderator`: a member whom the operator made a moderator.
+ * - `moderator`: a member whom the operator made a moderator. In production, one who has lately given a code.
  */
 export type Access = 'public' | 'account' | 'member' | 'moderator';
 

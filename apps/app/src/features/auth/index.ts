@@ -1,4 +1,4 @@
-export { useSuggestedName } from './apple-sign-in';
+export { useSuggestedName, WithApple } from './apple-sign-in';
 export { AuthFrame } from './auth-frame';
 export { CURRENT_PASSWORD, NEW_PASSWORD } from './fields';
 export { ForgotPasswordScreen, mailedText, ResetPasswordScreen } from './password-screens';

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { beginSession, useServerSettings } from '@/data/account';
 import { api } from '@/data/api';
+import { useCodeStep } from '@/features/codes';
 import { deviceName } from '@/platform/device-name';
 import { Button } from '@/ui/button';
 import { FormError, submitter, TextField } from '@/ui/form';
@@ -58,14 +59,17 @@ export function ResetPasswordScreen({ route }: StaticScreenProps<{ token: string
     resolver: zodResolver(resetPassword.body.pick({ password: true })),
     defaultValues: { password: '' },
   });
-  const submit = submitter(form, async ({ password }) => {
-    const session = await api(resetPassword, {
-      body: { token: route.params.token, password, deviceName: deviceName() },
-    });
-    leave();
-    await beginSession(session);
-    toast('Your password is changed.');
-  });
+  const { withCode, codeSheet } = useCodeStep();
+  const submit = submitter(form, ({ password }) =>
+    withCode(async (code) => {
+      const session = await api(resetPassword, {
+        body: { token: route.params.token, password, code, deviceName: deviceName() },
+      });
+      leave();
+      await beginSession(session);
+      toast('Your password is changed.');
+    }),
+  );
   return (
     <AuthFrame title="Set a new password" text="Your other devices will be signed out.">
       <TextField
@@ -79,6 +83,7 @@ export function ResetPasswordScreen({ route }: StaticScreenProps<{ token: string
       <FormError form={form} />
       <Button kind="primary" label="Set password" busy={form.formState.isSubmitting} onPress={submit} />
       <Button kind="plain" label="Cancel" onPress={leave} />
+      {codeSheet}
     </AuthFrame>
   );
 }

@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { beginSession, useServerSettings } from '@/data/account';
 import { api } from '@/data/api';
 import { useSession } from '@/data/session';
+import { useCodeStep } from '@/features/codes';
 import { LegalLinks } from '@/features/moderation';
 import { deviceName } from '@/platform/device-name';
 import { Button } from '@/ui/button';
@@ -24,13 +25,15 @@ type EntryRoute = typeof signIn | typeof signUp;
 async function enter(
   route: EntryRoute,
   { email, password }: { email: string; password: string },
+  code: string | undefined,
 ): Promise<void> {
-  await beginSession(await api(route, { body: { email, password, deviceName: deviceName() } }));
+  await beginSession(await api(route, { body: { email, password, code, deviceName: deviceName() } }));
 }
 
 function CredentialsForm({ route, action }: { route: EntryRoute; action: string }): ReactNode {
   const form = useForm({ resolver: zodResolver(route.body), defaultValues: { email: '', password: '' } });
-  const submit = submitter(form, (values) => enter(route, values));
+  const { withCode, codeSheet } = useCodeStep();
+  const submit = submitter(form, (values) => withCode((code) => enter(route, values, code)));
   return (
     <>
       <TextField
@@ -51,13 +54,20 @@ function CredentialsForm({ route, action }: { route: EntryRoute; action: string 
       <FormError form={form} />
       <Button kind="primary" label={action} busy={form.formState.isSubmitting} onPress={submit} />
       <AppleSignIn />
+      {codeSheet}
     </>
   );
 }
 
 function DemoButton({ account }: { account: DemoAccount }): ReactNode {
-  const { run, busy } = useAction(() => enter(signIn, account));
-  return <Button label={account.role} busy={busy} onPress={run} style={{ flexGrow: 1 }} />;
+  const { withCode, codeSheet } = useCodeStep();
+  const { run, busy } = useAction(() => withCode((code) => enter(signIn, account, code)));
+  return (
+    <>
+      <Button label={account.role} busy={busy} onPress={run} style={{ flexGrow: 1 }} />
+      {codeSheet}
+    </>
+  );
 }
 
 export function SignInScreen(): ReactNode {

@@ -2,6 +2,7 @@ import { contract, type Decision, type DecisionAction } from '@fieldday/core';
 import type { ReactNode } from 'react';
 import { api } from '@/data/api';
 import { refreshEverything, useList } from '@/data/reads';
+import { isCodeRequired } from '@/features/codes';
 import { Button } from '@/ui/button';
 import { List } from '@/ui/list';
 import { Tag } from '@/ui/notice';
@@ -14,6 +15,7 @@ import { useFormat } from '@/ui/use-format';
 import { Case } from './case';
 import { TARGET_NAMES } from './labels';
 import { OpenCase } from './open-case';
+import { Unlock } from './unlock';
 
 const { queue, record, reinstate } = contract.moderation;
 
@@ -54,23 +56,31 @@ function PastCase({ item: { author, action, ...item } }: { item: Decision }): Re
   );
 }
 
-const Queue = (): ReactNode => (
-  <List
-    reading
-    source={useList(queue, {}, { staleTime: 0 })}
-    row={(item) => <OpenCase item={item} />}
-    empty={<Empty icon="gavel" title="Nothing to review" text="New reports appear here." />}
-  />
-);
+function Queue(): ReactNode {
+  const source = useList(queue, {}, { staleTime: 0 });
+  if (isCodeRequired(source.error)) return <Unlock />;
+  return (
+    <List
+      reading
+      source={source}
+      row={(item) => <OpenCase item={item} />}
+      empty={<Empty icon="gavel" title="Nothing to review" text="New reports appear here." />}
+    />
+  );
+}
 
-const Record = (): ReactNode => (
-  <List
-    reading
-    source={useList(record, {})}
-    row={(item) => <PastCase item={item} />}
-    empty={<Empty icon="gavel" title="No decisions yet" text="Each one is recorded here." />}
-  />
-);
+function Record(): ReactNode {
+  const source = useList(record, {});
+  if (isCodeRequired(source.error)) return <Unlock />;
+  return (
+    <List
+      reading
+      source={source}
+      row={(item) => <PastCase item={item} />}
+      empty={<Empty icon="gavel" title="No decisions yet" text="Each one is recorded here." />}
+    />
+  );
+}
 
 const VIEWS = { queue: 'Queue', record: 'Record' };
 

@@ -1,37 +1,27 @@
 import { contract, type Session } from '@fieldday/core';
 import type { ReactNode } from 'react';
 import { api } from '@/data/api';
-import { refresh, useList } from '@/data/reads';
-import { ask } from '@/ui/ask';
+import { refreshed, useList } from '@/data/reads';
 import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { List, ListRow, RowText } from '@/ui/list';
 import { Tag } from '@/ui/notice';
+import { Footer } from '@/ui/screen';
 import { Empty } from '@/ui/states';
-import { useAction } from '@/ui/use-action';
 import { useFormat } from '@/ui/use-format';
+import { useProof } from './proof-sheet';
 import { SettingsPage } from './settings-frame';
 
-const { sessions, endSession } = contract.auth;
+const { sessions, endSession, endOtherSessions } = contract.auth;
 
 function DeviceRow({
-  session: { id, deviceName, current, createdAt, lastSeenAt },
+  session: { deviceName, current, createdAt, lastSeenAt },
+  onEnd,
 }: {
   session: Session;
+  onEnd(): void;
 }): ReactNode {
   const format = useFormat();
-  const end = useAction(async () => {
-    if (
-      !(await ask({
-        title: `Sign out ${deviceName}?`,
-        text: 'It will need your password again.',
-        answers: { out: 'Sign it out' },
-      }))
-    )
-      return;
-    await api(endSession, { params: { id } });
-    refresh(sessions);
-  });
   return (
     <ListRow>
       <Icon name="cellphone" color="quiet" />
@@ -42,20 +32,46 @@ function DeviceRow({
       {current ? (
         <Tag tone="good" label="This device" />
       ) : (
-        <Button kind="plain" label="Sign out" onPress={end.run} />
+        <Button kind="plain" label="Sign out" onPress={onEnd} />
       )}
     </ListRow>
   );
 }
 
 export function DevicesScreen(): ReactNode {
+  const source = useList(sessions, {});
+  const { withProof, proofSheet } = useProof();
+  const end = ({ id, deviceName }: Session): void =>
+    withProof({
+      title: `Sign out ${deviceName}?`,
+      text: 'It will have to sign in again.',
+      action: 'Sign it out',
+      kind: 'danger',
+      withoutCode: true,
+      run: (body) => api(endSession, { params: { id }, body }).then(() => refreshed(sessions)),
+    });
+  const endOthers = (): void =>
+    withProof({
+      title: 'Sign out every other device?',
+      text: 'They will have to sign in again.',
+      action: 'Sign them out',
+      kind: 'danger',
+      withoutCode: true,
+      run: (body) => api(endOtherSessions, { body }).then(() => refreshed(sessions)),
+    });
   return (
     <SettingsPage>
+      {proofSheet}
       <List
-        source={useList(sessions, {})}
-        row={(session) => <DeviceRow session={session} />}
+        source={source}
+        row={(session) => <DeviceRow session={session} onEnd={() => end(session)} />}
         empty={<Empty title="No devices" text="Nothing is signed in." />}
       />
+      {(source.items?.length ?? 0) > 2 && (
+        <Footer>
+          <Button label="Sign out every other device" onPress={endOthers} />
+        </Footer>
+      )}
     </SettingsPage>
   );
 }

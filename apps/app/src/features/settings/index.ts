@@ -7,5 +7,6 @@ export { ChangePasswordScreen } from './password-screen';
 export { NotificationSettingsScreen, PreferencesScreen } from './preference-screens';
 export { SettingsScreen } from './settings-frame';
 export { TrainingSettingsScreen } from './training-screen';
+export { TwoStepScreen } from './two-step/two-step-screen';
 export { useUsageStatistics } from './usage-statistics';
 export { YourDataScreen } from './your-data-screen';

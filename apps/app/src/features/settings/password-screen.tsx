@@ -6,6 +6,7 @@ import { useMe, useServerSettings } from '@/data/account';
 import { api } from '@/data/api';
 import { refresh } from '@/data/reads';
 import { CURRENT_PASSWORD, mailedText, NEW_PASSWORD } from '@/features/auth';
+import { useCodeStep } from '@/features/codes';
 import { Button } from '@/ui/button';
 import { FormError, submitter, TextField } from '@/ui/form';
 import { Body } from '@/ui/screen';
@@ -21,12 +22,15 @@ function ChangeForm(): ReactNode {
     resolver: zodResolver(changePassword.body),
     defaultValues: { currentPassword: '', password: '' },
   });
-  const submit = submitter(form, async (body) => {
-    await api(changePassword, { body });
-    form.reset();
-    refresh(sessions);
-    toast('Password changed. Your other devices are signed out.');
-  });
+  const { withCode, codeSheet } = useCodeStep();
+  const submit = submitter(form, (passwords) =>
+    withCode(async (code) => {
+      await api(changePassword, { body: { ...passwords, code } });
+      form.reset();
+      refresh(sessions);
+      toast('Password changed. Your other devices are signed out.');
+    }),
+  );
   return (
     <>
       <TextField form={form} name="currentPassword" label="Current password" {...CURRENT_PASSWORD} />
@@ -39,6 +43,7 @@ function ChangeForm(): ReactNode {
       />
       <FormError form={form} />
       <Button kind="primary" label="Change password" busy={form.formState.isSubmitting} onPress={submit} />
+      {codeSheet}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { type Config, readConfig } from '../../platform/config';
 import { WEB_APP_DIR } from '../../platform/package';
+import { unprotectedSettings } from '../../platform/tls-config';
 import { dataChecks } from './data';
 import { type Check, ok, problem, runChecks, warning } from './finding';
 import { serviceChecks } from './services';
@@ -21,6 +22,17 @@ export function checksFor(environment: NodeJS.ProcessEnv): Check[] {
         operator && contact
           ? ok('Valid.')
           : warning('Valid, but the contact page needs OPERATOR_NAME and CONTACT_EMAIL.'),
+    ],
+    [
+      'Encryption',
+      async () => {
+        const unprotected = unprotectedSettings(environment, environment.PGSSLMODE);
+        if (unprotected.length > 0)
+          return warning(`"fieldday serve" won't start. ${unprotected.join('. ')}.`);
+        return config.encryptionKeys.length > 0
+          ? ok('ENCRYPTION_KEY is set. Keep a copy: backups leave it out.')
+          : warning('Without ENCRYPTION_KEY, the signing key and second factors are stored in the clear.');
+      },
     ],
     [
       'Web app',

@@ -68,6 +68,7 @@ async function post(
     .sign(await importPKCS8(apple.privateKey, 'ES256'));
   const response = await fetch(new URL(path, apple.url), {
     method: 'POST',
+    redirect: 'error',
     body: new URLSearchParams({ ...form, client_id: apple.clientId, client_secret: clientSecret }),
     signal: AbortSignal.timeout(TIMEOUT_MS),
   });

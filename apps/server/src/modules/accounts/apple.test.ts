@@ -3,7 +3,9 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { contract } from '@fieldday/core';
 import { exportJWK, exportPKCS8, generateKeyPair, jwtVerify, SignJWT } from 'jose';
-import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, expect, onTestFinished, test, vi } from 'vitest';
+import { turnOnSecondFactor } from '../../../test/second-factor';
+import { verify } from '../../../test/social';
 import { refusal, setUpWorld } from '../../../test/world';
 
 const CLIENT_ID = 'org.example.fieldday';
@@ -99,10 +101,62 @@ test('an existing account is linked only once its address is verified on both si
   expect((await signIn(identityToken())).userId).toBe(ada.id);
 });
 
-test('deleting the account revokes the token that Apple gave for the code', async () => {
+test("Apple's token for the code is stored encrypted, and deleting the account revokes it", async () => {
+  world.server.config.encryptionKeys.push('ab'.repeat(32));
+  onTestFinished(() => void world.server.config.encryptionKeys.pop());
   const ada = world.as(await signIn(identityToken(), 'code-1'));
-  await ada.call(privacy.deleteAccount);
+  expect(await world.db.selectFrom('users').select('appleRefreshToken').execute()).toEqual([
+    { appleRefreshToken: expect.stringMatching(/^sealed:\S+$/) },
+  ]);
+  await ada.call(privacy.deleteAccount, { body: { appleToken: await identityToken() } });
   await expect.poll(() => apple.revoked).toEqual(['refresh for code-1']);
+});
+
+test('without a password, a new Apple token of the same person confirms it, once', async () => {
+  const used = await identityToken();
+  const ada = world.as(await signIn(used));
+  const exportWith = async (token) => ada.call(privacy.exportLink, { body: { appleToken: await token } });
+  expect((await refusal(exportWith())).fields).toHaveProperty('mailedCode');
+  const fresh = await identityToken();
+  expect(await exportWith(fresh)).toHaveProperty('url');
+  for (const token of [used, fresh, await identityToken({ sub: 'apple-2' })])
+    expect((await refusal(exportWith(token))).code).toBe('apple_refused');
+});
+
+test('a mailed code confirms it too: once, for ten minutes, and on the device that asked', async () => {
+  const [ada, other] = [world.as(await signIn(identityToken())), world.as(await signIn(identityToken()))];
+  async function mailed() {
+    await ada.call(auth.mailCode);
+    return (await world.mailsTo('ada@example.org'))
+      .join('')
+      .match(/^\d{8}$/gm)
+      .at(-1);
+  }
+  const exportWith = (mailedCode, device = ada) => device.call(privacy.exportLink, { body: { mailedCode } });
+  const isRefused = async (...given) =>
+    expect((await refusal(exportWith(...given))).fields).toHaveProperty('mailedCode');
+  const [replaced, code] = [await mailed(), await mailed()];
+  await isRefused(replaced);
+  await isRefused(code, other);
+  expect(await exportWith(code)).toHaveProperty('url');
+  await isRefused(code);
+  const late = await mailed();
+  world.advance(10 * 60_000);
+  for (let n = 0; n < 9; n++) await isRefused(late);
+  expect((await refusal(exportWith(await mailed()))).status).toBe(429);
+});
+
+test('Apple is no way around a second factor, not even when it first links the account', async () => {
+  const ada = await world.account('Ada');
+  await verify(world, ada);
+  const { nextCode } = await turnOnSecondFactor(world, ada);
+  for (const _time of ['linking', 'linked']) {
+    const body = { identityToken: await identityToken() };
+    expect((await refusal(world.anyone(auth.appleSignIn, { body }))).code).toBe('code_required');
+    expect((await world.anyone(auth.appleSignIn, { body: { ...body, code: nextCode() } })).userId).toBe(
+      ada.id,
+    );
+  }
 });
 
 test('sign-in works when Apple will not exchange the code', async () => {

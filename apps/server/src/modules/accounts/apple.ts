@@ -3,6 +3,7 @@ import { v7 as uuid } from 'uuid';
 import type { AppleConfig } from '../../platform/config';
 import { type Ctx, type Tx, transact } from '../../platform/context';
 import type { Job } from '../../platform/jobs';
+import { seal, unseal } from '../../platform/sealing';
 import { type Limit, throttle } from '../../platform/throttle';
 import {
   type AppleIdentity,
@@ -11,12 +12,15 @@ import {
   revokeRefreshToken,
   verifyIdentityToken,
 } from './apple-api';
-import { issueToken, spendToken } from './one-time-tokens';
+import { spendCode } from './codes';
+import { findToken, issueToken, spendToken } from './one-time-tokens';
 import { startSession } from './sessions';
+
+export const APPLE_TOKEN = 'Apple refresh token';
 
 const NONCES: Limit = { name: 'Apple sign-ins from this network', max: 500, minutes: 15 };
 
-function appleConfig({ config }: Ctx): AppleConfig {
+export function appleConfig({ config }: Ctx): AppleConfig {
   if (!config.apple) throw conflict('apple_off', "This server doesn't offer Sign in with Apple.");
   return config.apple;
 }
@@ -27,14 +31,22 @@ export async function issueAppleNonce(ctx: Ctx, address: string | undefined): Pr
   return { nonce: await issueToken(ctx, 'apple-nonce', null) };
 }
 
-async function findOrCreateAccount(tx: Tx, { subject, email }: AppleIdentity): Promise<string> {
-  const known = await tx.db
-    .selectFrom('users')
-    .select('id')
-    .where('appleSubject', '=', subject)
+/** The account that this identity opens, or would be linked to. */
+async function findAccount(
+  { db }: Ctx,
+  { subject, email }: AppleIdentity,
+): Promise<{ id: string; appleSubject: string | null } | undefined> {
+  const users = db.selectFrom('users').select(['id', 'appleSubject']);
+  const known = await users.where('appleSubject', '=', subject).executeTakeFirst();
+  if (known || !email) return known;
+  return users
+    .where('email', '=', email)
+    .where('emailVerifiedAt', 'is not', null)
+    .where('appleSubject', 'is', null)
     .executeTakeFirst();
-  if (known) return known.id;
+}
 
+async function linkOrCreateAccount(tx: Tx, { subject, email }: AppleIdentity): Promise<string> {
   // Anyone can sign up with someone else's address, so only a verified one is linked.
   const account = await tx.db
     .insertInto('users')
@@ -65,28 +77,42 @@ async function findOrCreateAccount(tx: Tx, { subject, email }: AppleIdentity): P
 
 export async function signInWithApple(
   ctx: Ctx,
-  request: { identityToken: string; authorizationCode?: string | undefined; deviceName?: string | undefined },
+  request: { identityToken: string; authorizationCode?: string; code?: string; deviceName?: string },
 ): Promise<SignedIn> {
   const apple = appleConfig(ctx);
   const identity = await verifyIdentityToken(apple, request.identityToken, ctx.now);
+  // The nonce is spent only after the code, so that the same token can be sent again with one.
+  if (!(await findToken(ctx, 'apple-nonce', identity.nonce))) throw appleRefused();
+  const account = await findAccount(ctx, identity);
+  const withCode = account ? await spendCode(ctx, account.id, request.code) : false;
   if (!(await spendToken(ctx, 'apple-nonce', identity.nonce))) throw appleRefused();
 
   // The refresh token serves only to revoke the link at deletion, so a failure here stops nobody.
-  const appleRefreshToken =
+  const refreshToken =
     request.authorizationCode &&
     (await exchangeCode(apple, request.authorizationCode, ctx.now).catch((err: unknown) => {
       ctx.log.warn({ err }, 'no Apple refresh token');
     }));
+  const appleRefreshToken =
+    refreshToken && (await seal(ctx.config.encryptionKeys, APPLE_TOKEN, refreshToken));
 
   return transact(ctx, async (tx) => {
-    const userId = await findOrCreateAccount(tx, identity);
+    const userId = account?.appleSubject ? account.id : await linkOrCreateAccount(tx, identity);
     if (appleRefreshToken)
       await tx.db.updateTable('users').set({ appleRefreshToken }).where('id', '=', userId).execute();
-    return startSession(tx, userId, request.deviceName);
+    return startSession(tx, userId, {
+      method: 'apple',
+      withCode,
+      isNews: account !== undefined,
+      deviceName: request.deviceName,
+    });
   });
 }
 
 export const revokeAppleToken: Job<{ refreshToken: string }> = {
   name: 'revoke-apple-token',
-  run: (ctx, { refreshToken }) => revokeRefreshToken(appleConfig(ctx), refreshToken, ctx.now),
+  async run(ctx, { refreshToken }) {
+    const token = await unseal(ctx.config.encryptionKeys, APPLE_TOKEN, refreshToken);
+    await revokeRefreshToken(appleConfig(ctx), token, ctx.now);
+  },
 };

@@ -1,7 +1,15 @@
 import type { Module } from '../../platform/module';
 import { revokeAppleToken } from './apple';
 import type { AccountEffects, AccountPlans } from './effects';
-import { mailPasswordChanged, mailResetLink, mailVerificationLink } from './mails';
+import { requireKeys } from './keys';
+import {
+  mailCode,
+  mailFactorChanged,
+  mailPasswordChanged,
+  mailResetLink,
+  mailSignedIn,
+  mailVerificationLink,
+} from './mails';
 import { personalData } from './personal-data';
 import { indexNames } from './profiles';
 import { authEndpoints, peopleEndpoints } from './routes';
@@ -9,8 +17,9 @@ import { sweepCredentials } from './sweep';
 
 export { deleteUser } from './delete-user';
 export { followeesOf, follows } from './follows';
+export { confirmIdentity } from './identity';
+export { encryptSecrets, replaceSigningKey } from './keys';
 export { keepAccount, provenAccount } from './lookup';
-export { confirmPassword } from './passwords';
 export {
   directory,
   homeOf,
@@ -28,6 +37,7 @@ export {
   timeZones,
   verifiedAccounts,
 } from './people';
+export { removeSecondFactor, signOut } from './rescue';
 export { authenticate, holderOfSession } from './sessions';
 export { isSuspended, moderatorIds, reportableProfiles, setModerator, setSuspended } from './standing';
 export { hiddenFrom, openTo, visibleTo } from './visibility';
@@ -35,8 +45,20 @@ export { hiddenFrom, openTo, visibleTo } from './visibility';
 export function accountsModule(effects: AccountEffects & AccountPlans): Module {
   return {
     endpoints: [...authEndpoints, ...peopleEndpoints(effects)],
-    jobs: [mailPasswordChanged, mailResetLink, mailVerificationLink, revokeAppleToken, sweepCredentials],
+    jobs: [
+      mailCode,
+      mailFactorChanged,
+      mailSignedIn,
+      mailPasswordChanged,
+      mailResetLink,
+      mailVerificationLink,
+      revokeAppleToken,
+      sweepCredentials,
+    ],
     personalData,
-    prepare: indexNames,
+    async prepare(ctx) {
+      await requireKeys(ctx);
+      await indexNames(ctx);
+    },
   };
 }

@@ -1,7 +1,7 @@
 import { conflict } from '@fieldday/core';
 import type { Ctx } from '../../platform/context';
 import type { Job } from '../../platform/jobs';
-import { issueToken } from './one-time-tokens';
+import { issueCode, issueToken } from './one-time-tokens';
 
 // Each job makes its own token, so that no secret waits in the queue.
 
@@ -50,6 +50,46 @@ export const mailPasswordChanged: Job<{ userId: string }> = {
       to,
       subject: 'Your Fieldday password was changed',
       text: `Your password was just changed, and your other devices were signed out.\n\nIf that wasn't you, set a new one now:\n\n${ctx.config.publicUrl}/app/forgot-password`,
+    });
+  },
+};
+
+export const mailCode: Job<{ userId: string; sessionId: string }> = {
+  name: 'mail-code',
+  async run(ctx, { userId, sessionId }) {
+    const to = await addressOf(ctx, userId);
+    if (!to) return;
+    await ctx.mailer?.send({
+      to,
+      subject: 'Your Fieldday code',
+      text: `Enter this code to confirm that it's you:\n\n${await issueCode(ctx, userId, sessionId)}\n\nIt works once, for ten minutes. If you didn't ask for it, someone else is signed in as you. Sign them out here:\n\n${ctx.config.publicUrl}/app/settings/devices`,
+    });
+  },
+};
+
+export const mailFactorChanged: Job<{ userId: string; isOn: boolean }> = {
+  name: 'mail-second-factor-changed',
+  async run(ctx, { userId, isOn }) {
+    const to = await addressOf(ctx, userId);
+    if (!to) return;
+    const state = isOn ? 'on' : 'off';
+    await ctx.mailer?.send({
+      to,
+      subject: `Two-step sign-in is ${state} for Fieldday`,
+      text: `Two-step sign-in was just turned ${state}, and your other devices were signed out.\n\nIf that wasn't you, tell whoever runs this service at once:\n\n${ctx.config.publicUrl}/app/legal/contact`,
+    });
+  },
+};
+
+export const mailSignedIn: Job<{ userId: string; deviceName: string; at: string }> = {
+  name: 'mail-signed-in',
+  async run(ctx, { userId, deviceName, at }) {
+    const to = await addressOf(ctx, userId);
+    if (!to) return;
+    await ctx.mailer?.send({
+      to,
+      subject: 'A new sign-in to Fieldday',
+      text: `A device that calls itself “${deviceName}” signed in to your account on ${new Date(at).toUTCString()}.\n\nIf that wasn't you, set a new password now, which signs out every device:\n\n${ctx.config.publicUrl}/app/forgot-password`,
     });
   },
 };

@@ -3,8 +3,9 @@ import { type Ctx, type Tx, transact } from '../../platform/context';
 import type { Viewer } from '../../platform/http/endpoint';
 import { logSecurity } from '../../platform/log';
 import { type Limit, throttle } from '../../platform/throttle';
+import { spendCode } from './codes';
 import { mailPasswordChanged, mailResetLink, requireMail } from './mails';
-import { spendMailedLink } from './one-time-tokens';
+import { findToken, spendMailedLink } from './one-time-tokens';
 import { confirmPassword, hashNewPassword } from './passwords';
 import { endAllSessions, startSession } from './sessions';
 
@@ -43,26 +44,34 @@ async function replacePassword(
 
 export async function resetPassword(
   ctx: Ctx,
-  { token, password, deviceName }: { token: string; password: string; deviceName?: string | undefined },
+  {
+    token,
+    password,
+    code,
+    deviceName,
+  }: { token: string; password: string; code?: string; deviceName?: string },
   address: string | undefined,
 ): Promise<SignedIn> {
   await throttle(ctx, FROM_NETWORK, address);
-  const passwordHash = await hashNewPassword(password);
+  const passwordHash = await hashNewPassword(ctx, password);
+  const ownerId = (await findToken(ctx, 'reset-password', token))?.userId;
+  const withCode = ownerId ? await spendCode(ctx, ownerId, code) : false;
   return transact(ctx, async (tx) => {
     const userId = await spendMailedLink(tx, 'reset-password', token);
     await replacePassword(tx, userId, passwordHash);
-    return startSession(tx, userId, deviceName);
+    return startSession(tx, userId, { method: 'reset link', withCode, isNews: false, deviceName });
   });
 }
 
 export async function changePassword(
   ctx: Ctx,
   viewer: Viewer,
-  { currentPassword, password }: { currentPassword: string; password: string },
+  { currentPassword, password, code }: { currentPassword: string; password: string; code?: string },
 ): Promise<void> {
   if (!(await confirmPassword(ctx, viewer.id, currentPassword, 'currentPassword'))) {
     throw conflict('no_password', 'This account has no password yet. Set one with a reset link.');
   }
-  const passwordHash = await hashNewPassword(password);
+  const passwordHash = await hashNewPassword(ctx, password);
+  await spendCode(ctx, viewer.id, code);
   await transact(ctx, (tx) => replacePassword(tx, viewer.id, passwordHash, viewer.sessionId));
 }

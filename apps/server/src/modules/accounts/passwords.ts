@@ -19,8 +19,11 @@ const CONFIRMATIONS: Limit = { name: 'wrong passwords', max: 10, minutes: 15 };
 /** One password can be typed as different code points on different keyboards. */
 const canonical = (password: string): string => password.normalize('NFKC');
 
-export async function hashNewPassword(password: string): Promise<string> {
-  if (isCommon(canonical(password)))
+export async function hashNewPassword({ config }: Ctx, password: string): Promise<string> {
+  const { hostname } = new URL(config.publicUrl);
+  if (
+    isCommon(canonical(password), ['Fieldday', config.legal.operator ?? '', hostname, ...hostname.split('.')])
+  )
     throw invalid({ password: 'This password is too easy to guess. Try a few unrelated words.' });
   return inTurn(() => hash(canonical(password), COST));
 }
@@ -36,7 +39,7 @@ export async function matchesHash(
   return inTurn(() => verify(expected, canonical(password)));
 }
 
-/** Guards what a stolen token alone must not do. False when the account has no password to confirm. */
+/** False when the account has no password to confirm. */
 export async function confirmPassword(
   ctx: Ctx,
   userId: string,

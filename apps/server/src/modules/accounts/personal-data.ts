@@ -4,7 +4,7 @@ import { getAccount } from './profiles';
 import { endAllSessions } from './sessions';
 
 export const personalData: PersonalData = {
-  tables: ['profiles', 'sessions', 'oneTimeTokens', 'blocks', 'follows'],
+  tables: ['profiles', 'sessions', 'oneTimeTokens', 'secondFactors', 'blocks', 'follows'],
 
   export: async (ctx, userId) => ({
     account: await getAccount(ctx, userId),
@@ -33,6 +33,7 @@ export const personalData: PersonalData = {
       .executeTakeFirstOrThrow();
     if (appleRefreshToken) await tx.jobs.enqueue(tx, revokeAppleToken, { refreshToken: appleRefreshToken });
     await endAllSessions(tx, userId);
+    await tx.db.deleteFrom('secondFactors').where('userId', '=', userId).execute();
     await tx.db.deleteFrom('oneTimeTokens').where('userId', '=', userId).execute();
     await tx.db
       .deleteFrom('blocks')

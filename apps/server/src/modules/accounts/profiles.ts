@@ -79,6 +79,10 @@ export async function getAccount(ctx: Ctx, userId: string): Promise<Omit<Me, key
   const user = await ctx.db
     .selectFrom('users')
     .select(['email', 'emailVerifiedAt', 'passwordHash', 'isModerator'])
+    .select(
+      sql<number | null>`(select cardinality(recovery_digests) from second_factors
+        where user_id = users.id and pending_for is null)`.as('recoveryCodesLeft'),
+    )
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   return {
@@ -86,6 +90,7 @@ export async function getAccount(ctx: Ctx, userId: string): Promise<Omit<Me, key
     email: user.email,
     emailVerified: user.emailVerifiedAt !== null,
     hasPassword: user.passwordHash !== null,
+    secondFactor: user.recoveryCodesLeft === null ? null : { recoveryCodesLeft: user.recoveryCodesLeft },
     isModerator: user.isModerator,
     profile: (await findProfile(ctx, userId, userId)) ?? null,
   };

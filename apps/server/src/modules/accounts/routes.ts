@@ -2,10 +2,19 @@ import { contract } from '@fieldday/core';
 import { type Endpoint, ok, read, write, writeDirect } from '../../platform/http/endpoint';
 import { issueAppleNonce, signInWithApple } from './apple';
 import { block, listBlocked, unblock } from './blocks';
+import { signOutDevice, signOutOtherDevices } from './devices';
 import type { AccountEffects, AccountPlans } from './effects';
 import { approve, endFollow, follow, listFollows, listRequests } from './follows';
+import { requestMailedCode } from './identity';
 import { changePassword, requestPasswordReset, resetPassword } from './password-change';
 import { getMe, getProfile, saveProfile, saveSettings } from './profiles';
+import {
+  disableSecondFactor,
+  enableSecondFactor,
+  enterCode,
+  renewRecoveryCodes,
+  startSecondFactor,
+} from './second-factor';
 import { endSession, listSessions } from './sessions';
 import { signIn, signUp } from './sign-in';
 import { resendVerification, verifyEmail } from './verification';
@@ -26,7 +35,20 @@ export const authEndpoints = [
   write(auth.sendVerification, (tx, { viewer }) => resendVerification(tx, viewer.id).then(ok)),
   write(auth.verifyEmail, (tx, { body }) => verifyEmail(tx, body.token).then(ok)),
   read(auth.sessions, (ctx, { viewer, query }) => listSessions(ctx, viewer, query)),
-  write(auth.endSession, (tx, { viewer, params }) => endSession(tx, viewer.id, params.id).then(ok)),
+  writeDirect(auth.endSession, (ctx, { viewer, params, body }) =>
+    signOutDevice(ctx, viewer, params.id, body).then(ok),
+  ),
+  writeDirect(auth.endOtherSessions, (ctx, { viewer, body }) =>
+    signOutOtherDevices(ctx, viewer, body).then(ok),
+  ),
+  write(auth.mailCode, (tx, { viewer }) => requestMailedCode(tx, viewer).then(ok)),
+  writeDirect(auth.startSecondFactor, (ctx, { viewer, body }) => startSecondFactor(ctx, viewer, body)),
+  writeDirect(auth.enableSecondFactor, (ctx, { viewer, body }) => enableSecondFactor(ctx, viewer, body.code)),
+  writeDirect(auth.renewRecoveryCodes, (ctx, { viewer, body }) => renewRecoveryCodes(ctx, viewer, body)),
+  writeDirect(auth.disableSecondFactor, (ctx, { viewer, body }) =>
+    disableSecondFactor(ctx, viewer, body).then(ok),
+  ),
+  writeDirect(auth.enterCode, (ctx, { viewer, body }) => enterCode(ctx, viewer, body.code).then(ok)),
 ];
 
 export const peopleEndpoints = (effects: AccountEffects & AccountPlans): Endpoint[] => [

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { contract, DAY_MS, SOCKET_SIGNED_OUT } from '@fieldday/core';
 import { expect, test } from 'vitest';
+import { verify } from '../../../test/social';
 import { connect } from '../../../test/socket';
 import { clientOf, PASSWORD, refusal, setUpWorld } from '../../../test/world';
 
@@ -57,7 +59,11 @@ test('the log names the account in sign-ins, wrong passwords and refusals, and i
     world.server.logs.filter((line) => line.includes(ada.id)).map((line) => JSON.parse(line));
   await expect
     .poll(named)
-    .toMatchObject([{ event: 'signed in' }, { event: 'wrong password' }, { status: 403, userId: ada.id }]);
+    .toMatchObject([
+      { event: 'signed in' },
+      { event: 'wrong password' },
+      { status: 403, refusal: 'profile_required', userId: ada.id, ip: '127.0.0.1' },
+    ]);
   expect(world.server.logs.join('')).not.toContain('not the password');
 });
 
@@ -122,7 +128,9 @@ test('signing a device out revokes its token and closes its socket, and no other
   const stranger = await world.account('Eve');
   expect((await refusal(stranger.call(auth.endSession, { params: { id: items[0].id } }))).status).toBe(404);
 
-  await laptop.call(auth.endSession, { params: { id: items[0].id } });
+  const params = { id: items[0].id };
+  expect((await refusal(laptop.call(auth.endSession, { params }))).fields).toHaveProperty('password');
+  await laptop.call(auth.endSession, { params, body: { password: PASSWORD } });
   expect(await phoneSocket.closed).toBe(SOCKET_SIGNED_OUT);
   expect((await refusal(phone.call(people.me))).status).toBe(401);
   laptopSocket.send({ type: 'ping' });
@@ -132,12 +140,49 @@ test('signing a device out revokes its token and closes its socket, and no other
   expect((await refusal(laptop.call(people.me))).status).toBe(401);
 });
 
-test('a token lasts while it is used, and lapses after half a year unused', async () => {
+test('every other device is signed out at once', async () => {
   const ada = await world.account('Ada');
-  for (let visit = 0; visit < 2; visit++) {
-    world.advance(170 * DAY_MS);
-    expect((await ada.call(people.me)).id).toBe(ada.id);
-  }
-  world.advance(181 * DAY_MS);
+  const others = [world.as(await signIn(ada.email)), world.as(await signIn(ada.email))];
+  await ada.call(auth.endOtherSessions, { body: { password: PASSWORD } });
+  for (const other of others) expect((await refusal(other.call(people.me))).status).toBe(401);
+  expect((await ada.call(auth.sessions)).items).toHaveLength(1);
+});
+
+test('a token lapses after half a year unused, and after a year however much it is used', async () => {
+  const [ada, ben] = [await world.account('Ada'), await world.account('Ben')];
+  const socket = await connect(world.url, ben);
+  world.advance(170 * DAY_MS);
+  await ada.call(people.me);
+  world.advance(170 * DAY_MS);
+  expect((await ada.call(people.me)).id).toBe(ada.id);
+  expect((await refusal(ben.call(people.me))).status).toBe(401);
+  await world.run('sweep-expired-credentials');
+  expect(await socket.closed).toBe(SOCKET_SIGNED_OUT);
+  world.advance(26 * DAY_MS);
   expect((await refusal(ada.call(people.me))).status).toBe(401);
+});
+
+test('the fifty-first device signs out the one unused for longest', async () => {
+  const ada = await world.account('Ada');
+  world.advance(1000);
+  const session = await world.db.selectFrom('sessions').selectAll().executeTakeFirstOrThrow();
+  const later = () => ({ ...session, id: randomUUID(), tokenDigest: randomUUID(), lastSeenAt: world.now });
+  await world.db
+    .insertInto('sessions')
+    .values(Array.from({ length: 48 }, later))
+    .execute();
+  await signIn(ada.email);
+  await ada.call(people.me);
+  await signIn(ada.email);
+  expect((await refusal(ada.call(people.me))).status).toBe(401);
+});
+
+test('a new sign-in is mailed to a verified address', async () => {
+  const ada = await world.account('Ada');
+  await signIn(ada.email, PASSWORD, 'Tablet');
+  await verify(world, ada);
+  await signIn(ada.email, PASSWORD, 'Pixel');
+  expect((await world.mailsTo(ada.email)).slice(1)).toEqual([
+    expect.stringMatching(/“Pixel” signed in.*1 Mar 2027/),
+  ]);
 });

@@ -3,6 +3,7 @@ import { v7 as uuid } from 'uuid';
 import { type Ctx, transact } from '../../platform/context';
 import { logSecurity } from '../../platform/log';
 import { type Limit, resetThrottle, throttle } from '../../platform/throttle';
+import { spendCode } from './codes';
 import { mailVerificationLink } from './mails';
 import { hashNewPassword, matchesHash } from './passwords';
 import { startSession } from './sessions';
@@ -10,6 +11,7 @@ import { startSession } from './sessions';
 interface Credentials {
   email: string;
   password: string;
+  code?: string | undefined;
   deviceName?: string | undefined;
 }
 
@@ -30,7 +32,7 @@ export async function signUp(
   address: string | undefined,
 ): Promise<SignedIn> {
   await throttle(ctx, SIGN_UPS, address);
-  const passwordHash = await hashNewPassword(password);
+  const passwordHash = await hashNewPassword(ctx, password);
   return transact(ctx, async (tx) => {
     const user = await tx.db
       .insertInto('users')
@@ -43,13 +45,13 @@ export async function signUp(
       throw conflict('email_taken', message, { email: message });
     }
     if (tx.mailer) await tx.jobs.enqueue(tx, mailVerificationLink, { userId: user.id });
-    return startSession(tx, user.id, deviceName);
+    return startSession(tx, user.id, { method: 'sign-up', withCode: false, isNews: false, deviceName });
   });
 }
 
 export async function signIn(
   ctx: Ctx,
-  { email, password, deviceName }: Credentials,
+  { email, password, code, deviceName }: Credentials,
   address: string | undefined,
 ): Promise<SignedIn> {
   // Counted before the check, so that guesses sent at once cannot all slip under the limit.
@@ -65,6 +67,9 @@ export async function signIn(
     logSecurity(ctx.log, 'wrong password', user?.id);
     throw wrongCredentials();
   }
+  // The password is right, and codes have limits of their own.
+  await resetThrottle(ctx, GUESSES, `${address} ${email}`);
+  const withCode = await spendCode(ctx, user.id, code);
 
   return transact(ctx, async (tx) => {
     // A reset that committed during the slow check above must not leave this session alive.
@@ -75,8 +80,7 @@ export async function signIn(
       .forShare()
       .executeTakeFirst();
     if (current?.passwordHash !== user.passwordHash) throw wrongCredentials();
-    await resetThrottle(tx, GUESSES, `${address} ${email}`);
     await resetThrottle(tx, GUESSES_FROM_ANYWHERE, email);
-    return startSession(tx, user.id, deviceName);
+    return startSession(tx, user.id, { method: 'password', withCode, isNews: true, deviceName });
   });
 }

@@ -1,11 +1,18 @@
+import { transact } from '../../platform/context';
 import type { Job } from '../../platform/jobs';
-import { idleSince } from './sessions';
+import { setUpSince } from './second-factor';
+import { endLapsedSessions } from './sessions';
 
 export const sweepCredentials: Job<object> = {
   name: 'sweep-expired-credentials',
   schedule: '27 3 * * *',
-  async run({ db, now }) {
-    await db.deleteFrom('oneTimeTokens').where('expiresAt', '<', now).execute();
-    await db.deleteFrom('sessions').where('lastSeenAt', '<', idleSince(now)).execute();
+  async run(ctx) {
+    await ctx.db.deleteFrom('oneTimeTokens').where('expiresAt', '<', ctx.now).execute();
+    await ctx.db
+      .deleteFrom('secondFactors')
+      .where('pendingFor', 'is not', null)
+      .where('createdAt', '<', setUpSince(ctx.now))
+      .execute();
+    await transact(ctx, endLapsedSessions);
   },
 };

@@ -8,6 +8,7 @@ import type { ActivityEffects } from './effects';
 import { checkGear, defaultGear, remindOfWear } from './gear';
 import { completeWith } from './plan/completion';
 import { maxHeartRateOf } from './settings';
+import { takeTrackRoom } from './track-quota';
 import type { Figures, PreparedTrack } from './tracks/prepare';
 
 export type Entry = Figures &
@@ -67,6 +68,7 @@ export async function storeTrack(
   { id, userId, sport }: Pick<ActivityRow, 'id' | 'userId' | 'sport'>,
   { points, sketch, view, heartRateSec, bestEfforts }: PreparedTrack,
 ): Promise<void> {
+  await takeTrackRoom(tx, userId, points.byteLength);
   await tx.db
     .insertInto('tracks')
     .values({

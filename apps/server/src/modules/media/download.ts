@@ -12,6 +12,9 @@ export type MediaGuards = Record<
   (ctx: Ctx, viewerId: string, recordId: string) => Promise<boolean>
 >;
 
+/** Meant for one reader, so no copy stays in a browser that someone else may use next. */
+const UNCACHED: (string | null)[] = ['message', 'check_in'] satisfies RecordType[];
+
 interface Request {
   key: string;
   size: Size;
@@ -51,7 +54,7 @@ export async function download(
       'content-type': row.type === 'video' ? 'video/mp4' : 'image/jpeg',
       'content-length': end - start + 1,
       'accept-ranges': 'bytes',
-      'cache-control': 'private, max-age=86400, immutable',
+      'cache-control': UNCACHED.includes(row.recordType) ? 'no-store' : 'private, max-age=86400, immutable',
       ...(part && { 'content-range': `bytes ${start}-${end}/${length}` }),
     },
   };

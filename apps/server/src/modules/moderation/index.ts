@@ -1,5 +1,6 @@
 import { contract } from '@fieldday/core';
 import { ok, read, write } from '../../platform/http/endpoint';
+import { logSecurity } from '../../platform/log';
 import type { Module } from '../../platform/module';
 import { decide, mailSuspension, reinstate } from './decisions';
 import { legalText } from './legal';
@@ -13,9 +14,20 @@ export const moderationModule: Module = {
   endpoints: [
     write(moderation.report, (tx, { viewer, body }) => report(tx, viewer.id, body).then(ok)),
     read(moderation.queue, (ctx, { query }) => listQueue(ctx, query)),
-    write(moderation.decide, (tx, { viewer, body }) => decide(tx, viewer.id, body).then(ok)),
+    write(moderation.decide, async (tx, { viewer, body }) => {
+      await decide(tx, viewer.id, body);
+      const { action, targetType, targetId } = body;
+      tx.afterCommit(() => logSecurity(tx.log, 'moderated', viewer.id, { action, targetType, targetId }));
+      return ok();
+    }),
     read(moderation.record, (ctx, { query }) => listDecisions(ctx, query)),
-    write(moderation.reinstate, (tx, { viewer, params }) => reinstate(tx, viewer.id, params.id).then(ok)),
+    write(moderation.reinstate, async (tx, { viewer, params: { id } }) => {
+      await reinstate(tx, viewer.id, id);
+      tx.afterCommit(() =>
+        logSecurity(tx.log, 'moderated', viewer.id, { action: 'reinstate', targetId: id }),
+      );
+      return ok();
+    }),
     read(moderation.page, async ({ config }, { params }) => ({ text: legalText(config, params.page) })),
   ],
   jobs: [mailSuspension],

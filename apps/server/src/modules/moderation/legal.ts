@@ -26,6 +26,9 @@ It stays yours. You allow this service to store it and show it to the people you
 const PRIVACY = `# What is stored
 Your email address, a hash of your password, your profile and home city, your signed-in devices, and the events, posts, comments, messages, follows, blocks and reports that you make. Your training is stored too: activities with their routes and heart rates, plans, goals, gear and body weight. Of a subscription, its plan, dates and the store's reference are stored, never your payment details. That record stays without your name after you delete your account, so that the purchase can be restored.
 
+# Logs
+To trace misuse, the server logs the network address and account of sign-ins, changes to how you sign in, downloads of your data, and requests that it refuses.
+
 # Who sees it
 Signed-in people see your name and photo. They also see your bio, sports and posts, unless your profile is private. Nobody else sees your address or home city. Messages are not end-to-end encrypted, and moderators see those that are reported.
 

@@ -2,6 +2,7 @@ import { ApiError } from '@fieldday/core';
 import type { Ctx } from '../../platform/context';
 import { attachment } from '../../platform/http/downloads';
 import type { FileReply, Viewer } from '../../platform/http/endpoint';
+import { logSecurity } from '../../platform/log';
 import type { ExportedFile, PersonalData } from '../../platform/module';
 import { type Limit, throttle } from '../../platform/throttle';
 import { holderOfSession } from '../accounts';
@@ -25,6 +26,7 @@ export async function exportZip(ctx: Ctx, holders: PersonalData[], token: string
   const userId = valid && (await holderOfSession(ctx, sessionId));
   if (!userId) throw new ApiError(403, 'address_expired', 'This address is wrong or has expired.');
   await throttle(ctx, EXPORTS, userId);
+  logSecurity(ctx.log, 'exported', userId);
 
   const data = { exportedAt: ctx.now };
   for (const holder of holders) Object.assign(data, await holder.export(ctx, userId));

@@ -16,6 +16,17 @@ export function ownOrigins(config: Config): string[] {
   return [config.publicUrl, ...local.map((name) => new URL(`http://${name}:${config.port}`).origin)];
 }
 
+/** Browsers don't apply CORS to sockets. A phone sends no origin, or that of the address which it calls. */
+export function refuseForeignSockets(config: Config): onRequestHookHandler {
+  const origins = new Set([...ownOrigins(config), ...config.corsOrigins]);
+  return ({ headers: { origin }, hostname }, _reply, done) => {
+    const url = URL.parse(origin ?? '');
+    if (origin === undefined || (url && (origins.has(url.origin) || url.hostname === hostname)))
+      return done();
+    done(new ApiError(403, 'wrong_origin', "Pages of this origin can't open a socket."));
+  };
+}
+
 /** A sandbox trusts its callers, so web pages from elsewhere must not reach it, by DNS rebinding either. */
 export function refuseOtherSites(config: Config): onRequestHookHandler {
   const hosts = new Set(ownOrigins(config).map((origin) => new URL(origin).host));

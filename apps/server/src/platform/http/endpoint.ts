@@ -11,6 +11,8 @@ export interface Viewer {
   sessionId: string;
   hasProfile: boolean;
   isModerator: boolean;
+  /** When this session last gave a code of the second factor. */
+  codeGivenAt: Date | null;
 }
 
 export interface FileReply {

@@ -28,6 +28,7 @@ export function sendError(log: Log, error: FastifyError | Error, reply: FastifyR
   if (!refusal) log.error({ err: error, route: reply.request.routeOptions.url }, 'request failed');
   if (refusal instanceof ThrottledError) reply.header('retry-after', refusal.retryAfterSec);
   const { status, code, message, fields } = refusal ?? failureOf(error);
+  reply.request.refusal = code;
   return reply
     .status(status)
     .header('cache-control', 'no-store')

@@ -1,4 +1,6 @@
+import { SOCKET_PATH } from '@fieldday/core';
 import { expect, onTestFinished, test } from 'vitest';
+import WebSocket from 'ws';
 import { startServer } from '../../../test/world';
 
 const PUBLIC_URL = 'https://sport.example.org';
@@ -27,15 +29,15 @@ test("the content policy keeps a page to the server's own scripts, connections a
       'script-src': ["'self'"],
       'script-src-attr': ["'none'"],
       'object-src': ["'none'"],
-      'base-uri': ["'self'"],
+      'base-uri': ["'none'"],
       'form-action': ["'self'"],
-      'frame-ancestors': ["'self'"],
+      'frame-ancestors': ["'none'"],
       'connect-src': own,
       'img-src': own,
       'upgrade-insecure-requests': [],
     });
     expect(headers).toMatchObject({
-      'strict-transport-security': 'max-age=31536000',
+      'strict-transport-security': 'max-age=31536000; includeSubDomains',
       'x-content-type-options': 'nosniff',
       'referrer-policy': 'no-referrer',
     });
@@ -66,4 +68,21 @@ test("only the operator's origins may read replies", async () => {
     (await headersOf('/health', { headers: { origin } }))['access-control-allow-origin'];
   expect(await allowed('https://club.example.org')).toBe('https://club.example.org');
   expect([await allowed('https://elsewhere.example'), await allowed('null')]).toEqual([undefined, undefined]);
+});
+
+test("only the operator's origins and phones may open a socket", async () => {
+  const server = await startServer({ mode: 'serve', env: { PUBLIC_URL } });
+  onTestFinished(() => server.http.close());
+  const opens = (origin) =>
+    new Promise((resolve) => {
+      const socket = new WebSocket(server.url.replace('http', 'ws') + SOCKET_PATH, { origin });
+      socket.on('error', () => resolve(false));
+      socket.on('open', () => {
+        socket.terminate();
+        resolve(true);
+      });
+    });
+  for (const origin of [undefined, PUBLIC_URL, `${PUBLIC_URL}:443`, server.url])
+    expect(await opens(origin), origin).toBe(true);
+  for (const origin of ['https://elsewhere.example', 'null']) expect(await opens(origin), origin).toBe(false);
 });

@@ -1,4 +1,4 @@
-import { ApiError, allRoutes, invalid, type Route, signedOut } from '@fieldday/core';
+import { ApiError, allRoutes, contract, HOUR_MS, invalid, type Route, signedOut } from '@fieldday/core';
 import { jsonSchemaOf } from '@fieldday/core/openapi';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Ctx } from '../context';
@@ -6,6 +6,7 @@ import { callerAddress } from './callers';
 import type { Endpoint, FileReply, Viewer } from './endpoint';
 import { parseInput, queryParser } from './input';
 import { hasJsonText, sendWithJsonText } from './json-text';
+import { requestLimit } from './request-limit';
 import { wordFilter } from './word-filter';
 
 export interface Gate {
@@ -15,6 +16,21 @@ export interface Gate {
 }
 
 const MAX_IDEMPOTENCY_KEY = 255;
+const MODERATING_HOURS = 12;
+const ACCOUNTS_PER_NETWORK = 10;
+/** Every caller without a forwarded address arrives from here, so a limit on it would be one for everybody. */
+const LOOPBACK = ['127.0.0.1', '0.0.0.0.0.0.0.0'];
+const PROBES: Route[] = [contract.system.health, contract.system.ready];
+
+type Limits = Record<'account' | 'network', ReturnType<typeof requestLimit>>;
+
+/** A sandbox asks for no code, so that moderating can be tried without an authenticator app. */
+function requireModerator({ config, now }: Ctx, { isModerator, codeGivenAt }: Viewer): void {
+  if (!isModerator) throw new ApiError(403, 'forbidden', 'This is for moderators.');
+  const isFresh = codeGivenAt && now.getTime() - codeGivenAt.getTime() < MODERATING_HOURS * HOUR_MS;
+  if (config.mode === 'serve' && !isFresh)
+    throw new ApiError(403, 'code_required', 'Moderating needs two-step sign-in, and a code every 12 hours.');
+}
 
 /** Denies by default: only `public` skips the token, and only `account` skips the profile. */
 async function admit(
@@ -31,8 +47,7 @@ async function admit(
   if (access !== 'account' && !viewer.hasProfile) {
     throw new ApiError(403, 'profile_required', 'Set up your profile first.');
   }
-  if (access === 'moderator' && !viewer.isModerator)
-    throw new ApiError(403, 'forbidden', 'This is for moderators.');
+  if (access === 'moderator') requireModerator(ctx, viewer);
   return viewer;
 }
 
@@ -44,7 +59,9 @@ function idempotencyKeyOf(request: FastifyRequest): string | undefined {
   return key;
 }
 
-function mountOne(app: FastifyInstance, gate: Gate, { route, handle }: Endpoint): void {
+function mountOne(app: FastifyInstance, gate: Gate, limits: Limits, { route, handle }: Endpoint): void {
+  const isProbe = PROBES.includes(route);
+  const logsCaller = route.secret || route.access === 'moderator';
   const screen = wordFilter(gate.context().config.bannedWords, route.screened);
   const parseQuery = route.query && queryParser(route.query);
   const replySchema = typeof route.reply === 'string' ? undefined : jsonSchemaOf(route.reply, 'output');
@@ -56,8 +73,13 @@ function mountOne(app: FastifyInstance, gate: Gate, { route, handle }: Endpoint)
     schema: replySchema ? { response: { 200: replySchema } } : {},
     async handler(request, reply) {
       const ctx = gate.context();
+      if (logsCaller) ctx.log = ctx.log.child({ ip: request.ip });
+      const address = callerAddress(ctx.config, request);
+      if (address && !isProbe && !LOOPBACK.includes(address)) await limits.network(ctx, address);
+      const viewer = await admit(gate, ctx, route, request);
+      if (address && viewer) await limits.account(ctx, viewer.id);
       const result = await handle(ctx, {
-        viewer: await admit(gate, ctx, route, request),
+        viewer,
         params: route.params && parseInput(route.params, request.params),
         query: parseQuery?.(request.query),
         body:
@@ -65,7 +87,7 @@ function mountOne(app: FastifyInstance, gate: Gate, { route, handle }: Endpoint)
             ? request.raw
             : route.body && screen(parseInput(route.body, request.body ?? {})),
         range: request.headers.range,
-        address: callerAddress(ctx.config, request),
+        address,
         idempotencyKey: idempotencyKeyOf(request),
       });
       reply.header('cache-control', 'no-store');
@@ -90,7 +112,12 @@ export function checkAgainstContract(endpoints: Endpoint[]): void {
 
 export async function mountEndpoints(app: FastifyInstance, gate: Gate, endpoints: Endpoint[]): Promise<void> {
   checkAgainstContract(endpoints);
-  const sandbox = gate.context().config.mode !== 'serve';
+  const { mode, requestsPerMinute } = gate.context().config;
+  const limits = {
+    account: requestLimit('requests', requestsPerMinute),
+    network: requestLimit('requests from this network', requestsPerMinute * ACCOUNTS_PER_NETWORK),
+  };
+  const sandbox = mode !== 'serve';
   const offered = endpoints.filter(({ route }) => sandbox || !route.sandboxOnly);
   const takesBytes = ({ route }: Endpoint): boolean => route.body === 'bytes';
 
@@ -101,12 +128,12 @@ export async function mountEndpoints(app: FastifyInstance, gate: Gate, endpoints
     json.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text: string, done) =>
       text === '' ? done(null, {}) : parseJson(request, text, done),
     );
-    for (const endpoint of offered) if (!takesBytes(endpoint)) mountOne(json, gate, endpoint);
+    for (const endpoint of offered) if (!takesBytes(endpoint)) mountOne(json, gate, limits, endpoint);
   });
 
   await app.register(async (bytes) => {
     bytes.removeAllContentTypeParsers();
     bytes.addContentTypeParser('*', (_request, _stream, done) => done(null));
-    for (const endpoint of offered.filter(takesBytes)) mountOne(bytes, gate, endpoint);
+    for (const endpoint of offered.filter(takesBytes)) mountOne(bytes, gate, limits, endpoint);
   });
 }

@@ -13,6 +13,8 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Whose token the request carried, for the log. */
     userId: string | undefined;
+    /** The code that it was refused with, for the log. */
+    refusal: string | undefined;
   }
 }
 
@@ -24,11 +26,14 @@ function securityHeaders(config: Config): HelmetOptions {
   const own = ["'self'", config.publicUrl, 'data:', 'blob:', ...tiles];
   const https = config.publicUrl.startsWith('https:');
   return {
-    strictTransportSecurity: https && { includeSubDomains: false },
+    strictTransportSecurity: https && { includeSubDomains: true },
+    xFrameOptions: { action: 'deny' },
     // Files are guarded by their signed addresses, and link previews are shown on other sites.
     crossOriginResourcePolicy: { policy: 'cross-origin' },
     contentSecurityPolicy: {
       directives: {
+        baseUri: ["'none'"],
+        frameAncestors: ["'none'"],
         connectSrc: config.analytics ? [...own, config.analytics.host] : own,
         imgSrc: own,
         mediaSrc: own,
@@ -57,16 +62,18 @@ export async function createHttpServer(config: Config, log: Log): Promise<Fastif
   });
 
   app.decorateRequest('userId');
+  app.decorateRequest('refusal');
   // The route's pattern stands for the address, which may hold tokens and coordinates.
-  // Only a refusal names the account, so that the log shows probing but not what people do.
-  app.addHook('onResponse', ({ method, routeOptions, userId }, { statusCode: status, elapsedTime }, done) => {
+  // Only a refusal names the caller, so that the log shows probing but not what people do.
+  app.addHook('onResponse', (request, { statusCode: status, elapsedTime }, done) => {
+    const { method, routeOptions, userId, refusal } = request;
     log.info(
       {
         method,
         route: routeOptions.url,
         status,
         ms: Math.round(elapsedTime),
-        ...(status >= 400 && { userId }),
+        ...(status >= 400 && { refusal, userId, ip: request.ip }),
       },
       'request',
     );

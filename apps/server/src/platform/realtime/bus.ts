@@ -27,6 +27,11 @@ export async function broadcast(ctx: Ctx | Tx, messages: Broadcast[]): Promise<v
 
 const PEOPLE_PER_PAYLOAD = 50;
 
+/** For an operator's command, which has only the database. Every process forgets what it holds in memory. */
+export async function broadcastGap(db: Ctx['db']): Promise<void> {
+  await sql`select pg_notify(${CHANNEL}, ${JSON.stringify({ type: 'gap' })})`.execute(db);
+}
+
 /** What is left of a payload for its message. */
 export const MAX_MESSAGE_BYTES = 5800;
 

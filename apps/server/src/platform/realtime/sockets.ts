@@ -9,6 +9,7 @@ import {
 } from '@fieldday/core';
 import type { FastifyInstance } from 'fastify';
 import type { WebSocket } from 'ws';
+import { refuseForeignSockets } from '../http/callers';
 import type { Viewer } from '../http/endpoint';
 import type { Gate } from '../http/mount';
 import type { Module } from '../module';
@@ -76,7 +77,7 @@ export async function serveSockets(app: FastifyInstance, gate: Gate, modules: Mo
     });
   }
 
-  const { hub } = gate.context();
+  const { hub, config } = gate.context();
   hub.on('deliver', ({ userIds, message }) => {
     for (const userId of userIds) for (const socket of open.get(userId)?.keys() ?? []) send(socket, message);
   });
@@ -90,7 +91,7 @@ export async function serveSockets(app: FastifyInstance, gate: Gate, modules: Mo
   });
 
   await app.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
-  app.get(SOCKET_PATH, { websocket: true }, accept);
+  app.get(SOCKET_PATH, { websocket: true, onRequest: refuseForeignSockets(config) }, accept);
 }
 
 function parseMessage(text: string): ClientMessage | undefined {
