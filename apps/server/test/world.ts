@@ -15,6 +15,17 @@ const START = new Date('2027-03-01T12:00:00Z');
 export { BERLIN };
 export const PASSWORD = 'correct horse battery';
 
+/**
+ * The queue goes by the real clock, so it would run work in the middle of a test at a full minute, or on a slow
+ * machine. Tests run scheduled and delayed jobs themselves. Gives the schedules that the server had set.
+ */
+async function holdTimedJobs({ db, jobs }) {
+  const { enqueue } = jobs;
+  jobs.enqueue = (tx, job, payload) =>
+    enqueue(tx, job.delaySec ? { ...job, delaySec: Math.max(job.delaySec, 600) } : job, payload);
+  return (await sql`delete from pgboss.schedule returning name, cron`.execute(db)).rows;
+}
+
 /** A real server on loopback, over this worker's database. */
 export async function startServer({
   mode = 'local',
@@ -36,8 +47,9 @@ export async function startServer({
   const logs = [];
   const log = createLog('info', { write: (line) => logs.push(line) });
   const server = await compose({ config, log, clock, database: database ?? (await workerDatabase()) });
+  const schedules = await holdTimedJobs(server.context());
   await server.http.listen({ host: '127.0.0.1', port });
-  return { ...server, url, config, logs };
+  return { ...server, url, config, logs, schedules };
 }
 
 /** The typed client, which here also fails on any reply that is not exactly what the contract declares. */

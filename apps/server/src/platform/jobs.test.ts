@@ -38,6 +38,14 @@ const abandon = (name, retryCount) =>
     update pgboss.job set state = 'active', started_on = now() - interval '16 seconds', retry_count = ${retryCount}
     where name = ${name}`.execute(world.db);
 
+test('every job with a schedule is given to the queue with it', () => {
+  const scheduled = world.server.modules.flatMap(({ jobs = [] }) => jobs).filter(({ schedule }) => schedule);
+  expect(world.server.schedules).toContainEqual({ name: 'remind-players', cron: '*/5 * * * *' });
+  expect(world.server.schedules.map(({ name, cron }) => `${name} ${cron}`).sort()).toEqual(
+    scheduled.map(({ name, schedule }) => `${name} ${schedule}`).sort(),
+  );
+});
+
 test('a job whose process died runs again within seconds, unless its retries are used up', async () => {
   const { email } = await world.account('Ada');
   expect(await world.mailsTo(email)).toHaveLength(1);

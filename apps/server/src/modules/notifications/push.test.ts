@@ -85,10 +85,6 @@ test('a closed app gets one push that opens its subject; one that showed it, or 
   await settings(muted, { mutedTopics: ['events'] });
   const [socket, quiet] = [await connect(world.url, open), await connect(world.url, muted)];
   await cancel(host, event);
-  // Held back, so that a slow machine cannot run it before the app has answered.
-  await sql`update pgboss.job set start_after = now() + interval '1 hour' where name = 'push-unseen-notifications'`.execute(
-    world.db,
-  );
   await expect
     .poll(() => [...socket.messages, ...quiet.messages].map((message) => message.quiet))
     .toEqual([false, true]);
