@@ -21,6 +21,7 @@ export * from './contract/club-sessions';
 export * from './contract/clubs';
 export type * from './contract/coaching';
 export type * from './contract/enquiries';
+export type * from './contract/event-links';
 export * from './contract/events';
 export type * from './contract/feed';
 export { MAX_POLL_OPTIONS, MAX_POST_PHOTOS } from './contract/feed';

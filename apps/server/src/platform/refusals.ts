@@ -1,6 +1,9 @@
 import { ApiError } from '@fieldday/core';
 import { tooLarge } from './http/bytes';
 
+/** For a file that someone brought. The message says why, and what to do. */
+export const unreadable = (message: string): ApiError => new ApiError(400, 'unreadable_file', message);
+
 /** An error loses its fields on the way out of a worker. */
 export type Refusable<Result> = { result: Result } | { refusal: ConstructorParameters<typeof ApiError> };
 

@@ -1,7 +1,8 @@
-import { ApiError, searchKey } from '@fieldday/core';
+import { searchKey } from '@fieldday/core';
 import { CsvError, type Options, parse } from 'csv-parse/sync';
 import { decodeBuffer } from 'encoding-sniffer';
 import { tooLarge } from './http/bytes';
+import { unreadable } from './refusals';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_ROWS = 20;
@@ -43,8 +44,7 @@ function separatorOf(bytes: Buffer, isHeading: (cells: string[]) => boolean): st
 /** A file's text. Other encodings are refused, since they would garble names without a sign. */
 export function textOf(bytes: Uint8Array, advice = 'Save it as “CSV UTF-8”.'): string {
   const text = decodeBuffer(Buffer.from(bytes), { defaultEncoding: 'utf8' });
-  if (text.includes('\ufffd'))
-    throw new ApiError(400, 'unreadable_file', `This file isn't UTF-8 text. ${advice}`);
+  if (text.includes('\ufffd')) throw unreadable(`This file isn't UTF-8 text. ${advice}`);
   return text;
 }
 
@@ -53,16 +53,16 @@ export interface Table {
   rows: { line: number; cells: string[] }[];
 }
 
-const tooLong = (maxRows: number): ApiError =>
+const tooLong = (maxRows: number): Error =>
   tooLarge(`A file can have at most ${maxRows.toLocaleString('en')} rows.`);
 
 /** A CSV file as people save it: any usual separator, empty rows, and titles above the headings. */
 export function readTable(
-  bytes: Uint8Array,
+  text: string,
   isHeading: (cells: string[]) => boolean,
   maxRows = Number.POSITIVE_INFINITY,
 ): Table | undefined {
-  const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+  const buffer = Buffer.from(text);
   const rows: Table['rows'] = [];
   try {
     parse(buffer, {
@@ -76,11 +76,7 @@ export function readTable(
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw new ApiError(
-      400,
-      'unreadable_file',
-      `This table has a quotation mark that is never closed, by line ${error.lines}.`,
-    );
+    throw unreadable(`This table has a quotation mark that is never closed, by line ${error.lines}.`);
   }
   return tableOf(rows, isHeading, maxRows);
 }

@@ -3,7 +3,6 @@ import { clubBadge } from './club-badge';
 import {
   byId,
   calendarDay,
-  done,
   id,
   instant,
   lat,
@@ -15,7 +14,6 @@ import {
   setOf,
   sport,
   time,
-  token,
 } from './fields';
 import { person } from './people';
 import { placeName } from './places';
@@ -191,7 +189,6 @@ export const event = eventSummary.extend({
   session: sessionDetails.nullable(),
 });
 
-const sharedEvent = eventFacts.extend({ description: z.string() });
 const participant = person.extend({ status: z.enum(['joined', 'waitlist']) });
 
 export type SessionReply = z.output<typeof sessionReply>;
@@ -199,11 +196,9 @@ export type SessionDetails = z.output<typeof sessionDetails>;
 export type EventFacts = z.output<typeof eventFacts>;
 export type EventSummary = z.output<typeof eventSummary>;
 export type EventDetail = z.output<typeof event>;
-export type SharedEvent = z.output<typeof sharedEvent>;
 export type Participant = z.output<typeof participant>;
 
 const screened = ['title', 'description', 'placeName', 'priceNote'];
-const byToken = z.object({ token });
 
 export const events = {
   create: route({
@@ -291,55 +286,5 @@ export const events = {
     access: 'account',
     params: byId,
     reply: 'text/calendar',
-  }),
-  shareLink: route({
-    method: 'POST',
-    path: '/events/:id/share-link',
-    summary: 'The link that shows an event to someone who is signed out',
-    access: 'member',
-    params: byId,
-    reply: z.object({ url: z.string() }),
-    secret: true,
-  }),
-  revokeShareLink: route({
-    method: 'DELETE',
-    path: '/events/:id/share-link',
-    summary: 'Stop the current link from working (host only)',
-    access: 'member',
-    params: byId,
-    reply: done,
-  }),
-  shared: route({
-    method: 'GET',
-    path: '/shared-events/:token',
-    summary: 'The event behind a share link',
-    access: 'public',
-    params: byToken,
-    reply: sharedEvent,
-  }),
-  openShared: route({
-    method: 'POST',
-    path: '/shared-events/:token/open',
-    summary: 'Open a share link as oneself, which lets one see and join a link-only event',
-    access: 'account',
-    params: byToken,
-    reply: event,
-    secret: true,
-  }),
-  sharedCard: route({
-    method: 'GET',
-    path: '/shared-events/:token/card.png',
-    summary: "The picture in a share link's preview",
-    access: 'public',
-    params: byToken,
-    reply: 'image/png',
-  }),
-  sharedPage: route({
-    method: 'GET',
-    path: '/app/s/:token',
-    summary: 'The page at a share link: the web app, with preview tags',
-    access: 'public',
-    params: byToken,
-    reply: 'text/html',
   }),
 };

@@ -10,6 +10,7 @@ import { clubSessions } from './club-sessions';
 import { clubs } from './clubs';
 import { coaching } from './coaching';
 import { enquiries } from './enquiries';
+import { eventLinks } from './event-links';
 import { events } from './events';
 import { feed } from './feed';
 import { fees } from './fees';
@@ -47,7 +48,7 @@ export const contract = {
   billing,
   media,
   places,
-  events,
+  events: { ...events, ...eventLinks },
   wishes,
   map,
   activities,

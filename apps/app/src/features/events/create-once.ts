@@ -1,7 +1,7 @@
 import { ApiError, contract, type EventDetail } from '@fieldday/core';
 import { randomUUID } from 'expo-crypto';
 import { api } from '@/data/api';
-import { changedFields, type EventBody } from './draft';
+import { changedFields, type EventBody } from './draft-check';
 
 const { create, edit, cancel } = contract.events;
 

@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 import { expect, test } from 'vitest';
-import { blankDraft, checkDraft, draftOf, endAfterMove } from './draft';
+import { blankDraft, draftOf, endAfterMove } from './draft';
+import { checkDraft } from './draft-check';
 
 const NOW = new Date('2027-03-20T12:00:00Z');
 const PARK = { name: 'The park', lat: 52.5, lng: 13.4 };

@@ -12,15 +12,8 @@ import { Screen } from '@/ui/screen';
 import { Empty, Loaded } from '@/ui/states';
 import { toast } from '@/ui/toast';
 import { eventCreator } from './create-once';
-import {
-  answering,
-  blankDraft,
-  changedFields,
-  type Draft,
-  draftOf,
-  type EventBody,
-  sessionDraft,
-} from './draft';
+import { answering, blankDraft, type Draft, draftOf, sessionDraft } from './draft';
+import { changedFields, type EventBody } from './draft-check';
 import { EventForm } from './event-form';
 import { useHandOver } from './hand-over';
 import { organises, useEvent } from './queries';

@@ -10,7 +10,8 @@ import type { Form } from '@/ui/form';
 import { type WallTime, WallTimeInput } from '@/ui/form-fields';
 import { Column, Row } from '@/ui/layout';
 import { useFormat } from '@/ui/use-format';
-import { type Draft, datesOf, endAfterMove, seriesEndFrom, spanOf, weekdayOf } from './draft';
+import { type Draft, endAfterMove, seriesEndFrom, weekdayOf } from './draft';
+import { datesOf, spanOf } from './draft-check';
 
 interface Props {
   form: Form<Draft>;

@@ -1,5 +1,6 @@
-import { ApiError, type ExerciseFields, exerciseFields, type RowProblem, searchKey } from '@fieldday/core';
+import { type ExerciseFields, exerciseFields, type RowProblem, searchKey } from '@fieldday/core';
 import { tooLarge } from '../../platform/http/bytes';
+import { unreadable } from '../../platform/refusals';
 import { readTable, textOf } from '../../platform/tables';
 import { equipmentIn, measuresIn, musclesIn, sportsIn, usualMeasure } from './exercise-words';
 
@@ -25,8 +26,6 @@ interface Row {
   problem?: string | undefined;
 }
 
-const unreadable = (message: string): ApiError => new ApiError(400, 'unreadable_file', message);
-
 const keyOf = (heading: string): string =>
   searchKey(heading.slice(0, 60).replace(/\(.*\)/, ''))
     .replaceAll(' ', '')
@@ -37,7 +36,7 @@ const isNameHeading = (cell: string, _index: number, cells: string[]): boolean =
   HEADINGS.name.includes(keyOf(cell)) && !(/^exercises$/i.test(cell) && cells.filter(Boolean).length === 1);
 
 function csvRows(text: string): Row[] {
-  const table = readTable(Buffer.from(text), (cells) => cells.some(isNameHeading), MAX_ROWS);
+  const table = readTable(text, (cells) => cells.some(isNameHeading), MAX_ROWS);
   if (!table) throw unreadable('This file has no name column. Give one the heading “Name” or “Exercise”.');
   const keys = table.headings.map(keyOf);
   return table.rows.map(({ line, cells }) => ({

@@ -7,7 +7,8 @@ import type { Form } from '@/ui/form';
 import { Notice } from '@/ui/notice';
 import { optionsOf, Select } from '@/ui/select';
 import { useFormat } from '@/ui/use-format';
-import { type Draft, datesOf } from '../draft';
+import type { Draft } from '../draft';
+import { datesOf } from '../draft-check';
 
 const { clubs, clubSessions } = contract;
 

@@ -1,5 +1,5 @@
 import FitParser, { type ParsedFit } from 'fit-file-parser';
-import { unreadable } from './outing';
+import { unreadable } from '../../../platform/refusals';
 
 export const DAMAGED = 'This FIT file is damaged or cut short.';
 

@@ -1,17 +1,10 @@
 import { type Segment, type TrackPoint, traitsOf } from '@fieldday/core';
 import type { ParsedFit } from 'fit-file-parser';
 import { MEGABYTE, tooLarge } from '../../../platform/http/bytes';
+import { unreadable } from '../../../platform/refusals';
 import { sportNamed } from '../../../platform/sport-names';
 import { DAMAGED, decodeFit } from './fit-decoding';
-import {
-  checkPointCount,
-  DEVICE_LOG,
-  notAnActivity,
-  type Outing,
-  plausible,
-  startSegment,
-  unreadable,
-} from './outing';
+import { checkPointCount, DEVICE_LOG, notAnActivity, type Outing, plausible, startSegment } from './outing';
 
 /** The decoder holds every message in memory. A day at one point a second is about 4 MB. */
 const MAX_FIT_MEGABYTES = 12;

@@ -1,13 +1,14 @@
 import { gunzipSync } from 'node:zlib';
 import { ApiError, excerptOf, IMPORT_LIMITS, MAX_ACTIVITY_SEC, type Sport } from '@fieldday/core';
 import { MEGABYTE, tooLarge } from '../../../platform/http/bytes';
+import { unreadable } from '../../../platform/refusals';
 import { type Figures, type PreparedTrack, prepareTrack } from '../tracks/prepare';
 import { dropBlips } from './blips';
 import { readFit } from './fit';
 import { isFit } from './fit-decoding';
 import { gpxReader } from './gpx';
 import { spreadLengths } from './lengths';
-import { type Outing, unreadable, within } from './outing';
+import { type Outing, within } from './outing';
 import { straightened } from './segments';
 import { tcxReader } from './tcx';
 import { readXml } from './xml';

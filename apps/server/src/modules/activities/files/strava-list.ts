@@ -1,8 +1,9 @@
 import { MAX_ACTIVITY_SEC, parseDecimal, type Sport } from '@fieldday/core';
+import { unreadable } from '../../../platform/refusals';
 import { sportNamed } from '../../../platform/sport-names';
 import { readTable, type Table, textOf } from '../../../platform/tables';
 import { readDates } from '../../../platform/written-dates';
-import { unreadable, within } from './outing';
+import { within } from './outing';
 import { storable, titleOf } from './read';
 
 /** Headings are translated, but these columns keep their places. */
@@ -92,7 +93,7 @@ function alignedRows(table: Table): Table['rows'] {
 
 export function readStravaList(bytes: Uint8Array): ListedActivity[] {
   const text = textOf(bytes, 'Use activities.csv as Strava wrote it.');
-  const table = readTable(Buffer.from(text), (cells) => cells.filter(Boolean).length > 7);
+  const table = readTable(text, (cells) => cells.filter(Boolean).length > 7);
   if (!table) throw unreadable("The archive's activities.csv doesn't have the columns of a Strava export.");
   const rows = alignedRows(table);
   const dates = readDates(

@@ -1,6 +1,6 @@
 import { searchKey } from '@fieldday/core';
+import { unreadable } from '../../../platform/refusals';
 import { readTable, textOf } from '../../../platform/tables';
-import { unreadable } from './outing';
 
 const MAX_ROWS = 200_000;
 
@@ -45,7 +45,7 @@ function isHeading(cells: string[]): boolean {
 
 /** The rows of a Strong or Hevy export, under the same names whichever layout it has. */
 export function readWorkoutTable(bytes: Uint8Array): WorkoutTable {
-  const table = readTable(Buffer.from(textOf(bytes)), isHeading, MAX_ROWS);
+  const table = readTable(textOf(bytes), isHeading, MAX_ROWS);
   if (!table)
     throw unreadable(
       "This isn't a Strong or Hevy export. It needs the columns “Date”, “Exercise Name” and “Reps”, or “start_time”, “exercise_title” and “reps”.",

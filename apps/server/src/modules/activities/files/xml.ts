@@ -1,7 +1,7 @@
 import { parseDecimal } from '@fieldday/core';
 import { decodeBuffer } from 'encoding-sniffer';
 import { Parser } from 'htmlparser2';
-import { unreadable } from './outing';
+import { unreadable } from '../../../platform/refusals';
 
 const MAX_DEPTH = 64;
 

@@ -1,7 +1,6 @@
 import { posix } from 'node:path';
 import { ApiError, MAX_ACTIVITY_PHOTOS, type Sport } from '@fieldday/core';
-import { orRefusal } from '../../../platform/refusals';
-import { unreadable } from '../files/outing';
+import { orRefusal, unreadable } from '../../../platform/refusals';
 import type { ListedActivity } from '../files/strava-list';
 import { inWorker } from '../workers';
 import type { Zip } from './zip';

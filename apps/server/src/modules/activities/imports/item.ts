@@ -1,8 +1,8 @@
 import { ApiError, type ImportOutcome, latestStart } from '@fieldday/core';
 import { type Ctx, type Tx, transact } from '../../../platform/context';
-import { orRefusal } from '../../../platform/refusals';
+import { orRefusal, unreadable } from '../../../platform/refusals';
 import type { ActivityEffects } from '../effects';
-import { isDeviceLog, unreadable } from '../files/outing';
+import { isDeviceLog } from '../files/outing';
 import type { ActivityFile, ReadActivity } from '../files/read';
 import type { ListedActivity } from '../files/strava-list';
 import { gearNamed } from '../gear';

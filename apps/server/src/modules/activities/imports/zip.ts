@@ -2,8 +2,8 @@ import { buffer } from 'node:stream/consumers';
 import { IMPORT_LIMITS } from '@fieldday/core';
 import yauzl, { type Entry, type ZipFile } from 'yauzl';
 import { MEGABYTE, tooLarge } from '../../../platform/http/bytes';
+import { unreadable } from '../../../platform/refusals';
 import type { Storage } from '../../../platform/storage';
-import { unreadable } from '../files/outing';
 import { MAX_COMPRESSION } from '../files/read';
 import { StorageFailure, StoredFile } from './stored-file';
 

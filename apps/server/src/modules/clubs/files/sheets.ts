@@ -3,6 +3,7 @@ import { ApiError, invalid, MAX_CLUB_MEMBERS, ROSTER_LIMITS } from '@fieldday/co
 import readWorkbook from 'read-excel-file/universal';
 import yauzl from 'yauzl';
 import { MEGABYTE, tooLarge } from '../../../platform/http/bytes';
+import { unreadable } from '../../../platform/refusals';
 import { readTable, type Table, tableOf, textOf } from '../../../platform/tables';
 import { HEADING_TESTS } from './headings';
 
@@ -19,8 +20,6 @@ export interface Sheet {
 
 type Found = Sheet & Table & { sheets: string[] };
 type Source = Sheet & { table(isHeading: (cells: string[]) => boolean): Table | undefined };
-
-const unreadable = (message: string): ApiError => new ApiError(400, 'unreadable_file', message);
 
 /** The workbook's reader believes the sizes that a zip declares, so they are limited and checked first. */
 async function checkZip(bytes: Buffer): Promise<void> {
@@ -69,7 +68,7 @@ async function sourcesOf(bytes: Buffer): Promise<Source[]> {
   const text = textOf(bytes);
   if (text.includes('\0') || /^\s*[<{]/.test(text))
     throw unreadable(`This file isn't a table in UTF-8 text. ${SAVE_AS}`);
-  return [{ name: '', numeric: [], table: (test) => readTable(Buffer.from(text), test, MAX_CLUB_MEMBERS) }];
+  return [{ name: '', numeric: [], table: (test) => readTable(text, test, MAX_CLUB_MEMBERS) }];
 }
 
 /** The table in a CSV file, or on the chosen sheet of a workbook, or else on the sheet most like a roster. */

@@ -19,7 +19,7 @@ function positionOf(row: Row): LatLng | string {
 }
 
 export function readCsv(text: string): Entry[] {
-  const table = readTable(Buffer.from(text), isHeading);
+  const table = readTable(text, isHeading);
   if (!table)
     throw new SetupError('This table needs the headings “name”, “lat” and “lon” within its first 20 rows.');
   requireRoom(table.rows.length);
