@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { addDays, contract, dayIn } from '@fieldday/core';
+import { addDays, contract, dayIn, periodOf } from '@fieldday/core';
+import { DateTime } from 'luxon';
 import {
   activitiesOf,
   gpx,
@@ -201,6 +202,21 @@ test('a plan is scheduled, repeated, moved, and ticked off offline', async ({ br
   const { items } = await account.call(contract.plan.list);
   expect(items.map(({ status }) => status)).toEqual(['done', 'planned', 'planned', 'planned']);
   expect(items[1].day).toBe(addDays(dayIn(ZONE, new Date()), 1));
+});
+
+test("on a phone, this week's plan opens at today, with the days before it folded", async ({ browse }) => {
+  const account = await member('Pia Planner');
+  const monday = periodOf('week', dayIn(ZONE, new Date()), 1, 1).from;
+  const friday = addDays(monday, 4);
+  await account.call(contract.plan.create, { body: { title: 'Hills', date: monday } });
+  await account.call(contract.plan.create, { body: { title: 'Long run', date: friday } });
+  const pia = await browse(account, 'settings');
+  await pia.page.clock.setFixedTime(DateTime.fromISO(`${friday}T12:00`, { zone: ZONE }).toJSDate());
+  await pia.go('activity?view=plan');
+  await expect(pia.text('Long run')).toBeInViewport();
+  await expect(pia.text('Hills')).toBeHidden();
+  await pia.press(/^Earlier this week 0 of 1 session done 1 missed/i);
+  await pia.sees('Hills');
 });
 
 test('gear collects a run, and the run is shared without its ends', async ({ browse }) => {

@@ -26,7 +26,7 @@
         font: 700 24px system-ui;
         letter-spacing: 2px;
       }
-      :focus-visible {
+      :where(:focus-visible) {
         outline: 2px solid #b87800;
         outline-offset: -2px;
       }

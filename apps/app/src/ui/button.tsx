@@ -3,10 +3,16 @@ import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-n
 import { Icon, type IconName } from './icon';
 import { Tap } from './tap';
 import { Text } from './text';
-import { themed, useColors } from './theme';
-import { type Colors, FLOATING, RADIUS, SPACE, TARGET } from './tokens';
+import { themed, useColors, useWide } from './theme';
+import { type Colors, FLOATING, RADIUS, RING_ON_AMBER, SPACE, TARGET } from './tokens';
 
-const INK = { primary: 'onAmber', secondary: 'text', plain: 'accent', danger: 'danger' } as const;
+const INK = {
+  primary: 'onAmber',
+  secondary: 'text',
+  chosen: 'surface',
+  plain: 'accent',
+  danger: 'danger',
+} as const;
 
 export type ButtonKind = keyof typeof INK;
 
@@ -18,6 +24,8 @@ interface ButtonProps {
   kind?: ButtonKind;
   icon?: IconName;
   busy?: boolean;
+  /** Shares a row's width with its neighbours. */
+  grow?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,6 +36,7 @@ export function Button({
   kind = 'secondary',
   icon,
   busy = false,
+  grow,
   style,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
@@ -37,7 +46,7 @@ export function Button({
       onPress={() => busy || onPress()}
       aria-label={name}
       aria-busy={busy}
-      style={[styles.button, styles[kind], style]}
+      style={[styles.button, styles[kind], grow && styles.grow, style]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[INK[kind]]} />
@@ -75,6 +84,24 @@ export function IconButton({ icon, label, onPress, color, floating, badge = 0 }:
   );
 }
 
+/** In a screen's header: an icon, with its name beside it where there is room. */
+export function HeaderLink({
+  icon,
+  label,
+  onPress,
+}: Pick<IconButtonProps, 'icon' | 'label' | 'onPress'>): ReactNode {
+  const [styles, wide] = [useStyles(), useWide()];
+  if (!wide) return <IconButton icon={icon} label={label} color="onBoard" onPress={onPress} />;
+  return (
+    <Tap onPress={onPress} style={[styles.button, styles.named]}>
+      <Icon name={icon} size={20} color="onBoardQuiet" />
+      <Text variant="smallStrong" color="onBoard">
+        {label}
+      </Text>
+    </Tap>
+  );
+}
+
 /** A count in the top corner of its parent. */
 export function Badge({ count }: { count: number }): ReactNode {
   const styles = useStyles();
@@ -91,6 +118,7 @@ export function Badge({ count }: { count: number }): ReactNode {
 const useStyles = themed((colors) => ({
   button: {
     minHeight: 48,
+    maxWidth: '100%',
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS,
@@ -99,10 +127,13 @@ const useStyles = themed((colors) => ({
     justifyContent: 'center',
     gap: SPACE.s,
   },
-  primary: { backgroundColor: colors.amber },
+  grow: { flexGrow: 1, paddingHorizontal: 6 },
+  primary: { ...RING_ON_AMBER, backgroundColor: colors.amber },
+  chosen: { backgroundColor: colors.text },
   secondary: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.edge },
   plain: { paddingHorizontal: SPACE.s, minHeight: TARGET },
   danger: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.danger },
+  named: { paddingHorizontal: SPACE.m },
   square: {
     width: TARGET,
     height: TARGET,

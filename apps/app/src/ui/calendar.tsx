@@ -19,6 +19,9 @@ import { themed, useWide } from './theme';
 import { RADIUS, SPACE } from './tokens';
 import { useFormat } from './use-format';
 
+/** Larger text would break a weekday's name in a seventh of a phone. */
+const SEVEN_ACROSS = 1.2;
+
 export const weekdayName = (weekday: number, letters = 3): string =>
   WEEKDAYS[weekday - 1]?.slice(0, letters) ?? '';
 
@@ -68,6 +71,7 @@ export function DayHeadings({ days }: { days: Day[] }): ReactNode {
       variant="label"
       center
       color={day === today ? 'surface' : 'quiet'}
+      maxFontSizeMultiplier={SEVEN_ACROSS}
       style={[styles.column, day === today && styles.today]}
     >
       {`${weekdayName(weekdayOf(day))}${wide ? ' ' : '\n'}${Number(day.slice(8))}`}
@@ -98,7 +102,15 @@ export function MonthGrid({ selected, onSelect, describe, children }: MonthProps
   return (
     <Row wrap style={styles.month}>
       {days.slice(0, 7).map((day) => (
-        <Text key={`head ${day}`} aria-hidden variant="label" color="quiet" center style={styles.heading}>
+        <Text
+          key={`head ${day}`}
+          aria-hidden
+          variant="label"
+          color="quiet"
+          center
+          maxFontSizeMultiplier={SEVEN_ACROSS}
+          style={styles.heading}
+        >
           {weekdayName(weekdayOf(day))}
         </Text>
       ))}
@@ -140,6 +152,7 @@ export function WeekdayPicker({
       {WEEKDAYS.map((_, index) => ((firstWeekday - 1 + index) % 7) + 1).map((weekday) => (
         <Chip
           key={weekday}
+          grow
           label={weekdayName(weekday, 2)}
           aria-label={WEEKDAYS[weekday - 1]}
           selected={weekday === always || value.includes(weekday)}

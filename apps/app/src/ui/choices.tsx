@@ -12,6 +12,10 @@ interface ChipProps extends Pick<TapProps, 'role' | 'onPress' | 'aria-label'> {
   before?: ReactNode;
   after?: ReactNode;
   floating?: boolean;
+  /** Its colour once it is selected. */
+  tone?: 'good' | 'danger';
+  /** Shares a row's width with its neighbours. */
+  grow?: boolean;
 }
 
 export function Chip({
@@ -20,6 +24,8 @@ export function Chip({
   before,
   after,
   floating,
+  tone,
+  grow,
   role = 'checkbox',
   ...props
 }: ChipProps): ReactNode {
@@ -29,7 +35,12 @@ export function Chip({
       {...props}
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
-      style={[styles.chip, floating && [styles.floating, styles.tight], selected && styles.selected]}
+      style={[
+        styles.chip,
+        floating && [styles.floating, styles.tight],
+        grow && styles.grow,
+        selected && styles[tone ?? 'selected'],
+      ]}
     >
       {before}
       <Text variant="smallStrong" color={selected ? 'surface' : 'text'} numberOfLines={1}>
@@ -114,7 +125,7 @@ export function Segments<Value extends string>({
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={[styles.segment, option === value && styles.selected]}
+          style={[styles.segment, floating && styles.roomy, option === value && styles.selected]}
         >
           <Text variant="smallStrong" color={option === value ? 'surface' : 'text'} numberOfLines={1}>
             {name}
@@ -138,20 +149,28 @@ const useStyles = themed((colors) => {
       ...frame,
       minHeight: TARGET,
       minWidth: TARGET,
+      maxWidth: '100%',
       paddingHorizontal: SPACE.m,
       alignItems: 'center',
       justifyContent: 'center',
       gap: 6,
     },
-    segments: { ...frame, flexWrap: 'wrap', overflow: 'hidden' },
+    grow: { flexGrow: 1, minWidth: 36, paddingHorizontal: 2 },
+    // What shows through the gaps rules the segments off, in one line or in several.
+    segments: { ...frame, flexWrap: 'wrap', gap: 1, overflow: 'hidden', backgroundColor: colors.rule },
     segment: {
       flexGrow: 1,
       flexShrink: 1,
       minHeight: TARGET,
-      paddingHorizontal: 10,
+      minWidth: TARGET,
+      paddingHorizontal: 6,
       alignItems: 'center',
       justifyContent: 'center',
+      backgroundColor: colors.surface,
     },
+    roomy: { paddingHorizontal: 10 },
+    good: { backgroundColor: colors.good, borderColor: colors.good },
+    danger: { backgroundColor: colors.danger, borderColor: colors.danger },
     selected: { backgroundColor: colors.text, borderColor: colors.text },
     tight: { paddingLeft: 10, paddingRight: 6, gap: 2 },
     floating: { ...FLOATING, borderColor: colors.rule },

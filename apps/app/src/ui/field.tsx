@@ -6,7 +6,7 @@ import { Column, Row } from './layout';
 import { Tap } from './tap';
 import { Text } from './text';
 import { themed, useColors, useScheme } from './theme';
-import { FLOATING, RADIUS, SPACE, TARGET, TYPE } from './tokens';
+import { FLOATING, MAX_SCALE, RADIUS, SPACE, TARGET, TYPE } from './tokens';
 
 export interface FieldProps {
   label: string;
@@ -61,6 +61,7 @@ export function Input({ label, icon, invalid, secureTextEntry, style, ...props }
         aria-invalid={invalid}
         placeholderTextColor={useColors().quiet}
         keyboardAppearance={useScheme()}
+        maxFontSizeMultiplier={MAX_SCALE.body}
         secureTextEntry={secureTextEntry && !revealed}
         {...props}
         style={[
@@ -165,7 +166,7 @@ const useStyles = themed((colors) => ({
   beforeButton: { paddingRight: 48 },
   leading: { position: 'absolute', left: SPACE.m, pointerEvents: 'none' },
   trailing: { position: 'absolute', right: 2 },
-  picker: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
+  picker: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingVertical: SPACE.xs },
   floating: { ...FLOATING, borderColor: colors.rule },
   checkRow: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   check: {

@@ -10,7 +10,10 @@ import { DurationInput, NumberInput, type NumberInputProps } from './number-inpu
 import { Sheet } from './sheet';
 import { SportPicker } from './sport-picker';
 import { SPORT_LOOKS } from './sports';
+import { useTextScale } from './theme';
+import { SPACE } from './tokens';
 import { useFormat } from './use-format';
+import { useWidth } from './use-width';
 
 interface Bound<Values extends FieldValues, Name extends Path<Values> = Path<Values>>
   extends Omit<FieldProps, 'error'> {
@@ -183,10 +186,18 @@ export function SportField<Values extends FieldValues>({
 
 /** Short fields side by side, wrapping as room runs out. */
 export function FieldGrid({ narrow, children }: { narrow?: boolean; children: ReactNode }): ReactNode {
+  const [width, onLayout] = useWidth();
+  const gap = narrow ? 's' : 'm';
+  const least = (narrow ? 86 : 118) * useTextScale();
+  const count = Children.toArray(children).length;
+  const fitting = Math.max(1, Math.floor((width + SPACE[gap]) / (least + SPACE[gap])));
+  // Rows of the same length: two and two, and not three and one.
+  const across = Math.ceil(count / Math.ceil(count / fitting));
+  const flexBasis = width > 0 ? Math.floor((width + SPACE[gap]) / across) - SPACE[gap] - 1 : least;
   return (
-    <Row wrap gap={narrow ? 's' : 'm'} style={{ alignItems: 'flex-start' }}>
+    <Row wrap gap={gap} onLayout={onLayout} style={{ alignItems: 'flex-start' }}>
       {Children.map(children, (field) =>
-        field ? <Column style={{ flexGrow: 1, flexBasis: narrow ? 86 : 128 }}>{field}</Column> : null,
+        field ? <Column style={{ flexGrow: 1, flexBasis }}>{field}</Column> : null,
       )}
     </Row>
   );

@@ -102,7 +102,7 @@ export function createFormat(region: Region, now: () => Date = () => new Date())
 
     distance(metres) {
       const amount = metres / (region.miles ? METRES_PER_MILE : 1000);
-      return `${decimal.format(amount < 100 ? amount : Math.round(amount))} ${region.miles ? 'mi' : 'km'}`;
+      return `${decimal.format(amount < 10 ? amount : Math.round(amount))} ${region.miles ? 'mi' : 'km'}`;
     },
   };
 }

@@ -6,8 +6,9 @@ import { Column } from './layout';
 import { Failed, Skeleton } from './states';
 import { Tap } from './tap';
 import { Text } from './text';
-import { themed, useColors } from './theme';
+import { themed, useColors, useTextScale } from './theme';
 import { READING, SPACE, TABLE } from './tokens';
+import { useWidth } from './use-width';
 
 export interface ListSource<Item> {
   /** Undefined until the first reply. */
@@ -40,6 +41,7 @@ export function List<Item extends { id: string }>({
   wide,
 }: ListProps<Item>): ReactNode {
   const colors = useColors();
+  const [width, onLayout] = useWidth();
   const [refreshing, setRefreshing] = useState(false);
   function pull(): void {
     setRefreshing(true);
@@ -56,7 +58,10 @@ export function List<Item extends { id: string }>({
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => row(item)}
       ListEmptyComponent={items ? empty : error ? <Failed error={error} onRetry={reload} /> : <Skeleton />}
-      contentContainerStyle={wide ? TABLE : reading && READING}
+      onLayout={onLayout}
+      contentContainerStyle={
+        wide ? TABLE : reading && [READING, width > READING.maxWidth && { paddingVertical: SPACE.l }]
+      }
       ListHeaderComponent={header}
       ListFooterComponent={loadMore ? more : footer}
       onEndReached={() => error || loadMore?.()}
@@ -91,33 +96,50 @@ export function ListRow({ onPress, label, selected, children }: ListRowProps): R
 
 export const useRowStyle = (): ViewStyle => useStyles().row;
 
-/** A row that opens something, with controls of its own beside it. */
+/** A row with controls of its own beside it. Large text sends them to a line of their own. */
 export function ActionRow({
   onPress,
   actions,
   children,
 }: {
-  onPress(): void;
+  onPress?(): void;
   actions: ReactNode;
   children: ReactNode;
 }): ReactNode {
   const styles = useStyles();
+  const held = [styles.row, styles.held, { flexBasis: (onPress ? 180 : 130) * useTextScale() }];
   return (
     <View style={[styles.row, styles.holder]}>
-      <Tap onPress={onPress} style={[styles.row, styles.held]}>
-        {children}
-      </Tap>
+      {onPress ? (
+        <Tap onPress={onPress} style={held}>
+          {children}
+        </Tap>
+      ) : (
+        <View style={held}>{children}</View>
+      )}
       {actions}
     </View>
   );
 }
 
-export function RowText({ title, text }: { title: string; text?: string | undefined }): ReactNode {
+/** `brief` cuts each to two lines, for a row that opens the whole. */
+export function RowText({
+  title,
+  text,
+  brief,
+}: {
+  title: string;
+  text?: string | undefined;
+  brief?: boolean;
+}): ReactNode {
+  const lines = brief ? 2 : undefined;
   return (
     <Column fill>
-      <Text variant="strong">{title}</Text>
+      <Text variant="strong" numberOfLines={lines}>
+        {title}
+      </Text>
       {text ? (
-        <Text variant="small" color="quiet">
+        <Text variant="small" color="quiet" numberOfLines={lines}>
           {text}
         </Text>
       ) : null}
@@ -164,7 +186,6 @@ const useStyles = themed((colors) => ({
     paddingRight: SPACE.xs,
     paddingVertical: 0,
   },
-  // Large text sends the controls to a line of their own, and leaves this its room.
-  held: { flexGrow: 1, flexBasis: 180, paddingRight: SPACE.xs, borderBottomWidth: 0 },
+  held: { flexGrow: 1, paddingRight: SPACE.xs, borderBottomWidth: 0 },
   selected: { backgroundColor: colors.sunken },
 }));

@@ -12,6 +12,8 @@ export interface Unit {
   name: string;
   /** How many metres or kilograms one of it is. */
   size: number;
+  /** How many are worth showing in a field, if not two. */
+  decimals?: number;
 }
 
 export interface Measures {
@@ -61,7 +63,7 @@ export function createMeasures({ locale, miles }: { locale: string; miles: boole
     ? {
         length: { name: 'mi', size: METRES_PER_MILE },
         height: { name: 'ft', size: METRES_PER_YARD / 3 },
-        weight: { name: 'lb', size: KG_PER_POUND },
+        weight: { name: 'lb', size: KG_PER_POUND, decimals: 1 },
       }
     : { length: { name: 'km', size: 1000 }, height: { name: 'm', size: 1 }, weight: { name: 'kg', size: 1 } };
   const pool = miles ? { name: 'yd', size: METRES_PER_YARD } : units.height;

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { IconButton } from './button';
-import type { IconName } from './icon';
+import { Icon, type IconName } from './icon';
 import { Column } from './layout';
-import { MenuRow } from './list';
+import { ListRow, RowText } from './list';
 import { Sheet } from './sheet';
 import { type Colors, SPACE } from './tokens';
 
@@ -31,14 +31,16 @@ export function MenuSheet({
         {items.map(
           (item) =>
             item && (
-              <MenuRow
+              <ListRow
                 key={item.title}
-                {...item}
                 onPress={() => {
                   onClose();
                   item.onPress();
                 }}
-              />
+              >
+                <Icon name={item.icon} color={item.danger ? 'danger' : 'quiet'} />
+                <RowText title={item.title} />
+              </ListRow>
             ),
         )}
       </Column>

@@ -4,6 +4,7 @@ import { Input, type InputProps } from './field';
 import { Column, Row } from './layout';
 import type { Unit } from './measures';
 import { Text } from './text';
+import { useTextScale } from './theme';
 import { SPACE } from './tokens';
 import { useFormat } from './use-format';
 
@@ -24,12 +25,13 @@ export function NumberInput({
   value = null,
   onChange,
   unit,
-  decimals = 2,
+  decimals = unit?.decimals ?? 2,
   grouped,
   style,
   ...input
 }: NumberInputProps): ReactNode {
   const { decimalMark } = useFormat();
+  const scale = useTextScale();
   const size = unit?.size ?? 1;
   const [typed, setTyped] = useState<{ text: string; value: Typed; size: number }>();
   const written =
@@ -60,7 +62,7 @@ export function NumberInput({
         }}
         style={[
           { minWidth: 0, width: '100%' },
-          unit && { paddingRight: SPACE.l + 9 * unit.name.length },
+          unit && { paddingRight: SPACE.l + 9 * scale * unit.name.length },
           style,
         ]}
       />

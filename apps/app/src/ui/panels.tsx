@@ -21,7 +21,7 @@ export function Panel({ title, action, flush, children }: PanelProps): ReactNode
   return (
     <View role="group" aria-label={title} style={styles.panel}>
       <Row style={styles.head}>
-        <Column fill>
+        <Column fill style={{ paddingVertical: SPACE.s }}>
           <Text variant="label" color="quiet" role="heading" aria-level={2}>
             {title}
           </Text>
@@ -92,7 +92,8 @@ export function Figure({ label, reading, note, onBoard, large }: FigureProps): R
     <View
       role="group"
       aria-label={`${label}: ${spoken({ value, unit })}`}
-      style={{ flexGrow: 1, flexBasis: '28%', minWidth: 96 }}
+      // About a third of the row, or more where its number needs it: the row wraps, and never a number.
+      style={{ minWidth: '27%', maxWidth: '100%' }}
     >
       <Text variant="label" color={quiet}>
         {label}
@@ -113,7 +114,7 @@ export function Figure({ label, reading, note, onBoard, large }: FigureProps): R
 }
 
 export const Figures = ({ children }: { children: ReactNode }): ReactNode => (
-  <Row wrap gap="m" style={{ alignItems: 'flex-start' }}>
+  <Row wrap gap="m" style={{ alignItems: 'flex-start', columnGap: 20 }}>
     {children}
   </Row>
 );

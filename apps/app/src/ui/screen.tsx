@@ -36,7 +36,7 @@ export function Screen({ title, tab, actions, beside, children }: ScreenProps): 
           {!tab && navigation.canGoBack() && (
             <IconButton icon="arrow-left" label="Back" color="onBoard" onPress={() => navigation.goBack()} />
           )}
-          <Column fill>
+          <Column fill style={!actions && { paddingRight: SPACE.s }}>
             <Text
               variant={tab ? 'title' : 'heading'}
               color="onBoard"

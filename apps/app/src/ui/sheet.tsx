@@ -35,8 +35,8 @@ export function Sheet({ title, onClose, tall, topmost, footer, children }: Sheet
         <Pressable aria-hidden focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
           <Row style={styles.header}>
-            <Column fill>
-              <Text variant="heading" role="heading" aria-level={2}>
+            <Column fill style={{ paddingVertical: SPACE.m }}>
+              <Text variant="heading" numberOfLines={3} role="heading" aria-level={2}>
                 {title}
               </Text>
             </Column>

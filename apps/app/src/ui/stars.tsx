@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { IconButton } from './button';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { counted } from './measures';
+import { Tap } from './tap';
+import { SPACE } from './tokens';
 
 const FIVE = [1, 2, 3, 4, 5];
 
@@ -25,13 +26,14 @@ export const StarsInput = ({
 }): ReactNode => (
   <Row gap="xs" role="group" aria-label={`${label}: ${counted(value, 'star')}`}>
     {FIVE.map((star) => (
-      <IconButton
+      <Tap
         key={star}
-        icon={star <= value ? 'star' : 'star-outline'}
-        color="accent"
-        label={counted(star, 'star')}
+        aria-label={counted(star, 'star')}
         onPress={() => onChange(star)}
-      />
+        style={{ padding: SPACE.xs }}
+      >
+        <Icon name={star <= value ? 'star' : 'star-outline'} size={40} color="accent" />
+      </Tap>
     ))}
   </Row>
 );

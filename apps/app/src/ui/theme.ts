@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { usePreferences } from './preferences';
-import { COLORS, type Colors, type Scheme, WIDE } from './tokens';
+import { COLORS, type Colors, MAX_SCALE, type Scheme, WIDE } from './tokens';
 
 export function useScheme(): Scheme {
   const [chosen, device] = [usePreferences(({ theme }) => theme), useColorScheme()];
@@ -17,6 +17,9 @@ export function useScheme(): Scheme {
 export const useColors = (): Colors => COLORS[useScheme()];
 
 export const useWide = (): boolean => useWindowDimensions().width >= WIDE;
+
+/** For a width that has to keep up with the text in it. */
+export const useTextScale = (): number => Math.min(useWindowDimensions().fontScale, MAX_SCALE.body);
 
 /** A hook for styles that depend on the colours. Each scheme's sheet is made when first needed. */
 export function themed<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(

@@ -62,6 +62,9 @@ export const RADIUS = 3;
 export const TARGET = 44;
 export const FLOATING = { boxShadow: '0 2px 10px rgba(6, 9, 15, 0.28)' } as const;
 
+/** The usual focus ring would not show on amber. */
+export const RING_ON_AMBER = { outlineColor: light.onAmber, outlineOffset: -5 } as const;
+
 /** From this width the app shows a side rail and two panes. */
 export const WIDE = 1024;
 
@@ -90,3 +93,16 @@ export const TYPE = {
     textTransform: 'uppercase',
   },
 } as const;
+
+/** How far a phone's text size enlarges each style. What is large already grows less, as the system's titles do. */
+export const MAX_SCALE: Record<keyof typeof TYPE, number> = {
+  clock: 1.2,
+  display: 1.3,
+  title: 1.5,
+  heading: 1.8,
+  strong: 2,
+  body: 2,
+  small: 2,
+  smallStrong: 2,
+  label: 2,
+};

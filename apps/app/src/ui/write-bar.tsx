@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { Platform, useWindowDimensions } from 'react-native';
+import { Platform } from 'react-native';
 import { Input } from './field';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Tap } from './tap';
-import { useColors, useWide } from './theme';
-import { RADIUS } from './tokens';
+import { useColors, useTextScale, useWide } from './theme';
+import { RADIUS, RING_ON_AMBER } from './tokens';
 
 interface Props {
   label: string;
@@ -20,7 +20,7 @@ interface Props {
 export function WriteBar({ label, value, onChange, onSend, before }: Props): ReactNode {
   const { amber } = useColors();
   const atDesk = useWide() && Platform.OS === 'web';
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const lines = Math.min(
     5,
     value
@@ -50,6 +50,7 @@ export function WriteBar({ label, value, onChange, onSend, before }: Props): Rea
         aria-label="Send"
         onPress={onSend}
         style={{
+          ...RING_ON_AMBER,
           width: 48,
           height: 48,
           alignItems: 'center',

@@ -175,7 +175,7 @@ export function LatestReceipt({ besideId }: { besideId: string | undefined }): R
         style={{ minHeight: TARGET, marginBottom: -SPACE.s, flexDirection: 'row', alignItems: 'center' }}
       >
         <Column fill>
-          <Text variant="small" color="quiet">
+          <Text variant="small" color="quiet" style={{ paddingVertical: SPACE.s, paddingRight: SPACE.s }}>
             {titleOf(receipt)} · {format.moment(receipt.startedAt)}
             {more > 0 && `. ${counted(more, 'earlier activity', 'earlier activities')} matched too.`}
           </Text>

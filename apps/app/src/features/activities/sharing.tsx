@@ -92,7 +92,7 @@ export function ActivityToShare({
     return <Chosen id={value.activityId} showRoute={value.showRoute} onChange={onChange} />;
   return (
     <Row>
-      <Button icon="chart-timeline-variant" label="Add an activity" onPress={() => setChoosing(true)} />
+      <Button grow icon="chart-timeline-variant" label="Add an activity" onPress={() => setChoosing(true)} />
       {choosing && (
         <Sheet tall title="Choose an activity" onClose={() => setChoosing(false)}>
           <ActivityList
@@ -133,7 +133,7 @@ export function SharedActivityCard({
       </Row>
       {sketch.length > 0 && (
         <Column style={{ alignItems: 'center' }}>
-          <RouteSketch lines={sketch} color={SPORT_LOOKS[sport][1]} size={180} />
+          <RouteSketch lines={sketch} color={SPORT_LOOKS[sport][1]} size={160} width={264} />
         </Column>
       )}
       <Figures>

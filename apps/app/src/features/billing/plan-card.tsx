@@ -119,7 +119,7 @@ const useStyles = themed((colors) => ({
   card: { borderRadius: RADIUS, borderWidth: 1, borderColor: colors.rule, backgroundColor: colors.surface },
   head: { padding: SPACE.l },
   title: { justifyContent: 'space-between' },
-  price: { alignItems: 'flex-end' },
+  price: { alignItems: 'flex-end', marginLeft: 'auto' },
   feature: {
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.s,

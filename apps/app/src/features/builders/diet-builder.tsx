@@ -135,8 +135,8 @@ function DietForm({ clientId, diet }: { clientId: string; diet: Diet | null }): 
                 gap="m"
                 style={{ padding: SPACE.l }}
               >
-                <Row style={{ alignItems: 'flex-end' }}>
-                  <Column fill>
+                <Row wrap style={{ alignItems: 'flex-end' }}>
+                  <Column style={{ flexGrow: 1, flexBasis: 120 }}>
                     <TextField form={form} name={`meals.${index}.name`} label="Meal" />
                   </Column>
                   <Column style={{ width: 132 }}>

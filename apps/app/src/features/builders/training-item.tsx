@@ -10,6 +10,7 @@ import { FieldGrid, NumberField } from '@/ui/form-fields';
 import type { FormOf } from '@/ui/form-frames';
 import { Card, Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { useTextScale } from '@/ui/theme';
 import { SPACE } from '@/ui/tokens';
 import { useFormat } from '@/ui/use-format';
 
@@ -72,28 +73,30 @@ export function TrainingItemCard({
       gap="m"
       style={{ padding: SPACE.l, paddingTop: SPACE.s, marginBottom: superset && !isLast ? 1 : SPACE.m }}
     >
-      <Row style={{ gap: 0, marginRight: -SPACE.s }}>
-        <Row fill gap="m">
+      <Row wrap style={{ gap: 0, marginRight: -SPACE.s, justifyContent: 'flex-end' }}>
+        <Row gap="m" style={{ flexGrow: 1, flexBasis: 170 * useTextScale(), maxWidth: '100%' }}>
           <Letter letter={letter} />
           <Text variant="strong">{name}</Text>
         </Row>
-        {index > 0 && (
-          <IconButton
-            icon="arrow-up"
-            color="quiet"
-            label={`Move ${name} up`}
-            onPress={() => onMove(index - 1)}
-          />
-        )}
-        {!isLast && (
-          <IconButton
-            icon="arrow-down"
-            color="quiet"
-            label={`Move ${name} down`}
-            onPress={() => onMove(index + 1)}
-          />
-        )}
-        <IconButton icon="close" color="quiet" label={`Remove ${name}`} onPress={onRemove} />
+        <Row style={{ gap: 0 }}>
+          {index > 0 && (
+            <IconButton
+              icon="arrow-up"
+              color="quiet"
+              label={`Move ${name} up`}
+              onPress={() => onMove(index - 1)}
+            />
+          )}
+          {!isLast && (
+            <IconButton
+              icon="arrow-down"
+              color="quiet"
+              label={`Move ${name} down`}
+              onPress={() => onMove(index + 1)}
+            />
+          )}
+          <IconButton icon="close" color="quiet" label={`Remove ${name}`} onPress={onRemove} />
+        </Row>
       </Row>
       <FieldGrid narrow>
         <NumberField {...whole} name={`${at}.sets`} label={measure === 'reps' ? 'Sets' : 'Rounds'} />

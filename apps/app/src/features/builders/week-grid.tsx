@@ -12,7 +12,7 @@ import { Sheet } from '@/ui/sheet';
 import { SPORT_LOOKS } from '@/ui/sports';
 import { Tap } from '@/ui/tap';
 import { Text } from '@/ui/text';
-import { themed, useWide } from '@/ui/theme';
+import { themed, useTextScale, useWide } from '@/ui/theme';
 import { TickRow } from '@/ui/tick-row';
 import { RADIUS, SPACE, TARGET } from '@/ui/tokens';
 
@@ -64,6 +64,7 @@ function DayCell({
 
 export function WeekGrid({ weeks, trainings, onChange }: Props): ReactNode {
   const styles = useStyles();
+  const scale = useTextScale();
   const isWide = useWide();
   const [open, setOpen] = useState<{ week: number; day: number }>();
   const [copied, setCopied] = useState<string[]>();
@@ -93,12 +94,12 @@ export function WeekGrid({ weeks, trainings, onChange }: Props): ReactNode {
         >
           <Row
             wrap={isWide}
-            style={[styles.head, isWide && { width: 156, alignContent: 'flex-start', rowGap: 0 }]}
+            style={[styles.head, isWide && { width: 72 + 84 * scale, alignContent: 'flex-start', rowGap: 0 }]}
           >
             <Column style={{ flexGrow: 1, ...(isWide && { width: '100%', paddingBottom: SPACE.xs }) }}>
               <Text variant="strong">Week {week + 1}</Text>
             </Column>
-            <Column style={{ width: 84 }}>
+            <Column style={{ width: 84 * scale }}>
               <NumberInput
                 label={`Load of week ${week + 1}`}
                 unit={{ name: '%', size: 1 }}

@@ -64,14 +64,8 @@ export function FeedSheet({
         <>
           <Input label="Address" value={feed.url} readOnly selectTextOnFocus />
           <Row wrap>
-            <Button icon="content-copy" label="Copy" onPress={copy} style={{ flexGrow: 1 }} />
-            <Button
-              kind="primary"
-              icon="calendar-plus"
-              label="Open in calendar"
-              onPress={open}
-              style={{ flexGrow: 1 }}
-            />
+            <Button icon="content-copy" label="Copy" onPress={copy} grow />
+            <Button kind="primary" icon="calendar-plus" label="Open in calendar" onPress={open} grow />
           </Row>
         </>
       )}

@@ -55,6 +55,7 @@ export function AgendaRow({ club, staff, session, firstOfDay, dated, onOpen }: P
           {dated && <Text variant="label">{format.day(start)}</Text>}
           <Row>
             <RowText
+              brief
               title={session.title}
               text={[team, session.placeName, format.atPlace(session.startsAt, session.timeZone)]
                 .filter(Boolean)

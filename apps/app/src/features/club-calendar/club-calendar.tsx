@@ -91,10 +91,10 @@ export function ClubCalendar({ club, staff }: { club: Club; staff: boolean }): R
       <Button
         label="Import a season"
         onPress={() => navigation.navigate('Fixtures', { id: club.id })}
-        style={{ flexGrow: 1 }}
+        grow={!wide}
       />
       <Button
-        style={{ flexGrow: 1 }}
+        grow={!wide}
         kind="primary"
         icon="plus"
         label="New session"
@@ -106,12 +106,14 @@ export function ClubCalendar({ club, staff }: { club: Club; staff: boolean }): R
   return (
     <>
       <Row wrap style={{ paddingHorizontal: SPACE.l, paddingVertical: SPACE.s }}>
-        <Column style={{ flexGrow: 1, flexBasis: wide ? 260 : 320 }}>
+        <Column style={{ flexGrow: 1, flexBasis: wide ? 200 : '100%' }}>
           <PeriodPager period={view === 'week' ? 'week' : 'month'} day={day} onChange={setDay} />
         </Column>
-        <Segments label="Calendar view" options={views} value={view} onChange={setView} />
+        <Column style={{ flexGrow: wide ? 0 : 1, minWidth: 192 }}>
+          <Segments label="Calendar view" options={views} value={view} onChange={setView} />
+        </Column>
         {club.teams.length > 0 && (
-          <Column style={wide ? { width: 220 } : { flex: 1, minWidth: 130 }}>
+          <Column style={wide ? { width: 176 } : { flexGrow: 1, flexBasis: 130 }}>
             <Select
               label="Team"
               icon="account-group"

@@ -110,7 +110,7 @@ export function WeekView({
         focusable
         scrollEnabled={!drag || Platform.OS === 'web'}
         onContentSizeChange={() =>
-          scroller.current?.scrollTo({ y: ((firstMinute - 30) * HOUR_HEIGHT) / 60, animated: false })
+          scroller.current?.scrollTo({ y: (Math.floor(firstMinute / 60) - 1) * HOUR_HEIGHT, animated: false })
         }
       >
         <View {...area} onLayout={onLayout} style={styles.grid}>

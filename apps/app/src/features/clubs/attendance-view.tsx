@@ -44,7 +44,7 @@ function RateRow({ name, ...counts }: Counts & { name: string }): ReactNode {
   return (
     <ListRow>
       <RowText title={name} text={`${counts.present} of ${counts.marked}`} />
-      <Column style={{ width: '30%' }}>
+      <Column style={{ width: '22%' }}>
         <ProgressBar label={name} share={shareOf(counts)} />
       </Column>
       <Text variant="heading" style={{ minWidth: 60, textAlign: 'right' }}>

@@ -101,7 +101,7 @@ export function Joining({ club, inviteToken }: Props): ReactNode {
           label={club.visibility === 'public' || inviteToken ? 'Join the club' : 'Ask to join'}
           busy={join.busy}
           onPress={join.run}
-          style={{ flexGrow: 1 }}
+          grow
         />
       </Row>
       <Button kind="plain" label="Sign up a junior" onPress={() => setForJunior(true)} />

@@ -42,6 +42,19 @@ export function MembersView({ club }: { club: Club }): ReactNode {
     params,
     query: { q: useDebounced(typed), teamId, status: STATUSES[filter], limit: 50 },
   });
+  const tools = staff && (
+    <>
+      <Button
+        kind="plain"
+        icon="file-table-outline"
+        label="Import or export"
+        onPress={() => navigation.navigate('RosterImport', params)}
+      />
+      {!club.readOnly && (
+        <Button kind="plain" icon="qrcode" label="Invite link" onPress={() => setSheet('invite')} />
+      )}
+    </>
+  );
   return (
     <>
       <List
@@ -58,7 +71,9 @@ export function MembersView({ club }: { club: Club }): ReactNode {
                 <Button kind="plain" label="Review" onPress={() => setFilter('pending')} />
               </Notice>
             )}
-            <SearchBar label="Search members" value={typed} onChange={setTyped} />
+            <SearchBar label="Search members" value={typed} onChange={setTyped}>
+              {wide && tools}
+            </SearchBar>
             <ScrollView horizontal showsHorizontalScrollIndicator={false}>
               <Row
                 role="radiogroup"
@@ -76,6 +91,11 @@ export function MembersView({ club }: { club: Club }): ReactNode {
                 ))}
               </Row>
             </ScrollView>
+            {!wide && tools && (
+              <Row wrap style={{ gap: 0, paddingHorizontal: SPACE.s, paddingBottom: SPACE.xs }}>
+                {tools}
+              </Row>
+            )}
             {wide && staff && <MemberHeadings withButtons={filter in STATUSES} />}
           </Column>
         }
@@ -88,33 +108,9 @@ export function MembersView({ club }: { club: Club }): ReactNode {
           />
         }
       />
-      {staff && (
+      {staff && !club.readOnly && (
         <Footer>
-          <Row wrap>
-            <Button
-              icon="file-table-outline"
-              label="Import or export"
-              onPress={() => navigation.navigate('RosterImport', params)}
-              style={{ flexGrow: 1 }}
-            />
-            {!club.readOnly && (
-              <Button
-                icon="qrcode"
-                label="Invite link"
-                onPress={() => setSheet('invite')}
-                style={{ flexGrow: 1 }}
-              />
-            )}
-            {!club.readOnly && (
-              <Button
-                kind="primary"
-                icon="account-plus"
-                label="Add a member"
-                onPress={() => setSheet('new')}
-                style={{ flexGrow: 1 }}
-              />
-            )}
-          </Row>
+          <Button kind="primary" icon="account-plus" label="Add a member" onPress={() => setSheet('new')} />
         </Footer>
       )}
       {sheet === 'invite' ? (

@@ -5,13 +5,13 @@ import { api } from '@/data/api';
 import { refresh, useRead } from '@/data/reads';
 import { ActivityList } from '@/features/activities';
 import { AnalysisView, Goals } from '@/features/analysis';
-import { PlanGate } from '@/features/billing';
+import { PlanGate, usePlanAccess } from '@/features/billing';
 import { ThreadView } from '@/features/chat';
 import { PlanView } from '@/features/plan';
 import { Button, IconButton } from '@/ui/button';
 import { Segments } from '@/ui/choices';
 import { Column } from '@/ui/layout';
-import { ListRow, RowText } from '@/ui/list';
+import { ActionRow, RowText } from '@/ui/list';
 import { MenuButton } from '@/ui/menu';
 import { Panels } from '@/ui/panels';
 import { Screen } from '@/ui/screen';
@@ -40,21 +40,28 @@ const TABS = {
 
 function PlanTab({ client }: { client: CoachedClient }): ReactNode {
   const [isAssigning, setAssigning] = useState(false);
+  const readOnly = usePlanAccess('pro') !== 'full';
   const { userId, done, missed } = client;
   return (
     <PlanView
       userId={userId}
+      readOnly={readOnly}
       action="Assign a session"
       top={
-        <ListRow>
+        <ActionRow
+          actions={
+            !readOnly && (
+              <Button kind="plain" label="Programme" icon="plus" onPress={() => setAssigning(true)} />
+            )
+          }
+        >
           <AdherenceRing client={client} />
           <RowText
             title="Adherence"
             text={done + missed > 0 ? `${done} of ${done + missed} in 28 days` : 'Nothing was due yet'}
           />
-          <Button label="Programme" icon="plus" onPress={() => setAssigning(true)} />
           {isAssigning && <AssignSheet clientId={userId} onClose={() => setAssigning(false)} />}
-        </ListRow>
+        </ActionRow>
       }
     />
   );

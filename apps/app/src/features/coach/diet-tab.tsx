@@ -4,16 +4,16 @@ import type { ReactNode } from 'react';
 import { api } from '@/data/api';
 import { refreshed } from '@/data/reads';
 import { describeMacros, MacroTotals } from '@/features/my-coach';
-import { Button, IconButton } from '@/ui/button';
+import { IconButton } from '@/ui/button';
 import { Column } from '@/ui/layout';
 import { ListRow, RowText } from '@/ui/list';
 import { Panel, Panels } from '@/ui/panels';
-import { Footer } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useDeletion } from '@/ui/use-action';
 import { useFormat } from '@/ui/use-format';
 import { DayMarks } from './client-row';
+import { ProAction } from './pro-action';
 import { marksOf } from './tasks-panel';
 
 const { followUps } = contract;
@@ -69,13 +69,10 @@ export function DietTab({ clientId, routine }: { clientId: string; routine: Clie
           />
         </Column>
       )}
-      <Footer>
-        <Button
-          kind="primary"
-          label={diet ? 'Edit diet' : 'Build a diet'}
-          onPress={() => navigation.navigate('Diet', { id: clientId })}
-        />
-      </Footer>
+      <ProAction
+        label={diet ? 'Edit diet' : 'Build a diet'}
+        onPress={() => navigation.navigate('Diet', { id: clientId })}
+      />
     </>
   );
 }

@@ -65,7 +65,7 @@ export function InviteListButton(): ReactNode {
   const [isOpen, setOpen] = useState(false);
   return (
     <>
-      <Button label="Invite several" onPress={() => setOpen(true)} style={{ flexGrow: 1 }} />
+      <Button label="Invite several" onPress={() => setOpen(true)} grow />
       {isOpen && <InviteListSheet onClose={() => setOpen(false)} />}
     </>
   );

@@ -69,7 +69,7 @@ export function InviteButton(): ReactNode {
         label="Invite a client"
         busy={create.busy}
         onPress={create.run}
-        style={{ flexGrow: 1 }}
+        grow
       />
       {invite && <InviteSheet invite={invite} onChange={setInvite} />}
     </>

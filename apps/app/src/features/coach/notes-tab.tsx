@@ -8,11 +8,11 @@ import { TextField } from '@/ui/form';
 import { FormSheet, useFormOf } from '@/ui/form-frames';
 import { Column } from '@/ui/layout';
 import { List, ListRow } from '@/ui/list';
-import { Footer } from '@/ui/screen';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useDeletion } from '@/ui/use-action';
 import { useFormat } from '@/ui/use-format';
+import { ProAction } from './pro-action';
 
 const { coaching } = contract;
 
@@ -85,9 +85,7 @@ export function NotesTab({ clientId }: { clientId: string }): ReactNode {
           />
         }
       />
-      <Footer>
-        <Button kind="primary" icon="plus" label="Add a note" onPress={() => setEditing({})} />
-      </Footer>
+      <ProAction icon="plus" label="Add a note" onPress={() => setEditing({})} />
       {editing && <NoteSheet clientId={clientId} note={editing.note} onClose={() => setEditing(undefined)} />}
     </>
   );

@@ -7,7 +7,7 @@ import { useProgrammes } from '@/features/builders';
 import { useTrainings } from '@/features/exercises';
 import { Button } from '@/ui/button';
 import { IconTile } from '@/ui/icon';
-import { Column, Row } from '@/ui/layout';
+import { Row } from '@/ui/layout';
 import { RowText } from '@/ui/list';
 import { counted } from '@/ui/measures';
 import { MenuButton } from '@/ui/menu';
@@ -52,18 +52,18 @@ function Weeks({ programme: { description, weeks } }: { programme: Programme }):
       {description ? <Text color="quiet">{description}</Text> : null}
       {[...weeks.entries()].map(([week, { loadPercent, days }]) => (
         <Panel key={week} title={`Week ${week + 1} · ${loadPercent} % load`}>
-          <Row style={{ alignItems: 'flex-start' }}>
-            {[...days.entries()].map(([day, ids]) => (
-              <Column key={day} fill>
-                <Text variant="small" color="quiet">
-                  Day {day + 1}
-                </Text>
-                <Text variant="smallStrong" color={ids.length > 0 ? 'text' : 'quiet'}>
-                  {ids.map((id) => titles.get(id)).join('\n') || '–'}
-                </Text>
-              </Column>
-            ))}
-          </Row>
+          {days.every((ids) => ids.length === 0) && <Text color="quiet">A week of rest</Text>}
+          {[...days.entries()].map(
+            ([day, ids]) =>
+              ids.length > 0 && (
+                <Row key={day} gap="l" style={{ alignItems: 'flex-start' }}>
+                  <Text variant="small" color="quiet" style={{ flexShrink: 0 }}>
+                    Day {day + 1}
+                  </Text>
+                  <Text variant="smallStrong">{ids.map((id) => titles.get(id)).join('\n')}</Text>
+                </Row>
+              ),
+          )}
         </Panel>
       ))}
     </>
@@ -87,6 +87,7 @@ export function ProgrammesView(): ReactNode {
         <>
           <IconTile name="calendar" />
           <RowText
+            brief
             title={title}
             text={`${counted(weeks.length, 'week')} · ${counted(
               sumOf(weeks, ({ days }) => days.flat().length),

@@ -3,11 +3,12 @@ import { Button } from '@/ui/button';
 import { CurrentRow } from '@/ui/current-row';
 import { Column, Row } from '@/ui/layout';
 import { ActionRow, List, type ListSource } from '@/ui/list';
-import { Beside, Body, Footer } from '@/ui/screen';
+import { Beside, Body } from '@/ui/screen';
 import { matching, SearchBar } from '@/ui/search';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useWide } from '@/ui/theme';
+import { ProAction } from './pro-action';
 
 const SEARCH_FROM = 10;
 
@@ -57,9 +58,7 @@ export function Shelf<Item extends { id: string; title: string }>({
         )}
         empty={count > 0 ? <Empty title="None by that name" text="Try fewer letters." /> : empty}
       />
-      <Footer>
-        <Button kind="primary" icon="plus" label={`New ${noun}`} onPress={onNew} />
-      </Footer>
+      <ProAction icon="plus" label={`New ${noun}`} onPress={onNew} />
     </>
   );
   if (count === 0) return list;

@@ -58,7 +58,7 @@ export function TrainingsView(): ReactNode {
       summary={(training) => (
         <>
           <SportTile sport={training.sport} size={40} />
-          <RowText title={training.title} text={namesIn(training)} />
+          <RowText brief title={training.title} text={namesIn(training)} />
         </>
       )}
       actions={(training) => <TrainingMenu training={training} />}

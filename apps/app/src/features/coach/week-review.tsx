@@ -105,10 +105,10 @@ export function WeekReview(): ReactNode {
     <>
       <Column style={TABLE}>
         <Row wrap style={styles.bar}>
-          <Column style={{ flexGrow: 1, flexBasis: 320 }}>
+          <Column style={{ flexGrow: 1, flexBasis: 280 }}>
             <PeriodPager period="week" day={day} onChange={setDay} />
           </Column>
-          <Column style={{ flexGrow: 1, flexBasis: 320 }}>
+          <Column style={{ flexGrow: 1, flexBasis: 280 }}>
             <Figures>
               {Object.entries(LOOKS).map(([kind, { label }]) => (
                 <Figure

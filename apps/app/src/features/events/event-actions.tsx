@@ -79,7 +79,6 @@ export function MainAction({ event }: Props): ReactNode {
   });
 
   if (event.status !== 'scheduled') return null;
-  const grow = { flexGrow: 1 };
   const share = (): void => setSharing(true);
   return (
     <Footer>
@@ -87,7 +86,7 @@ export function MainAction({ event }: Props): ReactNode {
         {myStatus === 'host' ? (
           <>
             <Button icon="pencil" label="Edit" onPress={() => navigation.navigate('EditEvent', params)} />
-            <Button kind="primary" icon="share-variant" label="Invite players" onPress={share} style={grow} />
+            <Button kind="primary" icon="share-variant" label="Invite players" onPress={share} grow />
           </>
         ) : (
           <>
@@ -97,7 +96,7 @@ export function MainAction({ event }: Props): ReactNode {
                 label={myStatus === 'joined' ? 'Leave' : 'Leave waitlist'}
                 busy={leave.busy}
                 onPress={leave.run}
-                style={grow}
+                grow
               />
             ) : (
               <Button
@@ -111,7 +110,7 @@ export function MainAction({ event }: Props): ReactNode {
                 }
                 busy={join.busy}
                 onPress={join.run}
-                style={grow}
+                grow
               />
             )}
           </>

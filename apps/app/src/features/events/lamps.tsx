@@ -11,7 +11,7 @@ interface Props {
 /** A lamp for each seat, lit when it is taken. In a large event one lamp stands for several. */
 export function Lamps({ event: { capacity, joinedCount }, onBoard }: Props): ReactNode {
   const colors = useColors();
-  const [most, width, height, gap] = onBoard ? [14, 7, 14, 3] : [10, 4, 10, 2];
+  const [most, width, height, gap] = onBoard ? [12, 7, 14, 3] : [10, 4, 10, 2];
   const lamps = Math.min(capacity, most);
   // The last lamp lights only when the event is full, and the first as soon as anyone is in.
   const lit =

@@ -35,13 +35,8 @@ export function LibraryView(): ReactNode {
       </Column>
       <Footer>
         <Row wrap>
-          <Button
-            label="Import CSV or JSON"
-            busy={importFile.busy}
-            onPress={importFile.run}
-            style={{ flexGrow: 1 }}
-          />
-          <Button kind="primary" label="New exercise" onPress={() => setOpen({})} style={{ flexGrow: 1 }} />
+          <Button label="Import CSV or JSON" busy={importFile.busy} onPress={importFile.run} grow />
+          <Button kind="primary" label="New exercise" onPress={() => setOpen({})} grow />
         </Row>
       </Footer>
       {open &&

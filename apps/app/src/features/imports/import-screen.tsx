@@ -178,16 +178,10 @@ export function ImportScreen(): ReactNode {
               onPress={() =>
                 navigation.navigate('Tabs', { screen: 'Activity', params: { view: 'log' } }, { pop: true })
               }
-              style={{ flexGrow: 1 }}
+              grow
             />
           )}
-          <Button
-            kind="primary"
-            icon="tray-arrow-down"
-            label="Choose files"
-            onPress={choose.run}
-            style={{ flexGrow: 1 }}
-          />
+          <Button kind="primary" icon="tray-arrow-down" label="Choose files" onPress={choose.run} grow />
         </Row>
       </Footer>
     </Screen>

@@ -15,7 +15,7 @@ import { Column, Row } from '@/ui/layout';
 import { Footer, Screen } from '@/ui/screen';
 import { Tap } from '@/ui/tap';
 import { themed, useWide } from '@/ui/theme';
-import { FLOATING, RADIUS, SPACE } from '@/ui/tokens';
+import { FLOATING, RADIUS, RING_ON_AMBER, SPACE } from '@/ui/tokens';
 import { FilterChips } from './filter-bar';
 import { type Detent, PullUp } from './pull-up';
 import { ResultHeading, ResultList } from './result-list';
@@ -208,6 +208,7 @@ const useStyles = themed((colors) => ({
     justifyContent: 'center',
     borderRadius: RADIUS,
     backgroundColor: colors.amber,
+    ...RING_ON_AMBER,
   },
   wideControls: { paddingHorizontal: SPACE.l, paddingTop: SPACE.l, paddingBottom: SPACE.xs },
   corner: { position: 'absolute', top: SPACE.m, right: SPACE.m },

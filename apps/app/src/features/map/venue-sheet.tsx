@@ -67,13 +67,7 @@ export function VenueSheet({ venue, onCreate, onClose }: Props): ReactNode {
   const actions = (
     <Row wrap>
       <Button icon="directions" label="Directions" onPress={() => openDirections(venue).catch(toastError)} />
-      <Button
-        kind="primary"
-        icon="plus"
-        label="Create event here"
-        onPress={onCreate}
-        style={{ flexGrow: 1 }}
-      />
+      <Button kind="primary" icon="plus" label="Create event here" onPress={onCreate} grow />
     </Row>
   );
   return (

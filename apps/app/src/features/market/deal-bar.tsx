@@ -74,7 +74,6 @@ function Moves({ enquiry }: { enquiry: Enquiry }): ReactNode {
       declined: 'Declined:',
       expired: 'Lapsed:',
     }[offer.status];
-  const grow = { flexGrow: 1 };
   return (
     <Column gap="xs" style={{ paddingHorizontal: SPACE.l, paddingVertical: SPACE.s }}>
       {offer && (
@@ -83,13 +82,9 @@ function Moves({ enquiry }: { enquiry: Enquiry }): ReactNode {
         </Text>
       )}
       <Row wrap>
-        {toAnswer && <Button label="Decline" onPress={() => answer.run('decline')} style={grow} />}
+        {toAnswer && <Button label="Decline" onPress={() => answer.run('decline')} grow />}
         {haggles && !agreed && (
-          <Button
-            label={toAnswer ? 'Counter' : 'Make an offer'}
-            onPress={() => setOffering(true)}
-            style={grow}
-          />
+          <Button label={toAnswer ? 'Counter' : 'Make an offer'} onPress={() => setOffering(true)} grow />
         )}
         {toAnswer && (
           <Button
@@ -97,7 +92,7 @@ function Moves({ enquiry }: { enquiry: Enquiry }): ReactNode {
             label="Accept"
             busy={answer.busy}
             onPress={() => answer.run('accept')}
-            style={grow}
+            grow
           />
         )}
         {!toAnswer && isBuyer && mayBuyHere(listing.kind) && (
@@ -105,11 +100,11 @@ function Moves({ enquiry }: { enquiry: Enquiry }): ReactNode {
             kind={agreed ? 'primary' : 'secondary'}
             label="Buy"
             onPress={() => navigation.navigate('Checkout', { id: listing.id })}
-            style={grow}
+            grow
           />
         )}
         {!toAnswer && !isBuyer && listing.kind === 'used_item' && listing.status === 'active' && (
-          <Button label="Reserve for them" busy={reserve.busy} onPress={reserve.run} style={grow} />
+          <Button label="Reserve for them" busy={reserve.busy} onPress={reserve.run} grow />
         )}
       </Row>
       {offering && <OfferSheet enquiry={enquiry} onClose={() => setOffering(false)} />}

@@ -145,13 +145,20 @@ export function ListingRow({ listing }: { listing: ListingCard }): ReactNode {
   );
 }
 
-const WORDS_HEIGHT = 80;
-
 const useStyles = themed((colors) => ({
   tile: { flex: 1, borderRadius: RADIUS, overflow: 'hidden', backgroundColor: colors.surface },
   picture: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.sunken },
   tags: { position: 'absolute', left: SPACE.s, top: SPACE.s },
-  words: { minHeight: WORDS_HEIGHT, padding: SPACE.s },
-  corner: { position: 'absolute', right: 0, bottom: WORDS_HEIGHT - TARGET },
+  words: { padding: SPACE.s },
+  // Just beneath the square picture, however tall the words are.
+  corner: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    paddingTop: '100%',
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
+  },
   heart: { width: TARGET, height: TARGET, alignItems: 'center', justifyContent: 'center' },
 }));

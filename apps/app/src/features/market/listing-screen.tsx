@@ -67,7 +67,7 @@ function Facts({ listing }: { listing: Listing }): ReactNode {
         {Object.entries(facts).map(([name, value]) =>
           value ? (
             <Row key={name} style={{ alignItems: 'flex-start' }}>
-              <Text variant="small" color="quiet" style={{ width: 88, flexShrink: 0 }}>
+              <Text variant="small" color="quiet" style={{ minWidth: 88, flexShrink: 0 }}>
                 {name}
               </Text>
               <Text variant="smallStrong">{value}</Text>
@@ -149,7 +149,6 @@ function Actions({ listing }: { listing: Listing }): ReactNode {
   );
   const publish = useAction(() => changeListing(id, { status: 'active' }));
   const buys = myPriceCents !== null && mayBuyHere(listing.kind);
-  const grow = { flex: 1 };
   if (status === 'removed') return null;
   return (
     <Footer>
@@ -161,7 +160,7 @@ function Actions({ listing }: { listing: Listing }): ReactNode {
             label="Message seller"
             busy={message.busy}
             onPress={message.run}
-            style={!buys && !orderId && grow}
+            grow={!buys && !orderId}
           />
         )}
         {mine && !orderId && (
@@ -169,18 +168,18 @@ function Actions({ listing }: { listing: Listing }): ReactNode {
             icon="pencil"
             label="Edit"
             onPress={() => navigation.navigate('EditListing', params)}
-            style={grow}
+            grow
           />
         )}
         {status === 'draft' && (
-          <Button kind="primary" label="Publish" busy={publish.busy} onPress={publish.run} style={grow} />
+          <Button kind="primary" label="Publish" busy={publish.busy} onPress={publish.run} grow />
         )}
         {orderId && (
           <Button
             kind="primary"
             label="View order"
             onPress={() => navigation.navigate('Order', { id: orderId })}
-            style={grow}
+            grow
           />
         )}
         {buys && (
@@ -192,7 +191,7 @@ function Actions({ listing }: { listing: Listing }): ReactNode {
                 : 'Buy'
             }
             onPress={() => navigation.navigate('Checkout', params)}
-            style={grow}
+            grow
           />
         )}
       </Row>

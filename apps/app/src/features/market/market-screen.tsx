@@ -8,7 +8,7 @@ import { allowNotifications } from '@/data/push';
 import { refresh, useList } from '@/data/reads';
 import { useSession } from '@/data/session';
 import { useHome } from '@/features/places';
-import { Button, IconButton } from '@/ui/button';
+import { Button, HeaderLink, IconButton } from '@/ui/button';
 import { Chip } from '@/ui/choices';
 import { Icon } from '@/ui/icon';
 import { Column } from '@/ui/layout';
@@ -34,30 +34,18 @@ function MarketMenu(): ReactNode {
   const id = useSession(({ session }) => session?.userId ?? '');
   return (
     <>
-      <IconButton
-        icon="heart-outline"
-        label="Favourites"
-        color="onBoard"
-        onPress={() => navigation.navigate('Saved')}
-      />
-      <IconButton
+      <HeaderLink icon="heart-outline" label="Favourites" onPress={() => navigation.navigate('Saved')} />
+      <HeaderLink
         icon="receipt-text-outline"
         label="Purchases"
-        color="onBoard"
         onPress={() => navigation.navigate('Purchases')}
       />
-      <IconButton
+      <HeaderLink
         icon="storefront"
         label="My listings and shop"
-        color="onBoard"
         onPress={() => navigation.navigate('Shop', { id })}
       />
-      <IconButton
-        icon="wallet-outline"
-        label="Sales"
-        color="onBoard"
-        onPress={() => navigation.navigate('Sales')}
-      />
+      <HeaderLink icon="wallet-outline" label="Sales" onPress={() => navigation.navigate('Sales')} />
     </>
   );
 }

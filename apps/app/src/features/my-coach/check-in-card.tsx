@@ -64,7 +64,9 @@ export function CheckInCard({
               key={label}
               label={label}
               reading={{ value: format.number(now / size, 1), unit: name }}
-              note={then ? `${now > then ? '+' : ''}${format.number((now - then) / size, 1)}` : undefined}
+              note={
+                then ? `${now > then ? '+' : ''}${format.number((now - then) / size, 1)} ${name}` : undefined
+              }
             />
           ) : null,
         )}

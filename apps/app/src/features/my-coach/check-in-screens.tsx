@@ -14,6 +14,7 @@ import { FormBody, useFormOf } from '@/ui/form-frames';
 import { List } from '@/ui/list';
 import { Footer, Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
+import { SPACE } from '@/ui/tokens';
 import { useDeletion } from '@/ui/use-action';
 import { useFormat } from '@/ui/use-format';
 import { CheckInCard, FEELINGS, PARTS, tapeUnit } from './check-in-card';
@@ -83,7 +84,14 @@ function DeleteButton({ id }: { id: string }): ReactNode {
   const remove = useDeletion('Delete this check-in?', 'Its photos go with it, for your coach too.', () =>
     api(followUps.deleteCheckIn, { params: { id } }).then(refreshCheckIns),
   );
-  return <Button kind="plain" label="Delete" onPress={remove.run} style={{ alignSelf: 'flex-end' }} />;
+  return (
+    <Button
+      kind="plain"
+      label="Delete"
+      onPress={remove.run}
+      style={{ alignSelf: 'flex-end', marginVertical: -SPACE.s }}
+    />
+  );
 }
 
 export function CheckInsScreen(): ReactNode {

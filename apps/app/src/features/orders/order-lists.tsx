@@ -31,6 +31,7 @@ function OrderRow({ order, openId }: { order: OrderSummary; openId: string | und
     >
       <Thumbnail photo={order.photo} icon="receipt-text-outline" />
       <RowText
+        brief
         title={order.title}
         text={`${order.other?.displayName ?? 'Deleted account'} · ${format.day(format.local(order.createdAt))}`}
       />

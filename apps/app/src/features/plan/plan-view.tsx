@@ -18,13 +18,13 @@ import { RADIUS, SPACE } from '@/ui/tokens';
 import { useFormat } from '@/ui/use-format';
 import { type PlannedSession, useSessions, useWeek } from './queries';
 import { SessionRow } from './session-row';
-import { DayLoad, EventEntry, WeekSummary } from './week-parts';
+import { DayLoad, EarlierDays, EventEntry, WeekSummary } from './week-parts';
 
 interface DayProps {
   day: Day;
   sessions: PlannedSession[];
   week: Week | undefined;
-  onAdd(day: Day): void;
+  onAdd: ((day: Day) => void) | undefined;
   stacked?: boolean;
 }
 
@@ -68,7 +68,7 @@ function PlanDay({ day, sessions, week, onAdd, stacked = false }: DayProps): Rea
         {own.length === 0 && !stacked && <Text color="quiet">Rest</Text>}
         {!stacked && load}
       </Column>
-      {(stacked || own.length === 0) && (
+      {onAdd && (stacked || own.length === 0) && (
         <IconButton icon="plus" color="quiet" label={`Schedule on ${date}`} onPress={() => onAdd(day)} />
       )}
     </View>
@@ -105,15 +105,18 @@ export function PlanView({
   userId,
   top,
   action = 'Schedule a session',
+  readOnly,
 }: {
   userId?: string;
   top?: ReactNode;
   action?: string;
+  readOnly?: boolean;
 }): ReactNode {
   const navigation = useNavigation();
   const format = useFormat();
   const isWide = useWide();
   const [[period, setPeriod], [day, setDay]] = [useState<'week' | 'month'>('week'), useState(format.today)];
+  const [unfolded, setUnfolded] = useState(false);
   const { firstWeekday } = format.region;
   const span = period === 'week' ? periodOf('week', day, firstWeekday) : monthPage(day, firstWeekday);
   const query = useSessions(span, userId);
@@ -125,17 +128,42 @@ export function PlanView({
   function calendar(sessions: PlannedSession[]): ReactNode {
     const on = (date: Day): (PlannedSession | WeekEvent)[] => entriesOn(date, sessions, week);
     if (period === 'week') {
-      const days = daysOf(span).map((date) => (
-        <PlanDay key={date} day={date} sessions={sessions} week={week} onAdd={onAdd} stacked={isWide} />
-      ));
-      return isWide ? <Row style={{ alignItems: 'stretch' }}>{days}</Row> : <Column>{days}</Column>;
+      const today = format.today();
+      const past = today > span.to ? [] : daysOf(span).filter((date) => date < today);
+      // A phone's screen holds about three busy days, so today comes first.
+      const folded = !isWide && !unfolded && past.some((date) => on(date).length > 0) ? past : [];
+      const days = daysOf(span)
+        .slice(folded.length)
+        .map((date) => (
+          <PlanDay
+            key={date}
+            day={date}
+            sessions={sessions}
+            week={week}
+            onAdd={readOnly ? undefined : onAdd}
+            stacked={isWide}
+          />
+        ));
+      return isWide ? (
+        <Row style={{ alignItems: 'stretch' }}>{days}</Row>
+      ) : (
+        <Column>
+          {folded.length > 0 && (
+            <EarlierDays
+              sessions={sessions.filter((session) => folded.includes(session.day))}
+              onPress={() => setUnfolded(true)}
+            />
+          )}
+          {days}
+        </Column>
+      );
     }
     return (
       <>
         <MonthGrid selected={day} onSelect={setDay} describe={(date) => counted(on(date).length, 'session')}>
           {(date) => <MonthCell entries={on(date)} />}
         </MonthGrid>
-        <PlanDay day={day} sessions={sessions} week={week} onAdd={onAdd} />
+        <PlanDay day={day} sessions={sessions} week={week} onAdd={readOnly ? undefined : onAdd} />
       </>
     );
   }
@@ -169,9 +197,11 @@ export function PlanView({
           </>
         }
       />
-      <Footer>
-        <Button kind="primary" icon="plus" label={action} onPress={() => onAdd(day)} />
-      </Footer>
+      {!readOnly && (
+        <Footer>
+          <Button kind="primary" icon="plus" label={action} onPress={() => onAdd(day)} />
+        </Footer>
+      )}
     </>
   );
 }
@@ -190,6 +220,7 @@ const useStyles = themed((colors) => ({
   },
   column: {
     flex: 1,
+    minWidth: 0,
     minHeight: 280,
     gap: SPACE.m,
     padding: SPACE.m,

@@ -88,7 +88,9 @@ export function SessionRow({ session, stacked }: { session: PlannedSession; stac
       <Tap onPress={() => navigation.navigate('Session', { id })} style={[entryStyle(stacked), { flex: 1 }]}>
         <SportTile sport={sport ?? 'other'} size={stacked ? 28 : 36} />
         <Column fill={!stacked} style={{ alignItems: 'flex-start' }}>
-          <Text variant={stacked ? 'smallStrong' : 'strong'}>{title}</Text>
+          <Text variant={stacked ? 'smallStrong' : 'strong'} numberOfLines={stacked ? 4 : 2}>
+            {title}
+          </Text>
           {aim ? (
             <Text variant="small" color="quiet">
               {aim}

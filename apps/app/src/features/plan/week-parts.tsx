@@ -3,7 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '@/ui/button';
 import type { Format } from '@/ui/format';
+import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
+import { ListRow, RowText } from '@/ui/list';
+import { counted } from '@/ui/measures';
 import { Notice, Tag } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress';
 import { SportTile } from '@/ui/sports';
@@ -12,6 +15,7 @@ import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { RADIUS, SERIES, SPACE } from '@/ui/tokens';
 import { useFormat } from '@/ui/use-format';
+import type { PlannedSession } from './queries';
 import { entryStyle } from './session-row';
 
 const PARTS: Record<WeekEvent['part'], string> = {
@@ -35,8 +39,10 @@ export function EventEntry({ event, stacked = false }: { event: WeekEvent; stack
     <>
       <SportTile sport={sport} size={stacked ? 28 : 36} />
       <Column fill={!stacked} style={{ alignItems: 'flex-start' }}>
-        <Text variant={stacked ? 'smallStrong' : 'strong'}>{title}</Text>
-        <Text variant="small" color="quiet">
+        <Text variant={stacked ? 'smallStrong' : 'strong'} numberOfLines={stacked ? 4 : 2}>
+          {title}
+        </Text>
+        <Text variant="small" color="quiet" numberOfLines={stacked ? 4 : 2}>
           {facts}
         </Text>
         <Row wrap gap="xs">
@@ -52,6 +58,27 @@ export function EventEntry({ event, stacked = false }: { event: WeekEvent; stack
     </Tap>
   ) : (
     <Column style={entryStyle(stacked)}>{content}</Column>
+  );
+}
+
+/** Stands for this week's past days, and opens them. */
+export function EarlierDays({
+  sessions,
+  onPress,
+}: {
+  sessions: PlannedSession[];
+  onPress(): void;
+}): ReactNode {
+  const done = sessions.filter(({ completedAt }) => completedAt).length;
+  return (
+    <ListRow onPress={onPress}>
+      <RowText
+        title="Earlier this week"
+        text={sessions.length > 0 ? `${done} of ${counted(sessions.length, 'session')} done` : undefined}
+      />
+      {done < sessions.length && <Tag tone="danger" label={`${sessions.length - done} missed`} />}
+      <Icon name="chevron-down" color="quiet" />
+    </ListRow>
   );
 }
 

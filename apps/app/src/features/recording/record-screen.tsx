@@ -157,7 +157,7 @@ export function RecordButton(): ReactNode {
       kind="primary"
       label={recording ? 'Back to recording' : 'Start recording'}
       onPress={() => navigation.navigate('Record')}
-      style={{ flexGrow: 1 }}
+      grow
     />
   );
 }

@@ -18,7 +18,6 @@ import { StartView } from './start-view';
 import { type RosterFile, type Shown, useRosterFile } from './use-roster-file';
 
 const VIEWS = { rows: 'Preview', columns: 'Columns' };
-const GROW = { flexGrow: 1 };
 
 function Review({ shown, file }: { shown: Shown; file: RosterFile }): ReactNode {
   const wide = useWide();
@@ -51,17 +50,17 @@ function Actions({
   const showMembers = (): void => navigation.navigate('Club', { id: club.id, tab: 'members' }, { pop: true });
   return (
     <Row wrap>
-      <Button label="Another file" onPress={pick.run} style={GROW} />
+      <Button label="Another file" onPress={pick.run} grow />
       {shown.step === 'preview' && changes > 0 ? (
         <Button
           kind="primary"
           label={`Import ${counted(changes, 'member')}`}
           busy={busy}
           onPress={confirm}
-          style={GROW}
+          grow
         />
       ) : (
-        <Button kind="primary" label="See members" busy={busy} onPress={showMembers} style={GROW} />
+        <Button kind="primary" label="See members" busy={busy} onPress={showMembers} grow />
       )}
     </Row>
   );

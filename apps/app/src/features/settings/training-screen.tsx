@@ -33,7 +33,7 @@ function HeartRate({ maxHr }: Pick<TrainingSettings, 'maxHr'>): ReactNode {
     toast('Zones and load follow the new maximum.');
   });
   return (
-    <Section title="Heart-rate zones">
+    <Column gap="s">
       <NumberField
         form={form}
         name="maxHr"
@@ -46,7 +46,7 @@ function HeartRate({ maxHr }: Pick<TrainingSettings, 'maxHr'>): ReactNode {
       {form.formState.isDirty && (
         <Button kind="primary" label="Save" busy={form.formState.isSubmitting} onPress={save} />
       )}
-    </Section>
+    </Column>
   );
 }
 

@@ -70,11 +70,7 @@ export function LogView({ selectedId, onSelect }: Props): ReactNode {
       />
       <Footer>
         <Row wrap>
-          <Button
-            label="Add manually"
-            onPress={() => navigation.navigate('NewActivity')}
-            style={{ flexGrow: 1 }}
-          />
+          <Button label="Add manually" onPress={() => navigation.navigate('NewActivity')} grow />
           <RecordButton />
         </Row>
       </Footer>

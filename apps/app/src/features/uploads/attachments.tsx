@@ -124,6 +124,7 @@ export function Attachments({ files, onChange, maxPhotos, orVideo }: Props): Rea
       <Row wrap>
         {room > 0 && (
           <Button
+            grow
             icon="image-outline"
             label={maxPhotos > 1 ? 'Add photos' : 'Add a photo'}
             onPress={() => pickPhotos(room).then(add, toastError)}
@@ -131,6 +132,7 @@ export function Attachments({ files, onChange, maxPhotos, orVideo }: Props): Rea
         )}
         {orVideo && files.length === 0 && (
           <Button
+            grow
             icon="video-outline"
             label="Add a video"
             onPress={() => pickVideo().then(add, toastError)}

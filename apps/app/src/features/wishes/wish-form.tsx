@@ -52,6 +52,7 @@ function WishForm({ wish, fromMap }: { wish?: Wish | undefined; fromMap?: boolea
     await refreshWishes();
     void allowNotifications();
   }
+  const sport = form.watch('sport');
   return (
     <FormBody
       form={form}
@@ -86,7 +87,7 @@ function WishForm({ wish, fromMap }: { wish?: Wish | undefined; fromMap?: boolea
         )}
       </FormField>
       <FormField form={form} name="place" label="Around">
-        {(control) => <PlaceInput {...control} />}
+        {(control) => <PlaceInput {...control} sports={sport && [sport]} />}
       </FormField>
     </FormBody>
   );

@@ -118,7 +118,12 @@ function Player({
       </Body>
       <Footer>
         {draft.timer && <Countdown timer={draft.timer} />}
-        <Button kind="primary" icon="flag-checkered" label="Finish workout" onPress={finish} />
+        <Button
+          kind={draft.exercises.length > 0 ? 'primary' : 'secondary'}
+          icon="flag-checkered"
+          label="Finish workout"
+          onPress={finish}
+        />
       </Footer>
     </>
   );

@@ -1,7 +1,6 @@
 import { lazy, type ReactNode, Suspense } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
-import { Text } from '../text';
 import { useColors } from '../theme';
 import { type Axis, shareOf } from './axes';
 import { ChartFrame } from './frame';
@@ -38,11 +37,23 @@ export function LineChart({
   ...frame
 }: Props): ReactNode {
   const colors = useColors();
-  const Lines = dense ? Trace : Plot;
   const across = { min: positions[0] ?? 0, max: positions.at(-1) ?? 1 };
   function nearest(share: number): number {
     const gaps = positions.map((position) => Math.abs(shareOf(position, across) - share));
     return gaps.indexOf(Math.min(...gaps));
+  }
+  function plot(width: number): ReactNode {
+    const props = { positions, lines, axis, width, height };
+    const straight = <Trace {...props} />;
+    if (dense) return straight;
+    // Straight lines stand in while the library loads, and where it can't.
+    return (
+      <ErrorBoundary fallback={straight}>
+        <Suspense fallback={straight}>
+          <Plot {...props} />
+        </Suspense>
+      </ErrorBoundary>
+    );
   }
   return (
     <ChartFrame
@@ -54,17 +65,7 @@ export function LineChart({
     >
       {(width) => (
         <>
-          <ErrorBoundary
-            fallback={
-              <Text variant="small" color="quiet" center>
-                This chart needs a connection.
-              </Text>
-            }
-          >
-            <Suspense>
-              <Lines positions={positions} lines={lines} axis={axis} width={width} height={height} />
-            </Suspense>
-          </ErrorBoundary>
+          {plot(width)}
           {cursor !== undefined && (
             <View
               style={{

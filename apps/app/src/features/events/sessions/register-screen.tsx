@@ -14,7 +14,7 @@ import { refreshed } from '@/data/reads';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/choices';
 import { Column, Row } from '@/ui/layout';
-import { List, ListRow, RowText } from '@/ui/list';
+import { ActionRow, List, RowText } from '@/ui/list';
 import { counted } from '@/ui/measures';
 import { Notice, Tag } from '@/ui/notice';
 import { Board, Figure, Figures } from '@/ui/panels';
@@ -23,6 +23,7 @@ import { matching, SearchBar } from '@/ui/search';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { toastError } from '@/ui/toast';
+import { SPACE } from '@/ui/tokens';
 import { useAnswers, useEvent } from '../queries';
 import { EmergencyButton } from './emergency-button';
 import { KINDS } from './replies-screen';
@@ -100,27 +101,35 @@ export function RegisterScreen({ route }: StaticScreenProps<{ id: string }>): Re
           </Column>
         }
         row={(person) => (
-          <ListRow>
+          <ActionRow
+            actions={
+              <Row gap="xs" style={{ paddingVertical: SPACE.s, paddingRight: SPACE.s }}>
+                <EmergencyButton person={person} />
+                {closed && person.present !== null && (
+                  <Tag tone={person.present ? 'good' : 'danger'} label={person.present ? 'Here' : 'Away'} />
+                )}
+                {!closed && person.kind !== 'taster' && (
+                  <Row gap="xs">
+                    {[true, false].map((present) => (
+                      <Chip
+                        key={String(present)}
+                        label={present ? 'Here' : 'Away'}
+                        aria-label={`${person.name} is ${present ? 'here' : 'away'}`}
+                        tone={present ? 'good' : 'danger'}
+                        selected={person.present === present}
+                        onPress={() => mark([person], person.present === present ? null : present)}
+                      />
+                    ))}
+                  </Row>
+                )}
+              </Row>
+            }
+          >
             <RowText
               title={person.name}
               text={[REPLIES[person.reply], KINDS[person.kind]].filter(Boolean).join(' · ')}
             />
-            <EmergencyButton person={person} />
-            {closed && person.present !== null && <Tag label={person.present ? 'Here' : 'Away'} />}
-            {!closed && person.kind !== 'taster' && (
-              <Row gap="xs">
-                {[true, false].map((present) => (
-                  <Chip
-                    key={String(present)}
-                    label={present ? 'Here' : 'Away'}
-                    aria-label={`${person.name} is ${present ? 'here' : 'away'}`}
-                    selected={person.present === present}
-                    onPress={() => mark([person], person.present === present ? null : present)}
-                  />
-                ))}
-              </Row>
-            )}
-          </ListRow>
+          </ActionRow>
         )}
         empty={
           <Empty

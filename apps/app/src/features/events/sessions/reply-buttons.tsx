@@ -36,18 +36,21 @@ export function ReplyButtons({ name, reply, send }: Props): ReactNode {
       <Row>
         <Button
           label="Not going"
+          kind={reply === 'not_going' ? 'chosen' : 'secondary'}
           icon={reply === 'not_going' ? 'check-circle' : undefined}
           busy={no.busy}
           onPress={no.run}
-          style={{ flex: 1 }}
+          grow
+          style={{ flexBasis: 0 }}
         />
         <Button
           label="Going"
-          kind={reply === 'unanswered' ? 'primary' : 'secondary'}
+          kind={reply === 'unanswered' ? 'primary' : coming ? 'chosen' : 'secondary'}
           icon={coming ? 'check-circle' : undefined}
           busy={yes.busy}
           onPress={yes.run}
-          style={{ flex: 1 }}
+          grow
+          style={{ flexBasis: 0 }}
         />
       </Row>
     </Column>

@@ -66,7 +66,7 @@ function ForMembers({ event, session }: Props): ReactNode {
               icon="clipboard-check-outline"
               label="Register"
               onPress={() => navigation.navigate('Register', params)}
-              style={{ flexGrow: 1 }}
+              grow
             />
           )}
           {editable && (
@@ -74,7 +74,7 @@ function ForMembers({ event, session }: Props): ReactNode {
               icon="pencil"
               label="Edit"
               onPress={() => navigation.navigate('EditEvent', params)}
-              style={{ flexGrow: 1 }}
+              grow
             />
           )}
           {editable && event.visibility === 'club' && (
@@ -83,7 +83,7 @@ function ForMembers({ event, session }: Props): ReactNode {
               label="Publish to the map"
               busy={publish.busy}
               onPress={publish.run}
-              style={{ flexGrow: 1 }}
+              grow
             />
           )}
         </Row>
