@@ -20,8 +20,18 @@ async function seriousFaults(page) {
     .map(({ id, nodes }) => `${id} ${nodes[0].html.slice(0, 200)}`);
 }
 
+/** Controls that reach past the side of the window, outside the strips that scroll sideways. */
+function cutOff() {
+  const inStrip = (element) =>
+    element !== null && (getComputedStyle(element).overflowX === 'auto' || inStrip(element.parentElement));
+  return [...document.querySelectorAll('[tabindex="0"], input, textarea')]
+    .filter((control) => control.checkVisibility() && !control.closest('[data-testid="map"]'))
+    .filter((control) => control.getBoundingClientRect().right > innerWidth + 1 && !inStrip(control))
+    .map((control) => control.ariaLabel ?? control.textContent);
+}
+
 for (const [name, options] of [
-  ['on a phone, light', { colorScheme: 'light' }],
+  ['on the smallest phone, light', { viewport: { width: 320, height: 844 }, colorScheme: 'light' }],
   ['on a wide screen, dark', { ...WIDE, colorScheme: 'dark' }],
 ]) {
   test(`every screen opens at its address without a serious accessibility fault, ${name}`, async ({
@@ -35,6 +45,7 @@ for (const [name, options] of [
       for (const { address, content } of VISITS.filter((visit) => visit.visitor === visitor)) {
         await person.page.evaluate(turnTo, pathOf(address, world));
         await expect.soft(person.text(content).first(), address).toBeVisible();
+        await expect.poll(() => person.page.evaluate(cutOff), address).toEqual([]);
         expect.soft(await seriousFaults(person.page), address).toEqual([]);
       }
     }

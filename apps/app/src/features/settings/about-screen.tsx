@@ -19,7 +19,7 @@ export function AboutScreen(): ReactNode {
   const me = useMe().data;
   return (
     <SettingsPage>
-      <Body>
+      <Body prose>
         <Section title="Version">
           <Text selectable>
             Fieldday {Constants.expoConfig?.version}, on {SERVER_URL}
