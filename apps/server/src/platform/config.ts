@@ -1,4 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs';
+import type { NetConnectOpts } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { resolve } from 'node:path';
 import { decodeBuffer } from 'encoding-sniffer';
@@ -39,6 +40,7 @@ export interface Config extends StoreConfig {
   /** For one account. */
   requestsPerMinute: number;
   encryptionKeys: Keys;
+  clamd: NetConnectOpts | undefined;
   mapStyleUrl: string | null;
   logLevel: string;
   metricsToken: string | undefined;
@@ -85,6 +87,14 @@ const encryptionKey = z
   .toLowerCase()
   .regex(/^[\da-f]{64}$/, 'must be 64 hex digits, as "openssl rand -hex 32" prints');
 
+const socketAddress = z
+  .string()
+  .regex(/^(\/.+|[\w.-]+:\d{1,5})$/, "must be a socket's path, or a host and port such as clamav:3310")
+  .transform((address): NetConnectOpts => {
+    const [host, port] = address.split(':');
+    return address.startsWith('/') ? { path: address } : { host, port: Number(port) };
+  });
+
 const textFile = z
   .string()
   .refine(existsSync, { error: 'names a file that does not exist', abort: true })
@@ -116,6 +126,7 @@ const settings = z
       .min(100, 'must be at least 100')
       .max(100_000_000)
       .default(3000),
+    CLAMD_ADDRESS: socketAddress.optional(),
     ENCRYPTION_KEY: commaList.pipe(z.array(encryptionKey)).default([]),
     DATABASE_URL: z
       .string()
@@ -220,7 +231,7 @@ export function readConfig(mode: Mode, environment: NodeJS.ProcessEnv): Config {
       ([name]) =>
         !(
           demo &&
-          /^(DATABASE_URL|SMTP_URL|MAIL_FROM|APPLE_|APP_STORE_|PLAY_|POSTHOG_|STRIPE_|S3_|EXPO_|ENCRYPTION_)/.test(
+          /^(DATABASE_URL|SMTP_URL|MAIL_FROM|APPLE_|APP_STORE_|PLAY_|POSTHOG_|STRIPE_|S3_|EXPO_|ENCRYPTION_|CLAMD_)/.test(
             name,
           )
         ),
@@ -255,6 +266,7 @@ export function readConfig(mode: Mode, environment: NodeJS.ProcessEnv): Config {
     trackQuotaGb: env.TRACK_QUOTA_GB,
     requestsPerMinute: env.REQUESTS_PER_MINUTE,
     encryptionKeys: env.ENCRYPTION_KEY,
+    clamd: env.CLAMD_ADDRESS,
     mapStyleUrl: mapStyle.toLowerCase() === 'none' ? null : mapStyle,
     logLevel: env.LOG_LEVEL ?? (mode === 'serve' ? 'info' : 'warn'),
     metricsToken: env.METRICS_TOKEN,

@@ -40,6 +40,7 @@ type SecurityEvent =
   | 'recovery codes replaced'
   | 'exported'
   | 'account deleted'
+  | 'malware refused'
   | 'moderated';
 
 /** What an operator needs to trace a stolen account. It names accounts and records by their ids only. */

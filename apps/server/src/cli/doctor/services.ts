@@ -2,6 +2,7 @@ import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { contract } from '@fieldday/core';
 import { createTransport } from 'nodemailer';
 import { z } from 'zod';
+import { findMalware } from '../../platform/clamd';
 import type { Config } from '../../platform/config';
 import { type Check, type Finding, off, ok, PATIENCE_MS, problem, reasonOf, warning } from './finding';
 
@@ -29,6 +30,12 @@ async function checkMail({ smtp }: Config): Promise<Finding> {
     return warning('Without SMTP_URL, addresses cannot be verified nor passwords reset in production.');
   await createTransport(smtp.url).verify();
   return ok('The SMTP server accepts the connection. No mail was sent.');
+}
+
+async function checkScanner({ clamd }: Config): Promise<Finding> {
+  if (!clamd) return off('CLAMD_ADDRESS is not set.');
+  await findMalware(clamd, [Buffer.from('Fieldday')]);
+  return ok('clamd scans what it is sent.');
 }
 
 async function checkStripe({ stripe }: Config): Promise<Finding> {
@@ -83,6 +90,7 @@ export function serviceChecks(config: Config, environment: NodeJS.ProcessEnv): C
     ],
     ['Mail', () => checkMail(config)],
     ['Map', () => checkMap(config, isNamed('MAP_STYLE_URL'))],
+    ['Virus scanner', () => checkScanner(config)],
     ['Stripe', () => checkStripe(config)],
     ['Apple sign-in', () => checkKey('APPLE_PRIVATE_KEY', config.apple?.privateKey, 'ec')],
     ['App Store', () => checkAppStore(config)],

@@ -15,6 +15,7 @@ import { fileKey, mediaKeyOf, uploadUrl } from './addresses';
 import { type Prepared, prepareImage } from './images';
 import { requireRoom } from './quota';
 import { presentMedia } from './refs';
+import { scanVideo } from './scan';
 import { prepareVideo } from './videos';
 
 const UPLOADS: Limit = { name: 'uploads', max: 500, minutes: 60 };
@@ -71,6 +72,7 @@ export async function receiveUpload(ctx: Ctx, key: string, bytes: Readable): Pro
       upTo(bytes, MAX_MEGABYTES[upload.type], upload.type === 'image' ? 'A photo' : 'A video'),
       createWriteStream(original),
     );
+    if (upload.type === 'video') await scanVideo(ctx, upload.ownerId, original);
     const prepared = await (upload.type === 'image' ? prepareImage : prepareVideo)(original);
     return await transact(ctx, (tx) => store(tx, key, prepared));
   } catch (error) {
