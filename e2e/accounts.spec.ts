@@ -102,7 +102,7 @@ test('two-step sign-in is set up, asked for at sign-in, and turned off with a re
   await ada.fill({ 'Your password': PASSWORD });
   await ada.press('Continue');
   const key = await ada.text(/^([A-Z2-7]{4}\s*){8}$/).innerText();
-  await ada.fill({ Code: new TOTP({ secret: key.replace(/\s/g, '') }).generate() });
+  await ada.fill({ 'Authenticator code': new TOTP({ secret: key.replace(/\s/g, '') }).generate() });
   await ada.press('Turn on');
   await ada.sees('Save your recovery codes');
   const codes = await ada.text(/^(\w{4}-){5}\w{4}$/).allInnerTexts();

@@ -10,7 +10,7 @@ const ICONS =
   heart-pulse information-outline link-off lock logout magnify map map-marker map-marker-plus minus
   newspaper-variant pencil plus repeat share-variant shield-account signal-cellular-2 city-variant stadium storefront
   tag-outline receipt-text-outline truck-outline credit-card-outline star-outline bookmark-outline cash-refund handshake-outline wallet-outline
-  hand-back-right two-factor-authentication
+  hand-back-right shield-key
   shield-star pin pin-outline poll calendar-sync calendar-import file-table-outline phone-outline bullhorn-outline account-child close-circle help-circle-outline
   chart-timeline-variant swap-vertical account-plus account-search bell-off chevron-left comment-outline delete-outline dots-horizontal emoticon-outline file-document-outline flag-outline forum forum-outline gavel heart heart-outline image-outline send tray-arrow-up tune-variant video-outline
   shoe-sneaker tray-arrow-down play pause stop flag-checkered scale-bathroom watch map-marker-radius content-duplicate

@@ -5,8 +5,8 @@ import { type Form, TextField } from '@/ui/form';
 import { Column } from '@/ui/layout';
 
 export const APP_CODE = {
-  label: 'Code',
-  hint: 'The six digits in your authenticator app.',
+  label: 'Authenticator code',
+  hint: 'The six digits that your app shows for Fieldday.',
   keyboardType: 'number-pad',
   autoComplete: 'one-time-code',
 } as const;

@@ -18,7 +18,7 @@ export function Unlock(): ReactNode {
   if (!useMe().data?.secondFactor)
     return (
       <Empty
-        icon="two-factor-authentication"
+        icon="shield-key"
         title="Moderating needs two-step sign-in"
         text="Reports hold private messages, so a password alone doesn't open them."
       >

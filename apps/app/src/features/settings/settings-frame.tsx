@@ -21,7 +21,7 @@ const PAGES = {
   TrainingSettings: { icon: 'watch', title: 'Health and training' },
   Outbox: { icon: 'tray-arrow-up', title: 'Waiting to send' },
   ChangePassword: { icon: 'lock', title: 'Password' },
-  TwoStep: { icon: 'two-factor-authentication', title: 'Two-step sign-in' },
+  TwoStep: { icon: 'shield-key', title: 'Two-step sign-in' },
   Devices: { icon: 'cellphone', title: 'Signed-in devices' },
   Blocked: { icon: 'account-cancel', title: 'Blocked people' },
   YourData: { icon: 'shield-account', title: 'Your data' },

@@ -15,7 +15,7 @@ const GUESSES: Limit[] = [
 const RECOVERY_CODES = 10;
 /** 120 bits: too many to guess, so a plain digest hides them and trying them needs no limit. */
 const RECOVERY_BYTES = 15;
-const RECOVERY_CODE = /^[A-Z2-7]{24}$/;
+const RECOVERY_CODE = /^[A-Z\d]{24}$/;
 
 export const totpPurpose = (userId: string): string => `second factor of ${userId}`;
 
@@ -67,7 +67,9 @@ export async function spendAppCode(
   for (const limit of GUESSES) await resetThrottle(ctx, limit, userId);
 }
 
-async function spendRecoveryCode(ctx: Ctx, userId: string, code: string): Promise<void> {
+async function spendRecoveryCode(ctx: Ctx, userId: string, typed: string): Promise<void> {
+  // No code holds these digits, so they are misread letters.
+  const code = typed.replaceAll('0', 'O').replaceAll('1', 'L').replaceAll('8', 'B');
   const spent = await ctx.db
     .updateTable('secondFactors')
     .set({ recoveryDigests: sql`array_remove(recovery_digests, ${digest(code)})` })

@@ -71,7 +71,7 @@ test('a recovery code works once however it is typed, and new ones replace the o
   const ada = await protectedAccount();
   const [first, second, third] = ada.recoveryCodes;
   expect(first).toMatch(/^(\w{4}-){5}\w{4}$/);
-  await signIn(ada, ` ${first.replaceAll('-', ' ').toUpperCase()} `);
+  await signIn(ada, ` ${first.replaceAll('-', ' ').replaceAll('l', '1').toUpperCase()} `);
   expect(await codeError(signIn(ada, first))).toMatch('already used');
   expect((await ada.call(people.me)).secondFactor).toEqual({ recoveryCodesLeft: 9 });
 

@@ -1,6 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
 import { saveFile } from '@/platform/files';
 import { Button } from '@/ui/button';
 import { Column, Row, Section } from '@/ui/layout';
@@ -10,6 +9,7 @@ import { themed } from '@/ui/theme';
 import { toast } from '@/ui/toast';
 import { RADIUS, SPACE } from '@/ui/tokens';
 import { useAction } from '@/ui/use-action';
+import { MONOSPACE } from './monospace';
 
 export function RecoveryCodes({ codes, onDone }: { codes: string[]; onDone(): void }): ReactNode {
   const styles = useStyles();
@@ -30,7 +30,7 @@ export function RecoveryCodes({ codes, onDone }: { codes: string[]; onDone(): vo
         </Text>
         <Column gap="xs" style={styles.codes}>
           {codes.map((code) => (
-            <Text key={code} selectable style={styles.code}>
+            <Text key={code} selectable style={MONOSPACE}>
               {code}
             </Text>
           ))}
@@ -54,6 +54,4 @@ const useStyles = themed((colors) => ({
     borderColor: colors.rule,
     backgroundColor: colors.surface,
   },
-  // Equal widths keep the groups in columns, for copying by hand.
-  code: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
 }));

@@ -7,11 +7,12 @@ import { APP_CODE } from '@/features/codes';
 import { Button } from '@/ui/button';
 import { FormError, submitter, TextField } from '@/ui/form';
 import { useFormOf } from '@/ui/form-frames';
-import { Column, Row, Section } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { QrCode } from '@/ui/qr-code';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 import { useAction } from '@/ui/use-action';
+import { MONOSPACE } from './monospace';
 
 const { enableSecondFactor } = contract.auth;
 
@@ -22,6 +23,15 @@ interface Props {
   onEnabled(recoveryCodes: string[]): void;
   onCancel(): void;
 }
+
+const Step = ({ title, children }: { title: string; children: ReactNode }): ReactNode => (
+  <Column gap="m">
+    <Text variant="heading" role="heading" aria-level={2}>
+      {title}
+    </Text>
+    {children}
+  </Column>
+);
 
 export function SetUp({ started: { key, uri }, onEnabled, onCancel }: Props): ReactNode {
   const form = useFormOf(enableSecondFactor.body, { code: '' });
@@ -35,22 +45,22 @@ export function SetUp({ started: { key, uri }, onEnabled, onCancel }: Props): Re
     Linking.openURL(uri).catch(() => toast('No authenticator app was found. Install one, or copy the key.'));
   return (
     <>
-      <Section title="1. Add Fieldday to your app">
+      <Step title="1. Add Fieldday to your app">
         <Text>Scan this with an authenticator app or a password manager, or give it the key.</Text>
         <Row gap="l">
           <QrCode text={uri} label="QR code for your authenticator app" size={176} />
           <Column gap="s" fill style={{ maxWidth: 200 }}>
-            <Text variant="strong" selectable style={{ letterSpacing: 1 }}>
+            <Text selectable style={MONOSPACE}>
               {key.replace(/(.{4})(.{4})/g, '$1 $2\n').trim()}
             </Text>
             <Button icon="content-copy" label="Copy key" onPress={copy.run} />
           </Column>
         </Row>
         {Platform.OS !== 'web' && <Button label="Open an app on this phone" onPress={open} />}
-      </Section>
-      <Section title="2. Enter its code">
+      </Step>
+      <Step title="2. Check that it works">
         <TextField form={form} name="code" {...APP_CODE} returnKeyType="go" onSubmitEditing={submit} />
-      </Section>
+      </Step>
       <FormError form={form} />
       <Button kind="primary" label="Turn on" busy={form.formState.isSubmitting} onPress={submit} />
       <Button kind="plain" label="Cancel" onPress={onCancel} />

@@ -26,7 +26,7 @@ function Off({ onStarted }: { onStarted(started: Started): void }): ReactNode {
   const start = (): void =>
     withProof({
       title: 'Set up two-step sign-in',
-      text: 'Once it is on, your other devices are signed out.',
+      text: 'Once it is on, your other devices will be signed out.',
       action: 'Continue',
       run: async (body) => onStarted(await api(auth.startSecondFactor, { body })),
     });
@@ -34,7 +34,7 @@ function Off({ onStarted }: { onStarted(started: Started): void }): ReactNode {
     <>
       {mustVerify && <VerifyEmailNotice />}
       <Empty
-        icon="two-factor-authentication"
+        icon="shield-key"
         title="A second lock on your account"
         text="Signing in also takes a code from an authenticator app. Someone who learns your password, or reads your mail, still can't get in."
       >
@@ -57,7 +57,7 @@ function On({ codesLeft, onCodes }: { codesLeft: number; onCodes(codes: string[]
   const turnOff = (): void =>
     withProof({
       title: 'Turn off two-step sign-in?',
-      text: 'Your other devices are signed out.',
+      text: 'Your other devices will be signed out.',
       action: 'Turn it off',
       kind: 'danger',
       async run(body) {
@@ -84,24 +84,25 @@ function On({ codesLeft, onCodes }: { codesLeft: number; onCodes(codes: string[]
   );
 }
 
-function Steps({ me: { secondFactor } }: { me: Me }): ReactNode {
+export function TwoStepScreen(): ReactNode {
+  const me = useMe();
+  // Held above the page, whose content is mounted anew when a window or tablet changes its layout.
   const [{ started, codes }, setStep] = useState<{ started?: Started; codes?: string[] }>({});
   const leave = (): void => setStep({});
   function showCodes(made: string[]): void {
     setStep({ codes: made });
     refresh(...AFFECTED);
   }
-  if (codes) return <RecoveryCodes codes={codes} onDone={leave} />;
-  if (secondFactor) return <On codesLeft={secondFactor.recoveryCodesLeft} onCodes={showCodes} />;
-  if (started) return <SetUp started={started} onEnabled={showCodes} onCancel={leave} />;
-  return <Off onStarted={(reply) => setStep({ started: reply })} />;
-}
-
-export function TwoStepScreen(): ReactNode {
+  function stepOf({ secondFactor }: Me): ReactNode {
+    if (codes) return <RecoveryCodes codes={codes} onDone={leave} />;
+    if (secondFactor) return <On codesLeft={secondFactor.recoveryCodesLeft} onCodes={showCodes} />;
+    if (started) return <SetUp started={started} onEnabled={showCodes} onCancel={leave} />;
+    return <Off onStarted={(reply) => setStep({ started: reply })} />;
+  }
   return (
     <SettingsPage>
       <Body>
-        <Loaded query={useMe()}>{(me) => <Steps me={me} />}</Loaded>
+        <Loaded query={me}>{stepOf}</Loaded>
       </Body>
     </SettingsPage>
   );
