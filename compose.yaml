@@ -12,7 +12,6 @@ services:
       PUBLIC_URL: ${PUBLIC_URL:?Set PUBLIC_URL in .env}
       DATABASE_URL: postgres://fieldday@database/fieldday
       PGPASSWORD: ${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in .env}
-      ENCRYPTION_KEY: ${ENCRYPTION_KEY:?Set ENCRYPTION_KEY in .env}
       # A proxy on the host arrives from Docker's own network.
       TRUSTED_PROXIES: ${TRUSTED_PROXIES:-uniquelocal}
     ports:
