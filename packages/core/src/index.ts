@@ -67,6 +67,7 @@ export type { DemoAccount, ServerSettings } from './contract/system';
 export type * from './contract/week';
 export { MAX_WEEK_DAYS } from './contract/week';
 export type * from './contract/wishes';
+export { MAX_WISH_RADIUS_M } from './contract/wishes';
 export type * from './contract/workouts';
 export { loggedSet } from './contract/workouts';
 export * from './errors';

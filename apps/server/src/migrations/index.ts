@@ -19,6 +19,7 @@ import { mediaSizes } from './017-media-sizes';
 import { disputes } from './018-disputes';
 import { speed } from './019-speed';
 import { security } from './020-security';
+import { seatTimes } from './021-seat-times';
 
 const script = (text: string): Migration => ({ up: async (db) => void (await sql.raw(text).execute(db)) });
 
@@ -44,4 +45,5 @@ export const migrations: Record<string, Migration> = {
   '018-disputes': script(disputes),
   '019-speed': script(speed),
   '020-security': script(security),
+  '021-seat-times': script(seatTimes),
 };

@@ -4,13 +4,15 @@ import { event, eventSummary, events, level } from './events';
 import { byId, done, lat, listOf, lng, setOf, sport, time } from './fields';
 import { route } from './route';
 
+export const MAX_WISH_RADIUS_M = 50_000;
+
 const dayPart = z.enum(DAY_PARTS);
 
 const wishFields = z.object({
   sport,
   lat,
   lng,
-  radiusM: z.number().min(500, 'Choose at least 500 m.').max(50_000, 'Choose at most 50 km.'),
+  radiusM: z.number().min(500, 'Choose at least 500 m.').max(MAX_WISH_RADIUS_M, 'Choose at most 50 km.'),
   level: level.default('any'),
   weekdays: setOf(z.int().min(1).max(7))
     .min(1, 'Choose a day.')

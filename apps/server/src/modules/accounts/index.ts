@@ -40,7 +40,7 @@ export {
 export { removeSecondFactor, signOut } from './rescue';
 export { authenticate, holderOfSession } from './sessions';
 export { isSuspended, moderatorIds, reportableProfiles, setModerator, setSuspended } from './standing';
-export { hiddenFrom, openTo, visibleTo } from './visibility';
+export { hiddenFrom, openTo, visibleCount, visibleTo } from './visibility';
 
 export function accountsModule(effects: AccountEffects & AccountPlans): Module {
   return {

@@ -15,15 +15,17 @@ import { attachMedia, deleteMedia } from '../media';
 import type { AccountEffects, AccountPlans } from './effects';
 import { approve, followeesOf } from './follows';
 import { myFollow, presentPerson } from './people';
-import { visibleTo } from './visibility';
+import { visibleCount, visibleTo } from './visibility';
 
 /** A name without letters gets a key that matches nothing, since the empty one means "not indexed yet". */
 const keyOf = (displayName: string): string => searchKey(displayName) || '-';
 
 /** Everything in a profile, its owner's private parts included. */
 async function findProfile(ctx: Ctx, viewerId: string, userId: string): Promise<OwnProfile | undefined> {
-  const count = (own: string, other: string): RawBuilder<number> =>
-    sql`(select count(*) from follows where ${sql.ref(own)} = ${userId} and approved and ${visibleTo(viewerId, other)})`;
+  const count = (own: string, other: string): RawBuilder<number> => {
+    const rows = sql`from follows where ${sql.ref(own)} = ${userId} and approved`;
+    return sql`(select ${visibleCount(viewerId, 'total', rows, other)} from (select count(*) as total ${rows}) as counted)`;
+  };
   const row = await ctx.db
     .selectFrom('profiles')
     .selectAll()

@@ -9,6 +9,7 @@ import {
 } from '@fieldday/core';
 import { sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
+import type { JsonText } from '../../platform/http/json-text';
 import { people, presentPerson, visibleTo } from '../accounts';
 import { assignedBy, standingOf } from '../activities';
 import { requirePlan } from '../billing';
@@ -83,7 +84,11 @@ export async function getClient(ctx: Ctx, coachId: string, clientId: string): Pr
   return client;
 }
 
-export async function reviewWeek(ctx: Ctx, coachId: string, from: string): Promise<AssignedSession[]> {
+export async function reviewWeek(
+  ctx: Ctx,
+  coachId: string,
+  from: string,
+): Promise<JsonText<AssignedSession[]>> {
   await requirePlan(ctx, coachId, 'pro', 'read');
   return assignedBy(ctx, coachId, { from, to: addDays(from, 6) });
 }

@@ -17,6 +17,7 @@ export { editEvent } from './edit';
 export { allListedEvents, type ListedEvent, listedEventsAmong } from './listed';
 export { loadEvents, playedWith } from './lists';
 export { type EventPin, type EventWindow, eventLayer, windowOf } from './map-layer';
+export { nearestStarting } from './nearest';
 export { hasAnswered, hasGameComing, letIn, lockAnyEvent, publicDates, regularsOf } from './regulars';
 export { reportableEvents, withdrawFromEvents } from './removal';
 export { type Commitment, commitmentsOf, companionsAt, usualLevel } from './schedule';

@@ -42,6 +42,7 @@ export function listMyEvents(
 ): Promise<Page<EventSummary>> {
   const mine = selectSummaries(ctx, viewerId)
     .where('mine.status', '<>', 'left')
+    .where(sql<boolean>`${when === 'upcoming' ? sql`event_ends_at >` : sql`event_starts_at <`} ${ctx.now}`)
     .where(eventVisibleTo(viewerId));
   return inTimeOrder(ctx, mine, when, paging);
 }

@@ -1,8 +1,10 @@
 import { type Level, LINGER_MS, type MapFilter, type Sport, type Wanted } from '@fieldday/core';
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import type { Ctx } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
 import { prepared } from '../../platform/db/prepared';
-import type { MapLayer } from '../../platform/map-layer';
+import type { DB } from '../../platform/db/tables.generated';
+import type { MapLayer, PinCandidate } from '../../platform/map-layer';
 import { visibleTo } from '../accounts';
 import { selectSummaries, summaryJson } from './queries';
 
@@ -31,6 +33,27 @@ export function windowOf(now: Date, { sports, from, to, level, wanted }: MapFilt
   };
 }
 
+/** Every column here is in the index `events_on_map`, so a search never visits the table. */
+export function listedFor(
+  { db, now }: Ctx,
+  viewerId: string,
+  filter: MapFilter,
+): SelectQueryBuilder<DB, 'events', PinCandidate> {
+  const { endsAfter, previousEndsBy, startsBefore, sports, levels, wanted } = windowOf(now, filter);
+  let query = db
+    .selectFrom('events')
+    .select(['id', 'lat', 'lng', 'cell', 'startsAt'])
+    .where(LISTED)
+    .where('endsAt', '>', endsAfter)
+    .where((date) => date('previousEndsAt', 'is', null).or('previousEndsAt', '<=', previousEndsBy))
+    .where(visibleTo(viewerId, 'hostId'));
+  if (startsBefore) query = query.where('startsAt', '<', startsBefore);
+  if (sports) query = query.where(sql<boolean>`sports && ${sports}`);
+  if (wanted) query = query.where(sql<boolean>`wanted && ${wanted}`);
+  if (levels) query = query.where('level', 'in', levels);
+  return query;
+}
+
 const listedAmong = prepared((ctx, { viewerId, ids }: { viewerId: string; ids: string[] }) =>
   selectSummaries(ctx, viewerId)
     .clearSelect()
@@ -48,22 +71,6 @@ export interface EventPin {
 }
 
 export const eventLayer: MapLayer<EventPin> = {
-  // Every column here is in the index `events_on_map`, so the search never visits the table.
-  candidates({ db, now }, viewerId, filter) {
-    const { endsAfter, previousEndsBy, startsBefore, sports, levels, wanted } = windowOf(now, filter);
-    let query = db
-      .selectFrom('events')
-      .select(['id', 'lat', 'lng', 'cell', 'startsAt'])
-      .where(LISTED)
-      .where('endsAt', '>', endsAfter)
-      .where((date) => date('previousEndsAt', 'is', null).or('previousEndsAt', '<=', previousEndsBy))
-      .where(visibleTo(viewerId, 'hostId'));
-    if (startsBefore) query = query.where('startsAt', '<', startsBefore);
-    if (sports) query = query.where(sql<boolean>`sports && ${sports}`);
-    if (wanted) query = query.where(sql<boolean>`wanted && ${wanted}`);
-    if (levels) query = query.where('level', 'in', levels);
-    return query;
-  },
-
+  candidates: listedFor,
   load: (ctx, viewerId, ids) => listedAmong.rows(ctx, { viewerId, ids }),
 };

@@ -33,7 +33,7 @@ export const hasAnswered = (eventId: string, column: string): RawBuilder<boolean
 /** The person in `userColumn` has a seat in a coming event of the sport in `sportColumn`. */
 export const hasGameComing = ({ now }: Ctx, userColumn: string, sportColumn: string): RawBuilder<boolean> =>
   sql`exists (select from event_participants p join events on events.id = p.event_id
-    where p.user_id = ${sql.ref(userColumn)} and p.status in ('host', 'joined') and starts_at > ${now} and cancelled_at is null and ${sql.ref(sportColumn)} = any(sports))`;
+    where p.user_id = ${sql.ref(userColumn)} and p.status in ('host', 'joined') and event_ends_at > ${now} and starts_at > ${now} and cancelled_at is null and ${sql.ref(sportColumn)} = any(sports))`;
 
 /** As if they held its link, until that link is stopped. */
 export async function letIn({ db }: Tx, { id, visibility }: EventRow, userIds: string[]): Promise<void> {

@@ -43,6 +43,7 @@ export function commitmentsOf(
     .select((viewerId === userId ? sql<boolean>`true` : isOpen).as('isOpen'))
     .where(sql<boolean>`events.id = any(array(
       select event_id from event_participants where user_id = ${userId} and status <> 'left'
+        and event_ends_at > ${from} and event_starts_at < ${to}
       union all select id from events where club_id = any(array${clubsOf(userId)}) and ${during}
     ))`)
     .where(during)

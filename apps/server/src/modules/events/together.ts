@@ -25,6 +25,7 @@ export async function eventsTogether(
 ): Promise<EventSummary[]> {
   const rows = await selectSummaries(ctx, viewerId)
     .where('mine.status', 'in', ['host', 'joined'])
+    .where('mine.eventEndsAt', '>', ctx.now)
     .where(attends(otherId))
     .where(openToBoth(viewerId, otherId))
     .where('cancelledAt', 'is', null)

@@ -2,7 +2,7 @@ import { type Comment, notFound, type Person, type Post } from '@fieldday/core';
 import { type RawBuilder, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
 import { prepared } from '../../platform/db/prepared';
-import { hiddenFrom, loadPeople, type PersonRow, people, presentPerson, visibleTo } from '../accounts';
+import { loadPeople, type PersonRow, people, presentPerson, visibleCount } from '../accounts';
 import { loadSharedActivities } from '../activities';
 import { loadEvents } from '../events';
 import { loadListings } from '../market';
@@ -50,19 +50,8 @@ export function presentWritten(
   };
 }
 
-/** Up to this many likes or comments, reading them all is quicker than looking for each hidden person among them. */
-const FEW = 1500;
-
-/** Counts leave out the people whom the viewer cannot see, so that they match the lists. */
-function seen(viewerId: string, count: string, table: string, person: string): RawBuilder<number> {
-  const counted = sql`select count(*) from ${sql.table(table)} x where x.post_id = posts.id`;
-  return sql`case when ${sql.ref(count)} = 0 then 0
-    when ${sql.ref(count)} <= ${sql.lit(FEW)} then (${counted} and ${visibleTo(viewerId, `x.${person}`)})
-    else ${sql.ref(count)} - (
-      select coalesce(sum((${counted} and ${sql.ref(`x.${person}`)} = hidden.id)), 0)::integer
-      from (select distinct * from ${hiddenFrom(viewerId)} as everyone) as hidden (id)
-    ) end`;
-}
+const seen = (viewerId: string, count: string, table: string, person: string): RawBuilder<number> =>
+  visibleCount(viewerId, count, sql`from ${sql.table(table)} x where x.post_id = posts.id`, `x.${person}`);
 
 /** Makes a loader of the posts whose ids `choose` selects for a viewer: newest first, in the same few statements however many. */
 export function postsChosenBy<Values extends { viewerId: string }>(

@@ -1,18 +1,20 @@
 import {
+  boxAround,
   coarsen,
   type Demand,
   hasSlot,
   type LatLng,
   type Level,
+  MAX_WISH_RADIUS_M,
   nextTimeOf,
   SLOTS,
-  SPORTS,
   type Sport,
   type WishArea,
 } from '@fieldday/core';
 import { type RawBuilder, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
 import { anyOf } from '../../platform/db/any';
+import { cellRuns } from '../../platform/db/cells';
 import type { MapLayer } from '../../platform/map-layer';
 import { visibleTo } from '../accounts';
 import { hasGameComing } from '../events';
@@ -65,8 +67,9 @@ export async function demandAround(ctx: Ctx, viewerId: string, place: LatLng): P
   const { rows } = await sql<{ sport: Sport; level: Level; slots: number[] }>`
     select sport, mode() within group (order by level) as level, array_agg(slots) as slots from (
       select sport, min(level) as level, bit_or(slots) as slots
-      from (select user_id, sport, level, slots, radius_m, expires_at, area_lat as lat, area_lng as lng from wishes
-        where sport = any(${SPORTS}) and lat between ${area.lat - 1} and ${area.lat + 1}) as wishes
+      from unnest(${cellRuns(boxAround(area, MAX_WISH_RADIUS_M))}::int4multirange) as run,
+      lateral (select user_id, sport, level, slots, radius_m, expires_at, area_lat as lat, area_lng as lng from wishes
+        where cell >= lower(run) and cell < upper(run) offset 0) as wishes
       where ${reaches(ctx, area)} and ${ofOthers(ctx, viewerId)} and not ${hasGameComing(ctx, 'wishes.userId', 'wishes.sport')}
       group by sport, user_id
     ) as people group by sport order by count(*) desc, sport`.execute(ctx.db);

@@ -1,7 +1,6 @@
 import { DAY_MS, type EventSummary, hasSlot, slotAt, slotBits, type Wish } from '@fieldday/core';
 import type { Ctx } from '../../platform/context';
-import { nearestStarting, type Search } from '../../platform/db/nearest';
-import { eventLayer, loadEvents } from '../events';
+import { loadEvents, nearestStarting } from '../events';
 import { timeZoneAt } from '../places';
 import { listWishes } from './wishes';
 
@@ -9,12 +8,6 @@ const DAYS_AHEAD = 28;
 const NEAREST = 200;
 const FOR_A_WISH = 20;
 const MAX_GAMES = 10;
-
-function searchFor(ctx: Ctx, userId: string, wish: Wish): Search {
-  const to = new Date(+ctx.now + DAYS_AHEAD * DAY_MS).toISOString();
-  const candidates = eventLayer.candidates(ctx, userId, { sports: [wish.sport], level: wish.level, to });
-  return { candidates, center: wish, radiusM: wish.radiusM, from: ctx.now, limit: NEAREST };
-}
 
 function atItsTimes(wish: Wish, near: { id: string; startsAt: Date }[]): string[] {
   const [slots, zone] = [slotBits(wish.weekdays, wish.times), timeZoneAt(wish)];
@@ -27,11 +20,11 @@ function atItsTimes(wish: Wish, near: { id: string; startsAt: Date }[]): string[
 /** Alerts tell of new events only, so someone who has just made a wish needs those that are there already. */
 export async function gamesFor(ctx: Ctx, userId: string): Promise<EventSummary[]> {
   const running = (await listWishes(ctx, userId)).filter(({ expiresAt }) => new Date(expiresAt) > ctx.now);
-  // With those for any level last, the statement has few forms to be prepared in.
-  running.sort((a, b) => +(a.level === 'any') - +(b.level === 'any'));
   const near = await nearestStarting(
     ctx,
-    running.map((wish) => searchFor(ctx, userId, wish)),
+    userId,
+    running.map((wish) => ({ ...wish, center: wish, sports: [wish.sport] })),
+    { from: ctx.now, to: new Date(+ctx.now + DAYS_AHEAD * DAY_MS), limit: NEAREST },
   );
   const ids = running.map((wish, n) => atItsTimes(wish, near[n] ?? []));
   return [...(await loadEvents(ctx, userId, [...new Set(ids.flat())])).values()]

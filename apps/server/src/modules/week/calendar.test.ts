@@ -32,6 +32,23 @@ test("games, club sessions and the plan add up to each day's planned load, besid
   expect(warnings).toEqual([]);
 });
 
+test("a game that is moved leaves its players' week for the new one", async () => {
+  const [host, ada] = await world.members('Host', 'Ada');
+  const event = await create(world, host);
+  await join(ada, event);
+  const gamesIn = async (from, to) => (await ada.call(week.get, { query: { from, to } })).events.length;
+  for (const [hours, expected] of [
+    [240, [0, 1]],
+    [30, [1, 0]],
+  ]) {
+    const body = { startsAt: world.inHours(hours), endsAt: world.inHours(hours + 1) };
+    await host.call(events.edit, { params: { id: event.id }, body });
+    expect([await gamesIn('2027-03-01', '2027-03-07'), await gamesIn('2027-03-08', '2027-03-14')]).toEqual(
+      expected,
+    );
+  }
+});
+
 test('a hard session warns on the day before a match and earlier on its day, across the end of a week too', async () => {
   const ana = await world.member('Ana');
   await create(world, ana, { startsAt: '2027-03-08T17:00:00Z', endsAt: '2027-03-08T18:00:00Z' });

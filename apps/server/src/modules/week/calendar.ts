@@ -1,7 +1,7 @@
 import {
   addDays,
+  type Day,
   type DaySpan,
-  dayIn,
   daysBetween,
   daysOf,
   eventLoad,
@@ -44,15 +44,16 @@ function presentEvent(
   const [sport = 'other'] = event.sports;
   const asMatch = isMatch(event, clubId !== null);
   const kind = asMatch ? 'match' : clubId ? 'club session' : 'event';
+  const local = DateTime.fromJSDate(startsAt, { zone });
   const seconds = (endsAt.getTime() - startsAt.getTime()) / 1000;
   return {
     ...(event.isOpen
       ? { id, title, placeName }
       : { id: null, title: `${SPORT_NAMES[sport]} ${kind}`, placeName: null }),
     sport,
-    day: dayIn(zone, startsAt),
+    day: local.toISODate() as Day,
     startsAt: startsAt.toISOString(),
-    time: DateTime.fromJSDate(startsAt, { zone }).toFormat('HH:mm'),
+    time: local.toFormat('HH:mm'),
     isMatch: asMatch,
     part: attended ? 'attended' : partIn(event),
     load: attended || isSeated(event.seat) ? eventLoad(seconds, asMatch) : 0,

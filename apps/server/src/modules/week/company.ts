@@ -8,7 +8,6 @@ import {
   instantOf,
   invalid,
   kindredOf,
-  type LatLng,
   type Level,
   LOCAL_RADIUS_M,
   notFound,
@@ -16,10 +15,9 @@ import {
   type Sport,
 } from '@fieldday/core';
 import type { Ctx, Tx } from '../../platform/context';
-import { nearestStarting } from '../../platform/db/nearest';
 import { homeOf, timeZoneOf } from '../accounts';
 import { getSession, lockActivities } from '../activities';
-import { commitmentsOf, eventLayer, joinEvent, loadEvents, usualLevel } from '../events';
+import { commitmentsOf, joinEvent, loadEvents, nearestStarting, usualLevel } from '../events';
 import { isSeated, linksOf } from './links';
 import { getSwitches } from './switches';
 
@@ -50,30 +48,15 @@ function stateOf(event: EventSummary, isOnTheDay: boolean): NonNullable<Company[
   return isSeated(event.myStatus) ? 'going' : 'waiting';
 }
 
-async function publicNear(
-  ctx: Ctx,
-  userId: string,
-  center: LatLng,
-  wanted: Wanted,
-): Promise<{ id: string }[]> {
-  const { from, to } = wanted;
-  const candidates = eventLayer.candidates(ctx, userId, {
-    ...wanted,
-    from: from.toISOString(),
-    to: to.toISOString(),
-  });
-  return (
-    await nearestStarting(ctx, [{ candidates, center, radiusM: LOCAL_RADIUS_M, from, limit: NEAREST }])
-  ).flat();
-}
-
 /** Events that one is already expected at come first, and then the nearest that have room. */
 async function suggest(ctx: Ctx, userId: string, wanted: Wanted): Promise<Company['suggestions']> {
   const home = await homeOf(ctx, userId);
   const own = (await commitmentsOf(ctx, userId, wanted)).filter(
     ({ sports, startsAt }) => startsAt >= wanted.from && sports.some((one) => wanted.sports.includes(one)),
   );
-  const candidates = [...own, ...(await publicNear(ctx, userId, home, wanted))];
+  const search = { ...wanted, center: home, radiusM: LOCAL_RADIUS_M };
+  const near = await nearestStarting(ctx, userId, [search], { ...wanted, limit: NEAREST });
+  const candidates = [...own, ...near.flat()];
   const links = await linksOf(ctx, userId, { events: candidates });
   const ids = [...new Set(candidates.map(({ id }) => id))].filter(
     (id) => !links.some(({ eventId, holds }) => holds && eventId === id),

@@ -34,4 +34,4 @@ export function pageOf<Row, Item>(
 }
 
 /** A list that is short enough to need no pages. */
-export const wholeList = <Item>(items: Item[]): Page<Item> => ({ items, next: null });
+export const wholeList = <Items>(items: Items): { items: Items; next: null } => ({ items, next: null });

@@ -29,7 +29,8 @@ function rowsOf({ fields, rows }: pg.QueryArrayResult): Row[] {
   const keys = fields.map(({ name }) => camelCase(name));
   // Copying a row that has all its keys is quicker than adding them one by one.
   const blank: Row = rows.length > 1 ? { ...Object.fromEntries(keys.map((key) => [key, null])) } : {};
-  return rows.map((values) => {
+  // V8 learns to make pg's list among its long-lived objects, where a full one would keep every row from a quick collection.
+  return rows.splice(0).map((values) => {
     const row = { ...blank };
     for (let n = 0; n < keys.length; n++) row[keys[n] as string] = values[n];
     return row;

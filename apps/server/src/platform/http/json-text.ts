@@ -1,9 +1,13 @@
 import type { JsonSchema } from '@fieldday/core/openapi';
 import type { FastifyReply } from 'fastify';
 
+/** Unlike `join`, this copies nothing until the whole is sent. */
+const commaSeparated = (parts: string[]): string =>
+  parts.reduce((text, part) => (text ? `${text},${part}` : part), '');
+
 /**
  * A reply's field that Postgres has already written as JSON. It is sent unread, so its statement must select
- * exactly the declared fields, as `jsonRow` does.
+ * exactly the declared fields, as `jsonRow` and `jsonList` do.
  */
 export class JsonText<Value> {
   declare private readonly value: Value;
@@ -11,7 +15,7 @@ export class JsonText<Value> {
   constructor(readonly text: string) {}
 
   static list<Item>(items: { json: string }[]): JsonText<Item[]> {
-    return new JsonText(`[${items.map(({ json }) => json).join()}]`);
+    return new JsonText(`[${commaSeparated(items.map(({ json }) => json))}]`);
   }
 }
 
@@ -30,5 +34,5 @@ export function sendWithJsonText(
     const field = result[name] as Record<string, unknown>;
     return `"${name}":${field instanceof JsonText ? field.text : reply.serializeInput(field, schema as JsonSchema)}`;
   });
-  return reply.type('application/json; charset=utf-8').send(Buffer.from(`{${fields.join()}}`));
+  return reply.type('application/json; charset=utf-8').send(`{${commaSeparated(fields)}}`);
 }

@@ -5,14 +5,14 @@ import {
   DAY_MS,
   type DaySpan,
   type PlanSlot,
-  sessionStatus,
   type Training,
   withLoad,
 } from '@fieldday/core';
 import { type RawBuilder, sql } from 'kysely';
 import { v7 as uuid } from 'uuid';
 import type { Ctx, Tx } from '../../../platform/context';
-import { asJson } from '../../../platform/db/json';
+import { asJson, jsonList } from '../../../platform/db/json';
+import type { JsonText } from '../../../platform/http/json-text';
 import { timeZoneOf } from '../../accounts';
 import { links } from '../../coach-links';
 import { checkDay, refuseCrowding } from './schedule';
@@ -112,24 +112,18 @@ export async function withdrawSeries({ db }: Tx, userId: string, seriesId: strin
     .execute();
 }
 
-export async function assignedBy(
-  { db, now }: Ctx,
+export function assignedBy(
+  ctx: Ctx,
   coachId: string,
   { from, to }: DaySpan,
-): Promise<AssignedSession[]> {
-  const rows = await db
-    .selectFrom(links)
-    .innerJoin('scheduledSessions as s', 'userId', 'clientId')
-    .select(['s.id', 'userId', 'day', 'title', 'dueAt', 'completedAt'])
-    .where('coachId', '=', coachId)
-    .where('assignedById', '=', coachId)
-    .where('day', '>=', from)
-    .where('day', '<=', to)
-    .orderBy('day')
-    .orderBy('time')
-    .orderBy('s.id')
-    .execute();
-  return rows.map((row) => ({ ...row, status: sessionStatus(row, now) }));
+): Promise<JsonText<AssignedSession[]>> {
+  const status = sql`case when completed_at < due_at then 'done' when due_at <= ${ctx.now} then 'missed' else 'planned' end`;
+  return jsonList<AssignedSession>(
+    ctx,
+    { id: 's.id', userId: 'userId', day: 'day', title: 'title', status },
+    sql`from ${links} join scheduled_sessions s on user_id = client_id
+      where coach_id = ${coachId} and assigned_by_id = ${coachId} and day between ${from} and ${to} order by day, time, s.id`,
+  );
 }
 
 /** For the dashboard, about the person in `column`: `recent`, `has_plan` and `last_activity_at`. */

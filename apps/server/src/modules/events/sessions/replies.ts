@@ -7,14 +7,12 @@ import {
   MAX_REPLY_HOURS,
   type MailedReply,
   notFound,
-  type SessionAnswer,
 } from '@fieldday/core';
 import { sql } from 'kysely';
 import { type Ctx, type Tx, transact } from '../../../platform/context';
 import type { Job } from '../../../platform/jobs';
 import { digest } from '../../../platform/signer';
 import { type Limit, throttle } from '../../../platform/throttle';
-import { people, presentPerson, visibleTo } from '../../accounts';
 import {
   badgeOf,
   type Entry,
@@ -78,33 +76,6 @@ export async function replyFor(
   await setReply(tx, event, entry, going, holdsRole(club, 'staff'));
 }
 
-export async function listAnswers(ctx: Ctx, viewerId: string, eventId: string): Promise<SessionAnswer[]> {
-  const club = await clubOfSession(ctx, viewerId, await findEvent(ctx, viewerId, eventId));
-  const isStaff = holdsRole(club, 'staff');
-  const { rows } = await sql<Omit<SessionAnswer, 'avatarUrl'> & { avatarKey: string | null }>`
-    select * from (
-      select entry.id, entry.name, case when entry.is_junior then 'junior' else 'member' end as kind, ${replyOfEntry} as reply,
-        case when ${isStaff} then present end as present, case when ${isStaff} and entry.status = 'active' then entry.emergency end as emergency,
-        avatar_key, entry.user_id, entry.status = 'active' as active, ${isInvited} as invited, entry.search_key
-      from events join ${roster} on entry.club_id = events.club_id
-      left join session_marks mark on mark.event_id = events.id and mark.member_id = entry.id
-      left join ${people('person')} on person.id = entry.user_id and not entry.is_junior
-      where events.id = ${eventId}
-      union all
-      select person.id, display_name, 'taster', case p.status when 'joined' then 'going' else 'waitlist' end, null, null, avatar_key, person.id, true, true, null
-      from event_participants p join ${people('person')} on person.id = p.user_id
-      where p.event_id = ${eventId} and p.status <> 'left' and not exists (
-        select from ${roster} where entry.club_id = ${club.id} and entry.user_id = p.user_id and not entry.is_junior and entry.status = 'active')
-    ) as answer
-    where (invited or present is not null or (active and reply in ('going', 'waitlist')))
-      and (${isStaff} or ((kind <> 'junior' or user_id = ${viewerId}) and ${visibleTo(viewerId, 'userId')}))
-    order by search_key, id`.execute(ctx.db);
-  return rows.map((row) => ({
-    ...row,
-    avatarUrl: presentPerson(ctx, { ...row, displayName: row.name }).avatarUrl,
-  }));
-}
-
 export async function remindUnanswered(tx: Tx, viewerId: string, eventId: string): Promise<number> {
   const event = await findEvent(tx, viewerId, eventId);
   const club = requireRunning(requireRole(await clubOfSession(tx, viewerId, event), 'staff'));
@@ -118,7 +89,11 @@ export async function remindUnanswered(tx: Tx, viewerId: string, eventId: string
     actorId: viewerId,
     to: 'unanswered',
   });
-  return (await listAnswers(tx, viewerId, eventId)).filter(({ reply }) => reply === 'unanswered').length;
+  const { rows } = await sql<{ count: number }>`
+    select count(*) from events join ${roster} on ${isInvited} where events.id = ${eventId} and ${replyOfEntry} = 'unanswered'`.execute(
+    tx.db,
+  );
+  return rows[0]?.count ?? 0;
 }
 
 /** Once for each session, a day before its deadline or else its start, unless it was only added since. */

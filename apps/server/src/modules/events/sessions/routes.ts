@@ -4,9 +4,10 @@ import { spreadsheet } from '../../../platform/http/downloads';
 import { ok, read, write } from '../../../platform/http/endpoint';
 import { getClubFacts } from '../../clubs';
 import { getEvent } from '../detail';
+import { listAnswers } from './answers';
 import { attendanceTable, getAttendance, takeRegister } from './attendance';
 import { listSessions, publishedSessions } from './calendar';
-import { getMailedReply, listAnswers, remindUnanswered, replyByMail, replyFor } from './replies';
+import { getMailedReply, remindUnanswered, replyByMail, replyFor } from './replies';
 
 const routes = contract.clubSessions;
 

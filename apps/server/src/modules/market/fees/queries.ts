@@ -1,7 +1,9 @@
 import { type Fee, notFound, type Payer } from '@fieldday/core';
 import { type RawBuilder, type Selectable, sql } from 'kysely';
 import type { Ctx } from '../../../platform/context';
+import { jsonList } from '../../../platform/db/json';
 import type { Fees } from '../../../platform/db/tables.generated';
+import type { JsonText } from '../../../platform/http/json-text';
 import { findClub, holdsRole, requireRole, roster, type Standing } from '../../clubs';
 
 export type FeeRow = Selectable<Fees>;
@@ -20,13 +22,17 @@ export const payersWhere = (where: RawBuilder<unknown>): RawBuilder<PayerRow> =>
   left join orders paid on (paid.fee_id, paid.member_id) = (asked.fee_id, asked.member_id) and paid.status in ('paid', 'fulfilled')
   where ${where} and (entry.status = 'active' or paid.id is not null)`;
 
-export async function payersOf(ctx: Ctx, feeId: string): Promise<PayerRow[]> {
-  return (
-    await sql<PayerRow>`${payersWhere(sql`asked.fee_id = ${feeId}`)} order by search_key, entry.id`.execute(
-      ctx.db,
-    )
-  ).rows;
-}
+const askedFor = (feeId: string): RawBuilder<PayerRow> => payersWhere(sql`asked.fee_id = ${feeId}`);
+
+export const payersOf = async ({ db }: Ctx, feeId: string): Promise<PayerRow[]> =>
+  (await askedFor(feeId).execute(db)).rows;
+
+export const listPayers = (ctx: Ctx, feeId: string): Promise<JsonText<Payer[]>> =>
+  jsonList<Payer>(
+    ctx,
+    { id: 'id', name: 'name', paid: 'paid' },
+    sql`from (${askedFor(feeId)}) as payer order by search_key, id`,
+  );
 
 /** A fee does not exist for outsiders. */
 export async function findFee(

@@ -5,7 +5,7 @@ import { requireRole } from '../../clubs';
 import { getOrder } from '../orders/present';
 import { createFee, remindOfFee } from './asking';
 import { deleteFee, orderFee, recordFee } from './paying';
-import { findFee, listFees, payersOf } from './queries';
+import { findFee, listFees, listPayers } from './queries';
 
 const { fees } = contract;
 
@@ -18,7 +18,7 @@ export const feeEndpoints = [
   write(fees.delete, (tx, { viewer, params }) => deleteFee(tx, viewer.id, params.id).then(ok)),
   read(fees.payers, async (ctx, { viewer, params }) => {
     requireRole((await findFee(ctx, viewer.id, params.id)).club, 'staff');
-    return wholeList(await payersOf(ctx, params.id));
+    return wholeList(await listPayers(ctx, params.id));
   }),
   write(fees.order, async (tx, { viewer, params }) =>
     getOrder(tx, viewer.id, await orderFee(tx, viewer.id, params.id, params.memberId)),
