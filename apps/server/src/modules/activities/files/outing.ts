@@ -14,8 +14,6 @@ export interface Outing extends Recording {
   steps?: number | undefined;
 }
 
-export const unreadable = (message: string): ApiError => new ApiError(400, 'unreadable_file', message);
-
 export const notAnActivity = (what: string): ApiError =>
   new ApiError(400, 'not_an_activity', `This file is ${what}, not a recorded activity.`);
 
