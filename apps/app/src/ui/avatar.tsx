@@ -45,7 +45,7 @@ export function Avatar({
           {initialsOf(person.displayName)}
         </Text>
       ) : (
-        <Icon name="account" size={size * 0.6} color="quiet" />
+        <Icon name={square ? 'shield-star' : 'account'} size={size * 0.6} color="quiet" />
       )}
       {person.avatarUrl && (
         <Image

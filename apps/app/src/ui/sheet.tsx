@@ -33,7 +33,7 @@ export function Sheet({ title, onClose, tall, topmost, footer, children }: Sheet
         style={[styles.scrim, wide && styles.centred, { paddingTop: top + SPACE.xl }]}
       >
         <Pressable aria-hidden focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}>
+        <View style={[styles.sheet, wide && styles.raised, tall && styles.tall, { paddingBottom: bottom }]}>
           <Row style={styles.header}>
             <Column fill style={{ paddingVertical: SPACE.m }}>
               <Text variant="heading" numberOfLines={3} role="heading" aria-level={2}>
@@ -60,6 +60,7 @@ export function Sheet({ title, onClose, tall, topmost, footer, children }: Sheet
 const useStyles = themed((colors) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
   centred: { justifyContent: 'center' },
+  raised: { marginBottom: SPACE.xl },
   sheet: {
     width: '100%',
     maxWidth: 560,

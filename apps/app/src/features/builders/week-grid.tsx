@@ -140,16 +140,19 @@ export function WeekGrid({ weeks, trainings, onChange }: Props): ReactNode {
         <Row wrap>
           <Button
             icon="content-copy"
+            grow
             label="Repeat the last week"
             onPress={() => spliced(weeks.length, 0, last)}
           />
           <Button
             icon="trending-up"
+            grow
             label="Repeat it 5 % heavier"
             onPress={() => spliced(weeks.length, 0, { ...last, loadPercent: last.loadPercent + 5 })}
           />
           <Button
             icon="plus"
+            grow
             label="Add an empty week"
             onPress={() => spliced(weeks.length, 0, emptyWeek())}
           />

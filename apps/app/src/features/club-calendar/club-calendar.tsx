@@ -105,7 +105,7 @@ export function ClubCalendar({ club, staff }: { club: Club; staff: boolean }): R
 
   return (
     <>
-      <Row wrap style={{ paddingHorizontal: SPACE.l, paddingVertical: SPACE.s }}>
+      <Row wrap style={{ justifyContent: 'flex-end', paddingHorizontal: SPACE.l, paddingVertical: SPACE.s }}>
         <Column style={{ flexGrow: 1, flexBasis: wide ? 200 : '100%' }}>
           <PeriodPager period={view === 'week' ? 'week' : 'month'} day={day} onChange={setDay} />
         </Column>

@@ -18,7 +18,7 @@ import { PlanGate, usePlanAccess } from '@/features/billing';
 import { refreshMarket } from '@/features/orders';
 import { PlaceInput } from '@/features/places';
 import { Attachments } from '@/features/uploads';
-import { ChooseOne } from '@/ui/choices';
+import { Segments } from '@/ui/choices';
 import { Checkbox } from '@/ui/field';
 import { TextField } from '@/ui/form';
 import { FieldGrid, FormField, NumberField, SportField } from '@/ui/form-fields';
@@ -75,7 +75,7 @@ function ListingForm({
     >
       {hasShop && !opened && !history && (
         <FormField form={form} name="kind" label="What it is">
-          {(control) => <ChooseOne {...control} options={KIND_NAMES} />}
+          {(control) => <Segments {...control} options={KIND_NAMES} />}
         </FormField>
       )}
       <FormField

@@ -56,7 +56,7 @@ function Takings({ summary, currency }: { summary: SalesSummary; currency: Curre
         .filter((best) => best.currency === currency)
         .map(({ title, count, amountCents }) => (
           <Row key={title}>
-            <RowText title={title} text={`${count} sold`} />
+            <RowText brief title={title} text={`${count} sold`} />
             <Text variant="strong">{money(amountCents, currency)}</Text>
           </Row>
         ))}

@@ -3,9 +3,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useRead } from '@/data/reads';
 import { Avatar } from '@/ui/avatar';
-import { Column, ListHeading } from '@/ui/layout';
-import { ListRow, RowText } from '@/ui/list';
-import { Tap } from '@/ui/tap';
+import { Column, ListHeading, Row } from '@/ui/layout';
+import { ActionRow, RowText } from '@/ui/list';
 import { SPACE } from '@/ui/tokens';
 import { FollowButton } from './follow-button';
 
@@ -21,16 +20,19 @@ export function PersonRow({
 }): ReactNode {
   const navigation = useNavigation();
   return (
-    <ListRow>
-      <Tap
-        onPress={() => navigation.dispatch(StackActions.push('Person', { id: person.id }))}
-        style={{ flex: 1, minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: SPACE.m }}
-      >
-        <Avatar person={person} />
-        <RowText title={person.displayName} text={text} />
-      </Tap>
-      {children}
-    </ListRow>
+    <ActionRow
+      onPress={() => navigation.dispatch(StackActions.push('Person', { id: person.id }))}
+      actions={
+        children && (
+          <Row gap="xs" style={{ paddingVertical: SPACE.s, paddingRight: SPACE.m }}>
+            {children}
+          </Row>
+        )
+      }
+    >
+      <Avatar person={person} />
+      <RowText title={person.displayName} text={text} />
+    </ActionRow>
   );
 }
 

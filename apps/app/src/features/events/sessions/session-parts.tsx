@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { api } from '@/data/api';
 import { ClubLogo } from '@/ui/avatar';
 import { Button } from '@/ui/button';
-import { Icon } from '@/ui/icon';
+import { Icon, IconTile } from '@/ui/icon';
 import { Row, Section } from '@/ui/layout';
 import { RowText } from '@/ui/list';
 import { Footer } from '@/ui/screen';
@@ -44,7 +44,7 @@ function ForMembers({ event, session }: Props): ReactNode {
   return (
     <>
       <Tap onPress={() => navigation.navigate('Replies', params)} style={ROW}>
-        <Icon name="account-group" size={44} color="quiet" />
+        <IconTile name="account-group" size={44} />
         <RowText title="Replies" text={tally.join(', ')} />
         <Icon name="chevron-right" color="quiet" />
       </Tap>
