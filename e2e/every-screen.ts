@@ -1,4 +1,4 @@
-import { contract } from '@fieldday/core';
+import { addDays, contract } from '@fieldday/core';
 import { found, joinClub } from '../apps/server/test/clubs';
 import { buildTraining, link, logWorkout, subscribe } from '../apps/server/test/coaching';
 import { buy, sell } from '../apps/server/test/market';
@@ -173,6 +173,8 @@ export async function furnish({ account, member, hostEvent }) {
   const session = await host.call(contract.plan.create, {
     body: { title: 'Hills', date: new Date().toISOString() },
   });
+  // The plan folds a past day away, and midnight may pass before it is visited.
+  await host.call(contract.plan.create, { body: { title: 'Hills', date: addDays(session.day, 1) } });
   const post = await host.call(contract.feed.create, {
     body: { text: 'Good game', eventId: id, activityId: run.id, showRoute: true },
   });

@@ -138,7 +138,7 @@ test('the theme, units and muted notifications are kept with the account', async
     'rgb(11, 15, 23)',
   );
   await ada.press('Back');
-  await ada.sees('0 events within 15,5 mi');
+  await ada.sees('0 events within 16 mi');
 
   await ada.go('settings/notifications');
   await ada.press('Followers', 'checkbox');

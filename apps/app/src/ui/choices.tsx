@@ -117,6 +117,7 @@ export function Segments<Value extends string>({
   floating,
 }: ChoiceProps<Value, Value> & { floating?: boolean }): ReactNode {
   const styles = useStyles();
+  const isPair = Object.keys(options).length === 2;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.segments, floating && styles.floating]}>
       {entriesOf(options).map(([option, name]) => (
@@ -125,7 +126,7 @@ export function Segments<Value extends string>({
           role="radio"
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={[styles.segment, floating && styles.roomy, option === value && styles.selected]}
+          style={[styles.segment, isPair && styles.roomy, option === value && styles.selected]}
         >
           <Text variant="smallStrong" color={option === value ? 'surface' : 'text'} numberOfLines={1}>
             {name}
