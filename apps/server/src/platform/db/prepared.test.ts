@@ -24,3 +24,14 @@ test('one that reckons with a value is refused, since the first result would sta
   const next = prepared((_, { number }) => sql`select ${number + 1}`);
   await expect(next.rows(world.server.context(), { number: 1 })).rejects.toThrow('only pass number on');
 });
+
+test('selects that are asked at once each get their own answer, and one that fails harms no other', async () => {
+  const share = prepared(({ db }, { parts }) => db.selectNoFrom(sql`60 / ${parts}::integer`.as('each')));
+  const asked = Array.from({ length: 42 }, (_, n) => n % 7);
+  const answers = await Promise.allSettled(
+    asked.map((parts) => share.rows(world.server.context(), { parts })),
+  );
+  expect(answers.map(({ value, reason }) => value?.[0].each ?? reason.message)).toEqual(
+    asked.map((parts) => (parts ? 60 / parts : 'division by zero')),
+  );
+});

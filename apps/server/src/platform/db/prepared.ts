@@ -1,6 +1,7 @@
 import type { Compilable, CompiledQuery, RawBuilder } from 'kysely';
 import type { Config } from '../config';
 import type { Ctx } from '../context';
+import { inConvoy } from './convoy';
 
 /** Stands for a value that is not known yet. */
 class Slot {
@@ -43,5 +44,15 @@ export function prepared<Values extends object, Row>(
     };
   }
 
-  return { compile, rows: async (ctx, values) => (await ctx.db.executeQuery(compile(ctx, values))).rows };
+  async function rows(ctx: Ctx, values: Values): Promise<Row[]> {
+    const statement = compile(ctx, values);
+    // A write may have to wait for a lock, and would hold up the others.
+    const answer =
+      ctx.pool && statement.query.kind === 'SelectQueryNode'
+        ? await inConvoy(ctx.pool, statement.sql, [...statement.parameters])
+        : await ctx.db.executeQuery(statement);
+    return answer.rows as Row[];
+  }
+
+  return { compile, rows };
 }
