@@ -1,8 +1,7 @@
-import { availableParallelism } from 'node:os';
 import { invalid } from '@fieldday/core';
 import { hash, verify } from '@node-rs/argon2';
-import pLimit from 'p-limit';
 import type { Ctx } from '../../platform/context';
+import { newHeavyLine } from '../../platform/heavy-work';
 import { logSecurity } from '../../platform/log';
 import { randomToken } from '../../platform/signer';
 import { type Limit, resetThrottle, throttle } from '../../platform/throttle';
@@ -11,8 +10,7 @@ import { isCommon } from './common-passwords';
 /** OWASP's argon2id settings; argon2id is the library's default variant. */
 const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
-/** Hashing shares Node's four background threads with files and compression, and the cores with every request. */
-const inTurn = pLimit(Math.min(2, Math.ceil(availableParallelism() / 4)));
+const inTurn = newHeavyLine();
 
 const CONFIRMATIONS: Limit = { name: 'wrong passwords', max: 10, minutes: 15 };
 

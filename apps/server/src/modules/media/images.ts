@@ -2,6 +2,7 @@ import type { Readable } from 'node:stream';
 import { ApiError, IMAGE_LONG_EDGE } from '@fieldday/core';
 import { encode as blurHash } from 'blurhash';
 import sharp, { type Sharp } from 'sharp';
+import { newHeavyLine } from '../../platform/heavy-work';
 import { inWorker } from './workers';
 
 export interface Prepared {
@@ -12,6 +13,7 @@ export interface Prepared {
 
 const THUMB_EDGE = 320;
 const MAX_MEGAPIXELS = 110;
+const inTurn = newHeavyLine();
 
 // Uploads are read from files, and only as photo formats. The server's own drawings are read from memory.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -45,10 +47,12 @@ export async function prepareImage(path: string): Promise<Prepared> {
   if (width * height > MAX_MEGAPIXELS * 1e6) {
     throw new ApiError(413, 'too_large', `A photo can have at most ${MAX_MEGAPIXELS} megapixels.`);
   }
-  const { data: full, info } = await (compression === 'hevc'
-    ? await openHeic(path)
-    : sharp(path, { failOn: 'error' })
-  )
+  const photo = compression === 'hevc' ? await openHeic(path) : sharp(path, { failOn: 'error' });
+  return inTurn(reencode, photo);
+}
+
+async function reencode(photo: Sharp): Promise<Prepared> {
+  const { data: full, info } = await photo
     .autoOrient()
     .resize(IMAGE_LONG_EDGE, IMAGE_LONG_EDGE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: '#fff' })
