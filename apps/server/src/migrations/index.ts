@@ -20,6 +20,7 @@ import { disputes } from './018-disputes';
 import { speed } from './019-speed';
 import { security } from './020-security';
 import { seatTimes } from './021-seat-times';
+import { routeGrids } from './022-route-grids';
 
 const script = (text: string): Migration => ({ up: async (db) => void (await sql.raw(text).execute(db)) });
 
@@ -46,4 +47,5 @@ export const migrations: Record<string, Migration> = {
   '019-speed': script(speed),
   '020-security': script(security),
   '021-seat-times': script(seatTimes),
+  '022-route-grids': script(routeGrids),
 };

@@ -3,10 +3,11 @@ import { expect, test } from 'vitest';
 import { newBackupName, newPlace, rowsAt, serverAt, settingsOf } from '../../../test/backups';
 import { operatorCommand } from '../../../test/command';
 import { turnOnSecondFactor } from '../../../test/second-factor';
-import { clientOf, PASSWORD, refusal } from '../../../test/world';
+import { gpx, importFile, northward } from '../../../test/tracks';
+import { clientOf, PASSWORD, profileOf, refusal } from '../../../test/world';
 import { backUp, restore } from '../../cli/backup';
 
-const { auth, people } = contract;
+const { auth, people, feed } = contract;
 const [OLD, NEW] = ['a1'.repeat(32), 'b2'.repeat(32)];
 const body = { email: 'ada@example.org', password: PASSWORD };
 
@@ -67,6 +68,21 @@ test('a backup opens with its key, and with the key lost only recovery codes sig
   expect((await refusal(clientOf(url, token)(people.me))).status).toBe(401);
   expect((await refusal(signIn(url))).fields.code).toMatch('Use a recovery code');
   expect(await signIn(url, recoveryCodes[0])).toHaveProperty('token');
+}, 120_000);
+
+test('after a new signing key, routes are cut where they were, since a second cut would narrow down a home', async () => {
+  const { start, url, token, signIn, command } = await installation(OLD);
+  async function sharedLines(call, startedAt) {
+    const [{ id }] = (await importFile({ call }, gpx(startedAt, [northward({ metres: 3000 })]))).items;
+    const post = await call(feed.create, { body: { activityId: id, showRoute: true } });
+    return (await call(feed.activity, { params: { id: post.id } })).track.lines;
+  }
+  await clientOf(url, token)(people.saveProfile, { body: profileOf('Ada') });
+  const before = await sharedLines(clientOf(url, token), '2027-02-01T07:00:00Z');
+  expect(await command(OLD, 'keys', 'replace', '--yes')).toMatch(/^0 /);
+  const restarted = await start(OLD);
+  const call = clientOf(restarted, (await signIn(restarted)).token);
+  expect(await sharedLines(call, '2027-02-02T07:00:00Z')).toEqual(before);
 }, 120_000);
 
 test("the operator signs out an account's devices at a running server", async () => {

@@ -14,7 +14,7 @@ const EXPORTED = [
   'privacyZones',
   'trainingSettings',
 ] as const;
-const OWN = ['bestEfforts', 'dismissedWorkouts', 'trackUsage', ...EXPORTED] as const;
+const OWN = ['bestEfforts', 'dismissedWorkouts', 'routeGrids', 'trackUsage', ...EXPORTED] as const;
 
 export const personalData: PersonalData = {
   tables: [...OWN, 'archiveImports'],

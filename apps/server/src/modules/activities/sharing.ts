@@ -9,8 +9,15 @@ import { lockActivities } from './access';
 import type { Salt } from './tracks/hiding';
 import { inWorker } from './workers';
 
-function saltOf(ctx: Ctx, userId: string): Salt {
-  const secret = Buffer.from(ctx.signer.sign('route grid', userId), 'base64url');
+/** Kept from its first use, to outlast the signing key: cuts on two grids would tell more than either. */
+async function saltOf({ db, signer }: Tx, userId: string): Promise<Salt> {
+  const { seed } = await db
+    .insertInto('routeGrids')
+    .values({ userId, seed: signer.sign('route grid', userId) })
+    .onConflict((known) => known.column('userId').doUpdateSet({ userId }))
+    .returning('seed')
+    .executeTakeFirstOrThrow();
+  const secret = Buffer.from(seed, 'base64url');
   return [secret.readUInt32BE(0) / 2 ** 32, secret.readUInt32BE(4) / 2 ** 32];
 }
 
@@ -32,7 +39,7 @@ async function hideNext(tx: Tx, userId: string, only?: string): Promise<boolean>
     .select(['lat', 'lng', 'radiusM'])
     .where('userId', '=', userId)
     .execute();
-  const { summary, view } = await inWorker('shareTrack', { ...track, zones, salt: saltOf(tx, userId) });
+  const { summary, view } = await inWorker('shareTrack', { ...track, zones, salt: await saltOf(tx, userId) });
   await tx.db
     .updateTable('tracks')
     .set({ sharedSummary: asJson(summary), sharedView: asJson(view) })
