@@ -146,6 +146,22 @@ test('a mailed code confirms it too: once, for ten minutes, and on the device th
   expect((await refusal(exportWith(await mailed()))).status).toBe(429);
 });
 
+test("a stolen device can't use up the mailed codes that sign it out", async () => {
+  const [owner, stolen] = [world.as(await signIn(identityToken())), world.as(await signIn(identityToken()))];
+  const endOthers = (device, mailedCode) => device.call(auth.endOtherSessions, { body: { mailedCode } });
+  const codes = async () => (await world.mailsTo('ada@example.org')).join('').match(/^\d{8}$/gm);
+  for (let n = 0; n < 5; n++) await stolen.call(auth.mailCode);
+  for (let n = 0; n < 10; n++) await refusal(endOthers(stolen, 'a guess'));
+  const earlier = await codes();
+
+  await owner.call(auth.mailCode);
+  await endOthers(
+    owner,
+    (await codes()).find((code) => !earlier.includes(code)),
+  );
+  expect((await refusal(stolen.call(auth.mailCode))).status).toBe(401);
+});
+
 test('Apple is no way around a second factor, not even when it first links the account', async () => {
   const ada = await world.account('Ada');
   await verify(world, ada);

@@ -47,10 +47,11 @@ export async function spendAppCode(
   userId: string,
   sealedKey: string,
   typed: string,
+  guesser = userId,
 ): Promise<void> {
   const token = bare(typed);
   if (!/^\d{6}$/.test(token)) throw invalid({ code: 'Enter the six digits that the app shows.' });
-  for (const limit of GUESSES) await throttle(ctx, limit, userId);
+  for (const limit of GUESSES) await throttle(ctx, limit, guesser);
   const totp = new TOTP({ secret: await unseal(ctx.config.encryptionKeys, totpPurpose(userId), sealedKey) });
   const timestamp = ctx.now.getTime();
   const offset = totp.validate({ token, timestamp, window: 1 });
@@ -64,7 +65,7 @@ export async function spendAppCode(
     .returning('userId')
     .executeTakeFirst();
   if (!spent) throw wrongCode(ctx, userId, 'That code was already used. Wait for the next one.');
-  for (const limit of GUESSES) await resetThrottle(ctx, limit, userId);
+  for (const limit of GUESSES) await resetThrottle(ctx, limit, guesser);
 }
 
 async function spendRecoveryCode(ctx: Ctx, userId: string, typed: string): Promise<void> {
@@ -82,9 +83,14 @@ async function spendRecoveryCode(ctx: Ctx, userId: string, typed: string): Promi
 
 /**
  * Refuses unless the account's second factor is given. False when it has none.
- * Call it outside a transaction, so that wrong guesses count.
+ * Call it outside a transaction, so that wrong guesses count. They count against `guesser`.
  */
-export async function spendCode(ctx: Ctx, userId: string, typed: string | undefined): Promise<boolean> {
+export async function spendCode(
+  ctx: Ctx,
+  userId: string,
+  typed: string | undefined,
+  guesser = userId,
+): Promise<boolean> {
   const factor = await ctx.db
     .selectFrom('secondFactors')
     .select('totpKey')
@@ -97,7 +103,7 @@ export async function spendCode(ctx: Ctx, userId: string, typed: string | undefi
   const isRecovery = RECOVERY_CODE.test(code);
   if (isRecovery) await spendRecoveryCode(ctx, userId, code);
   else if (code.length > 8) throw invalid({ code: 'A recovery code has 24 letters and digits.' });
-  else if (factor.totpKey) await spendAppCode(ctx, userId, factor.totpKey, code);
+  else if (factor.totpKey) await spendAppCode(ctx, userId, factor.totpKey, code, guesser);
   else
     throw invalid({
       code: "This server can no longer check your app's codes. Use a recovery code, and set the app up again.",

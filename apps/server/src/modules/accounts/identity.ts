@@ -10,6 +10,7 @@ import { mailCode, requireMail } from './mails';
 import { findToken, spendToken, tokenOfCode } from './one-time-tokens';
 import { confirmPassword } from './passwords';
 
+// Both count for each device, so that a stolen one can't keep its owner from signing it out.
 const CODE_MAILS: Limit = { name: 'mailed codes', max: 5, minutes: 60 };
 const GUESSES: Limit = { name: 'wrong mailed codes', max: 10, minutes: 60 };
 
@@ -25,7 +26,7 @@ export async function requestMailedCode(tx: Tx, { id, sessionId }: Viewer): Prom
     .executeTakeFirstOrThrow();
   if (passwordHash) throw conflict('has_password', 'Confirm with your password instead.');
   if (!email) throw conflict('no_email', 'This account has no address. Confirm with Apple instead.');
-  await throttle(tx, CODE_MAILS, id);
+  await throttle(tx, CODE_MAILS, sessionId);
   await tx.jobs.enqueue(tx, mailCode, { userId: id, sessionId });
 }
 
@@ -35,13 +36,13 @@ type Check = (ctx: Ctx, viewer: Viewer, given: string) => Promise<() => Promise<
 const checkMailedCode: Check = async (ctx, { id, sessionId }, typed) => {
   const code = bare(typed);
   if (!code) throw invalid({ mailedCode: 'Enter the code that we mailed you.' });
-  await throttle(ctx, GUESSES, id);
+  await throttle(ctx, GUESSES, sessionId);
   const token = tokenOfCode(ctx, sessionId, code);
   if (!(await findToken(ctx, 'mailed-code', token))) {
     logSecurity(ctx.log, 'wrong code', id);
     throw wrongMailedCode();
   }
-  await resetThrottle(ctx, GUESSES, id);
+  await resetThrottle(ctx, GUESSES, sessionId);
   return async () => {
     if (!(await spendToken(ctx, 'mailed-code', token))) throw wrongMailedCode();
   };
@@ -67,7 +68,7 @@ async function confirm(
   { password = '', mailedCode = '', appleToken }: Proof,
   secondFactor: () => Promise<boolean>,
 ): Promise<boolean> {
-  const spend = (await confirmPassword(ctx, viewer.id, password, 'password'))
+  const spend = (await confirmPassword(ctx, viewer, password, 'password'))
     ? undefined
     : await (appleToken ? checkApple(ctx, viewer, appleToken) : checkMailedCode(ctx, viewer, mailedCode));
   const withCode = await secondFactor();

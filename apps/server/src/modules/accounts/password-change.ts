@@ -68,7 +68,7 @@ export async function changePassword(
   viewer: Viewer,
   { currentPassword, password, code }: { currentPassword: string; password: string; code?: string },
 ): Promise<void> {
-  if (!(await confirmPassword(ctx, viewer.id, currentPassword, 'currentPassword'))) {
+  if (!(await confirmPassword(ctx, viewer, currentPassword, 'currentPassword'))) {
     throw conflict('no_password', 'This account has no password yet. Set one with a reset link.');
   }
   const passwordHash = await hashNewPassword(ctx, password);

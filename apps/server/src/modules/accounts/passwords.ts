@@ -2,6 +2,7 @@ import { invalid } from '@fieldday/core';
 import { hash, verify } from '@node-rs/argon2';
 import type { Ctx } from '../../platform/context';
 import { newHeavyLine } from '../../platform/heavy-work';
+import type { Viewer } from '../../platform/http/endpoint';
 import { logSecurity } from '../../platform/log';
 import { randomToken } from '../../platform/signer';
 import { type Limit, resetThrottle, throttle } from '../../platform/throttle';
@@ -12,6 +13,7 @@ const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
 const inTurn = newHeavyLine();
 
+/** For each device, so that a stolen one can't keep its owner from signing it out. */
 const CONFIRMATIONS: Limit = { name: 'wrong passwords', max: 10, minutes: 15 };
 
 /** One password can be typed as different code points on different keyboards. */
@@ -40,7 +42,7 @@ export async function matchesHash(
 /** False when the account has no password to confirm. */
 export async function confirmPassword(
   ctx: Ctx,
-  userId: string,
+  { id: userId, sessionId }: Viewer,
   password: string,
   field: string,
 ): Promise<boolean> {
@@ -50,11 +52,11 @@ export async function confirmPassword(
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
   if (passwordHash === null) return false;
-  await throttle(ctx, CONFIRMATIONS, userId);
+  await throttle(ctx, CONFIRMATIONS, sessionId);
   if (!(await matchesHash(passwordHash, password))) {
     logSecurity(ctx.log, 'wrong password', userId);
     throw invalid({ [field]: "That isn't your password." });
   }
-  await resetThrottle(ctx, CONFIRMATIONS, userId);
+  await resetThrottle(ctx, CONFIRMATIONS, sessionId);
   return true;
 }

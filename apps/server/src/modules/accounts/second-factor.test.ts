@@ -186,3 +186,22 @@ test("where mail can reset a password, nobody can lock an address that they have
   const start = clientOf(url, ada.token)(auth.startSecondFactor, { body: { password: PASSWORD } });
   expect((await refusal(start)).code).toBe('email_unverified');
 });
+
+test('someone with only the password cannot use up the sign-ins that a recovery code needs', async () => {
+  const ada = await protectedAccount();
+  for (let n = 0; n < 100; n++) await refusal(signIn(ada));
+  expect(await signIn(ada, ada.recoveryCodes[0])).toHaveProperty('token');
+}, 60_000);
+
+test("a stolen device's guesses don't stop the owner from signing in and signing it out", async () => {
+  const stolen = await protectedAccount();
+  const guess = (route, body) => refusal(stolen.call(route, { body }));
+  for (let n = 0; n < 5; n++) await guess(auth.enterCode, { code: stolen.wrongCode() });
+  expect((await guess(auth.enterCode, { code: stolen.wrongCode() })).status).toBe(429);
+  for (let n = 0; n < 10; n++) await guess(auth.endOtherSessions, { password: 'a guess' });
+  expect((await guess(auth.endOtherSessions, { password: PASSWORD })).status).toBe(429);
+
+  const owner = world.as(await signIn(stolen, stolen.nextCode()));
+  await owner.call(auth.endOtherSessions, { body: { password: PASSWORD } });
+  expect((await refusal(stolen.call(people.me))).status).toBe(401);
+});

@@ -117,7 +117,8 @@ export async function disableSecondFactor(ctx: Ctx, viewer: Viewer, proof: Proof
   });
 }
 
+/** This takes no first factor, so its wrong guesses must not use up the account's. */
 export async function enterCode(ctx: Ctx, viewer: Viewer, code: string): Promise<void> {
-  if (!(await spendCode(ctx, viewer.id, code))) throw isOff();
+  if (!(await spendCode(ctx, viewer.id, code, viewer.sessionId))) throw isOff();
   await noteCode(ctx, viewer, ctx.now);
 }

@@ -69,6 +69,7 @@ export async function signIn(
   }
   // The password is right, and codes have limits of their own.
   await resetThrottle(ctx, GUESSES, `${address} ${email}`);
+  await resetThrottle(ctx, GUESSES_FROM_ANYWHERE, email);
   const withCode = await spendCode(ctx, user.id, code);
 
   return transact(ctx, async (tx) => {
@@ -80,7 +81,6 @@ export async function signIn(
       .forShare()
       .executeTakeFirst();
     if (current?.passwordHash !== user.passwordHash) throw wrongCredentials();
-    await resetThrottle(tx, GUESSES_FROM_ANYWHERE, email);
     return startSession(tx, user.id, { method: 'password', withCode, isNews: true, deviceName });
   });
 }

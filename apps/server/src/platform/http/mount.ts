@@ -21,6 +21,8 @@ const ACCOUNTS_PER_NETWORK = 10;
 /** Every caller without a forwarded address arrives from here, so a limit on it would be one for everybody. */
 const LOOPBACK = ['127.0.0.1', '0.0.0.0.0.0.0.0'];
 const PROBES: Route[] = [contract.system.health, contract.system.ready];
+/** Counted for each device, so that a stolen one can't keep its owner from signing it out. */
+const FOR_RESCUE: Route[] = [...Object.values(contract.auth), contract.people.me];
 
 type Limits = Record<'account' | 'network', ReturnType<typeof requestLimit>>;
 
@@ -61,6 +63,7 @@ function idempotencyKeyOf(request: FastifyRequest): string | undefined {
 
 function mountOne(app: FastifyInstance, gate: Gate, limits: Limits, { route, handle }: Endpoint): void {
   const isProbe = PROBES.includes(route);
+  const countedBy = FOR_RESCUE.includes(route) ? 'sessionId' : 'id';
   const logsCaller = route.secret || route.access === 'moderator';
   const screen = wordFilter(gate.context().config.bannedWords, route.screened);
   const parseQuery = route.query && queryParser(route.query);
@@ -77,7 +80,7 @@ function mountOne(app: FastifyInstance, gate: Gate, limits: Limits, { route, han
       const address = callerAddress(ctx.config, request);
       if (address && !isProbe && !LOOPBACK.includes(address)) await limits.network(ctx, address);
       const viewer = await admit(gate, ctx, route, request);
-      if (address && viewer) await limits.account(ctx, viewer.id);
+      if (address && viewer) await limits.account(ctx, viewer[countedBy]);
       const result = await handle(ctx, {
         viewer,
         params: route.params && parseInput(route.params, request.params),

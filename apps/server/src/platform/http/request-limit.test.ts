@@ -1,6 +1,6 @@
 import { contract } from '@fieldday/core';
 import { expect, onTestFinished, test } from 'vitest';
-import { setUpWorld, startServer } from '../../../test/world';
+import { PASSWORD, setUpWorld, startServer } from '../../../test/world';
 
 const options = { mode: 'serve', env: { REQUESTS_PER_MINUTE: '100' } };
 const world = setUpWorld(() => options);
@@ -22,6 +22,21 @@ test('an account is limited for the rest of the minute, and nobody else with it'
   await ben.call(contract.people.me);
   world.advance(40_000);
   await ada.call(contract.people.me);
+});
+
+test('devices share the limit, but one that uses it up can still be signed out from another', async () => {
+  const { auth, people } = contract;
+  const stolen = await world.account('Ada');
+  const owner = world.as(
+    await world.anyone(auth.signIn, { body: { email: stolen.email, password: PASSWORD } }),
+  );
+  for (const url of ['/me/blocks', '/me', '/me/sessions'])
+    await allowed(100, () => get(world.server, url, as(stolen)));
+  expect((await get(world.server, '/me/blocks', as(owner))).statusCode).toBe(429);
+  await owner.call(people.me);
+  expect((await owner.call(auth.sessions)).items).toHaveLength(2);
+  await owner.call(auth.endOtherSessions, { body: { password: PASSWORD } });
+  expect((await get(world.server, '/me', as(stolen))).statusCode).toBe(401);
 });
 
 test('servers share the count, to within a batch each', async () => {
