@@ -57,7 +57,7 @@ test('Ada sells her shoes with their history, and Ben finds them in his gear aft
   await ada.sees('Sold');
   await ada.page.goBack();
   await ada.press('Refund the order');
-  await ada.press('Yes, do it');
+  await ada.press('Yes, refund it');
   await ada.sees('Money returned to the card');
   await ada.go('gear');
   await ada.sees('2 activities · default for running');

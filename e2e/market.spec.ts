@@ -97,7 +97,7 @@ test('a buyer haggles, has a card declined and another time out, reports a probl
   await ada.press('Send to the moderators');
   await ben.sees('It left here whole');
   await ada.press('Refund the order');
-  await ada.press('Yes, do it');
+  await ada.press('Yes, refund it');
   await ben.sees('Money returned to the card');
 });
 

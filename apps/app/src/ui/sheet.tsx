@@ -52,7 +52,8 @@ export function Sheet({ title, onClose, tall, topmost, footer, children }: Sheet
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
-      <ToastHost />
+      {/* Below, it would cover a short sheet's fields and buttons. */}
+      <ToastHost atTop={!tall && !wide} />
     </Overlay>
   );
 }

@@ -27,19 +27,19 @@ export function toast(text: string, action?: Toast['action']): void {
 export const toastError = (error: unknown): void => toast(messageOf(error));
 
 /** The app has one, and so has each sheet, which would hide the app's. The last to be mounted shows the toast. */
-export function ToastHost(): ReactNode {
+export function ToastHost({ atTop = false }: { atTop?: boolean }): ReactNode {
   const id = useId();
   useEffect(() => {
     useHosts.setState(({ ids }) => ({ ids: [...ids, id] }));
     return () => useHosts.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
   }, [id]);
-  return useHosts(({ ids }) => ids.at(-1) === id) && <ToastPlace />;
+  return useHosts(({ ids }) => ids.at(-1) === id) && <ToastPlace atTop={atTop} />;
 }
 
-function ToastPlace(): ReactNode {
+function ToastPlace({ atTop }: { atTop: boolean }): ReactNode {
   const styles = useStyles();
   const shown = useToast((state) => state.shown);
-  const bottom = useSafeAreaInsets().bottom + 88;
+  const { top, bottom } = useSafeAreaInsets();
   useEffect(() => {
     if (!shown) return;
     const timer = setTimeout(hide, shown.action ? 10_000 : 5000);
@@ -51,7 +51,11 @@ function ToastPlace(): ReactNode {
     shown?.action?.onPress();
   }
   return (
-    <View role="status" testID="toast" style={[styles.place, { bottom }]}>
+    <View
+      role="status"
+      testID="toast"
+      style={[styles.place, atTop ? { top: top + SPACE.xl } : { bottom: bottom + 88 }]}
+    >
       {shown && (
         <Row gap="xs" style={styles.toast}>
           <Text variant="small" color="onBoard" style={styles.text}>

@@ -32,7 +32,11 @@ function PayerRow({ fee, payer: { id: memberId, name, paid } }: { fee: Fee; paye
       },
       waived: { title: `Stop asking ${name}?`, text: 'They no longer owe this fee.' },
     }[state];
-    if (question && !(await ask({ ...question, answers: { yes: 'Yes, do it' } }))) return;
+    if (
+      question &&
+      !(await ask({ ...question, answers: { yes: paid ? 'Yes, take it back' : 'Yes, stop asking' } }))
+    )
+      return;
     await api(fees.record, { params: { id: fee.id, memberId }, body: { state } }).finally(() =>
       refreshed(fees.payers, fees.list),
     );
@@ -65,10 +69,11 @@ export function PayersSheet({ fee, onClose }: { fee: Fee; onClose(): void }): Re
     () => api(fees.delete, { params }).then(() => refreshed(fees.list)),
     'Yes, withdraw it',
   );
-  const open = fee.askedCount - fee.paidCount;
+  const paidCount = source.items?.filter(({ paid }) => paid).length ?? fee.paidCount;
+  const open = (source.items?.length ?? fee.askedCount) - paidCount;
   const footer = (
     <Row>
-      {fee.paidCount === 0 && <Button kind="danger" label="Withdraw" onPress={withdraw.run} />}
+      {paidCount === 0 && <Button kind="danger" label="Withdraw" onPress={withdraw.run} />}
       <Button
         kind="primary"
         icon="bell-outline"
@@ -80,11 +85,11 @@ export function PayersSheet({ fee, onClose }: { fee: Fee; onClose(): void }): Re
     </Row>
   );
   return (
-    <Sheet tall title={fee.title} onClose={onClose} footer={(open > 0 || fee.paidCount === 0) && footer}>
+    <Sheet tall title={fee.title} onClose={onClose} footer={(open > 0 || paidCount === 0) && footer}>
       <Column style={{ paddingHorizontal: SPACE.l }}>
         <Segments<typeof view>
           label="Who"
-          options={{ open: `Unpaid (${open})`, paid: `Paid (${fee.paidCount})` }}
+          options={{ open: `Unpaid (${open})`, paid: `Paid (${paidCount})` }}
           value={view}
           onChange={setView}
         />

@@ -114,7 +114,7 @@ function Checkout({ listing }: { listing: Listing }): ReactNode {
               ? 'The seller sees your address once you have paid.'
               : offersEvents
                 ? undefined
-                : `In ${placeName}. You agree on a time and place by message.`
+                : `${placeName && `In ${placeName}. `}You agree on a time and place by message.`
           }
         >
           {({ value = 'pickup', label, onChange }) =>

@@ -47,7 +47,7 @@ function Tile({ listing, inShop }: { listing: ListingCard; inShop: boolean }): R
   const styles = useStyles();
   const price = usePrice()(listing);
   const status = statusOf(listing);
-  const about = [...factsOf(listing).slice(0, 2), listing.placeName].join(' · ');
+  const about = [...factsOf(listing).slice(0, 2), listing.placeName].filter(Boolean).join(' · ');
   return (
     <View style={styles.tile}>
       <Tap

@@ -56,7 +56,9 @@ function Facts({ listing }: { listing: Listing }): ReactNode {
     Sport: sport && SPORT_NAMES[sport],
     [isGoods && pickup ? 'Pickup' : 'Where']:
       kind !== 'program' &&
-      `${listing.placeName}, ${away < 2000 ? 'close by' : `about ${format.distance(away)} away`}`,
+      [listing.placeName, away < 2000 ? 'Close by' : `About ${format.distance(away)} away`]
+        .filter(Boolean)
+        .join(' · '),
     Shipping: postageCents !== null && (postageCents === 0 ? 'Free' : money(postageCents, currency)),
     Listed: listing.status !== 'draft' && format.ago(listing.createdAt),
   };

@@ -34,6 +34,7 @@ interface Offer {
   sheet?: ComponentType<SheetProps> | undefined;
   /** Asked before `run`. */
   warning?: string;
+  yes?: string;
   run?(): Promise<unknown>;
 }
 
@@ -129,6 +130,7 @@ function useOffers(order: Order): Offer[] {
       danger: true,
       icon: 'close-circle-outline',
       title: 'Cancel the order',
+      yes: 'Yes, cancel it',
       warning: status === 'pending' ? 'Nothing is charged, and it is no longer held.' : giveBack,
       run: post('cancel'),
     },
@@ -136,6 +138,7 @@ function useOffers(order: Order): Offer[] {
       danger: true,
       icon: 'cash-refund',
       title: 'Refund the order',
+      yes: 'Yes, refund it',
       warning: `${giveBack} This can't be undone.`,
       run: post('refund'),
     },
@@ -155,7 +158,7 @@ function useOffers(order: Order): Offer[] {
 export function useOrderActions(order: Order): { main: ReactNode; rows: ReactNode; sheet: ReactNode } {
   const offers = useOffers(order);
   const [{ Sheet }, setOpen] = useState<{ Sheet?: ComponentType<SheetProps> }>({});
-  const choose = useAction(async ({ title, sheet, warning, danger, run }: Offer) => {
+  const choose = useAction(async ({ title, sheet, warning, yes = 'Confirm', danger, run }: Offer) => {
     if (sheet) return setOpen({ Sheet: sheet });
     if (
       warning &&
@@ -163,7 +166,7 @@ export function useOrderActions(order: Order): { main: ReactNode; rows: ReactNod
         title,
         text: warning,
         kind: danger ? 'danger' : 'primary',
-        answers: { yes: 'Yes, do it' },
+        answers: { yes },
       }))
     )
       return;
