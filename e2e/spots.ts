@@ -1,7 +1,7 @@
 import { appendFileSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-/** Steps of 1/p and 1/p², for this p, spread points over a square as evenly as any do. */
+/** For this p, steps of 1/p and 1/p² spread points evenly over a square. */
 const PLASTIC = 1.324717957244746;
 
 /** Tests share one server, so each person lives at a spot of their own: of 500, no two are within 70 km. */
