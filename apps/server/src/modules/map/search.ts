@@ -123,10 +123,11 @@ export async function searchMap(
       : await (reach ? findInReach(ctx, layers, area, reach, 0) : findPins(ctx, layers, area));
   const lists = await Promise.all(
     Object.entries<MapLayer<{ id: string }>>(LAYERS).map(async ([kind, layer]) => {
-      const ids = (found?.pins ?? []).filter((pin) => pin[0] === kind).map(([, id]) => id);
-      const items = ids.length > 0 ? await layer.load(ctx, viewerId, ids) : [];
-      const byId = new Map(items.map((item) => [item.id, item]));
-      return [kind, ids.flatMap((id) => byId.get(id) ?? [])];
+      const ids = found?.pins?.filter((pin) => pin[0] === kind).map((pin) => pin[1]) ?? [];
+      if (ids.length === 0) return [kind, []];
+      const byId = new Map<string, object>();
+      for (const item of await layer.load(ctx, viewerId, ids)) byId.set(item.id, item);
+      return [kind, ids.map((id) => byId.get(id)).filter(Boolean)];
     }),
   );
   return { ...(Object.fromEntries(lists) as Pins), clusters: found?.clusters ?? [] };

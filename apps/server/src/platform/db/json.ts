@@ -33,5 +33,5 @@ export async function jsonList<Row>(
     select json_agg(json_row)::text as text from (select ${columnsOf(fields)} ${from}) as json_row`.execute(
     db,
   );
-  return new JsonText(rows[0]?.text ?? '[]');
+  return new JsonText([rows[0]?.text ?? '[]']);
 }
