@@ -37,7 +37,8 @@ const peopleIn = (
 
 function presentComment(people: Map<string, Person>, row: CommentRow): Comment | undefined {
   const author = people.get(row.authorId);
-  return author && { ...presentWritten(author, people, row), postId: row.postId };
+  const written = { ...row, createdAt: row.createdAt.toISOString() };
+  return author && { ...presentWritten(author, people, written), postId: row.postId };
 }
 
 function presentOwn(people: Map<string, Person>, row: CommentRow): Comment {

@@ -1,6 +1,7 @@
 import { type Comment, notFound, type Person, type Post } from '@fieldday/core';
 import { type RawBuilder, sql } from 'kysely';
 import type { Ctx } from '../../platform/context';
+import { isoTime } from '../../platform/db/json';
 import { prepared } from '../../platform/db/prepared';
 import { loadPeople, type PersonRow, people, presentPerson, visibleCount } from '../accounts';
 import { loadSharedActivities } from '../activities';
@@ -15,7 +16,7 @@ interface Written {
   authorId: string;
   text: string;
   mentionIds: string[];
-  createdAt: Date;
+  createdAt: string;
   editedAt: Date | null;
 }
 
@@ -35,7 +36,7 @@ export function presentWritten(
   visible: Map<string, Person>,
   row: Written,
 ): Omit<Comment, 'postId'> {
-  const { id, authorId, text } = row;
+  const { id, authorId, text, createdAt } = row;
   const mentions = row.mentionIds
     .flatMap((userId) => visible.get(userId) ?? [])
     .map(({ id, displayName }) => ({ id, displayName }));
@@ -45,7 +46,7 @@ export function presentWritten(
     author,
     text,
     mentions,
-    createdAt: row.createdAt.toISOString(),
+    createdAt,
     edited: row.editedAt !== null,
   };
 }
@@ -69,12 +70,10 @@ export function postsChosenBy<Values extends { viewerId: string }>(
         'avatarKey',
         'text',
         'mood',
-        'mentionIds',
         'eventId',
         'activityId',
         'clubId',
         'listingId',
-        'createdAt',
         'editedAt',
         'hiddenAt',
       ])
@@ -85,6 +84,8 @@ export function postsChosenBy<Values extends { viewerId: string }>(
           'liked',
         ),
         mediaJson('posts.id').as('media'),
+        sql<string[]>`to_json(mention_ids)`.as('mentionIds'),
+        isoTime('createdAt').as('createdAt'),
       ])
       .where(sql<boolean>`posts.id = any(array(${choose(values)}))`)
       .orderBy('posts.id', 'desc');
